@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const FILE_TOO_LARGE_MESSAGE = 'File too large (max 20 MB)';
+export const MAX_PAGE_SIZE = 200;
+
+const YEAR_RANGE_MESSAGE = 'Use a year from 1900 to 2199';
+
+function hasSupportedYear(isoText: string): boolean {
+  return isoText >= '1900' && isoText < '2200';
+}
+
+export const idSchema = z.uuid();
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** A calendar date in a request, `YYYY-MM-DD`. */
+export const dateSchema = z.iso
+  .date('Choose a valid date')
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+
+/** An instant in a request, ISO 8601 with an offset. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, error: 'Use an ISO 8601 time with an offset' })
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use 254 characters or fewer')
+  .pipe(z.email('Enter a valid email address'));
+
+/** Trimmed text that may be empty. PostgreSQL's `text` cannot store U+0000. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters or fewer`)
+    .refine((text) => !text.includes('\0'), 'Remove the hidden NUL character');
+}
+
+export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
+  return createTextSchema(maxLength).min(1, emptyMessage);
+}
+
+export const searchSchema = createTextSchema(100);
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(1000).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(50),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export const emptyResponseSchema = z.object({});
+
+/** The response of a route whose handler returns a Buffer or a stream. */
+export const binaryResponseSchema = z.unknown().describe('File contents');
+
+export const errorResponseSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  field: z.string().optional().describe('The request field that caused the error'),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -1,0 +1,32 @@
+create table employees (
+  agency_id uuid not null default current_agency_id() references agencies,
+  id uuid not null default gen_random_uuid(),
+  external_id text,
+  name text not null,
+  discipline text not null,
+  phone encrypted_value,
+  email encrypted_value,
+  active boolean not null default true,
+  -- Null for a person who was added in the app.
+  synced_at timestamptz,
+  primary key (agency_id, id),
+  unique (agency_id, external_id)
+);
+call enable_agency_isolation('employees');
+
+create type client_status as enum ('active', 'discharged');
+
+create table clients (
+  agency_id uuid not null default current_agency_id() references agencies,
+  id uuid not null default gen_random_uuid(),
+  external_id text,
+  name encrypted_value not null,
+  status client_status not null default 'active',
+  -- JSON: { latitude, longitude }.
+  location encrypted_value,
+  -- Null for a person who was added in the app.
+  synced_at timestamptz,
+  primary key (agency_id, id),
+  unique (agency_id, external_id)
+);
+call enable_agency_isolation('clients');

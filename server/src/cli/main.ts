@@ -1,0 +1,16 @@
+import { Command } from 'commander';
+import { RequestError } from '../infrastructure/errors';
+import { SettingsError } from '../settings';
+import { createAgencyCommand } from './create-agency';
+
+const program = new Command('operator')
+  .description('Hearthline provider commands. They read the same settings as the server.')
+  .addCommand(createAgencyCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const isExpected = error instanceof SettingsError || error instanceof RequestError;
+  console.error(isExpected ? error.message : error);
+  process.exit(1);
+}

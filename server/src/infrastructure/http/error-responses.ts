@@ -1,0 +1,61 @@
+import { FILE_TOO_LARGE_MESSAGE } from '@hearthline/contracts/fields';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import pg from 'pg';
+import { ConflictError, NotFoundError, RequestError, ValidationError } from '../errors';
+
+const SQLSTATE_LOCK_NOT_AVAILABLE = '55P03';
+const SQLSTATE_DEADLOCK = '40P01';
+const SQLSTATE_FOREIGN_KEY_VIOLATION = '23503';
+
+function convertDatabaseError({ code }: pg.DatabaseError): RequestError | undefined {
+  if (code === SQLSTATE_LOCK_NOT_AVAILABLE || code === SQLSTATE_DEADLOCK) {
+    return new ConflictError('busy', 'Another change is still being saved. Try again in a moment.');
+  }
+  // Foreign keys include agency_id, so this covers an unknown id and another agency's id alike.
+  if (code === SQLSTATE_FOREIGN_KEY_VIOLATION) return new NotFoundError('Linked record');
+  return undefined;
+}
+
+function convertFastifyError(
+  error: Error & { code?: string; statusCode?: number },
+): RequestError | undefined {
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const { instancePath = '', message = 'Invalid value' } = error.validation[0] ?? {};
+    const field = instancePath.slice(1).replaceAll('/', '.');
+    return field
+      ? new ValidationError(`${field}: ${message}`, field)
+      : new ValidationError(message);
+  }
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
+    return new RequestError(413, 'file_too_large', FILE_TOO_LARGE_MESSAGE);
+  }
+  if (error.statusCode !== undefined && error.statusCode >= 400 && error.statusCode < 500) {
+    return new RequestError(error.statusCode, 'invalid_request', error.message);
+  }
+  return undefined;
+}
+
+/** Anything unexpected becomes a 500 that reveals nothing of its cause. */
+export function toRequestError(error: unknown): RequestError {
+  if (error instanceof RequestError) return error;
+
+  let knownError: RequestError | undefined;
+  if (error instanceof pg.DatabaseError) knownError = convertDatabaseError(error);
+  else if (error instanceof Error) knownError = convertFastifyError(error);
+  return (
+    knownError ??
+    new RequestError(500, 'internal_error', 'Something went wrong on our side. Try again.')
+  );
+}
+
+export function sendErrorResponse(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { statusCode, code, message, field } = toRequestError(error);
+  if (statusCode === 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  void reply.code(statusCode).type('application/json').send({ code, message, field });
+}

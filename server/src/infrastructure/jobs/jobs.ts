@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import type { AgencyContext, AgencyScope } from '../context';
+
+/** Each runner has its own workers, so slow jobs never delay a push or an email. */
+export const RUNNER_NAMES = ['default', 'scoring', 'background'] as const;
+
+/** Work for one agency, retried with exponential backoff when `run` rejects. */
+export interface Job<Payload = never> {
+  name: string;
+  runner: (typeof RUNNER_NAMES)[number];
+  maxAttempts: number;
+  /** The payload is stored unencrypted: ids only. */
+  run(scope: AgencyScope, payload: Payload): Promise<void>;
+}
+
+/** Runs for every agency that is not suspended, once per tick across all server processes. */
+export interface ScheduledJob {
+  name: string;
+  /** A crontab pattern, in UTC. Ticks during downtime are skipped, so `run` must catch up. */
+  schedule: string;
+  run(scope: AgencyScope): Promise<void>;
+}
+
+interface EnqueueOptions {
+  runAt?: Date;
+  /** Replaces a waiting job that has the same name and key. */
+  jobKey?: string;
+  /** Lower runs first. Defaults to 0. */
+  priority?: number;
+}
+
+/** The job exists only if the caller's transaction commits. */
+export async function enqueueJob<Payload>(
+  context: AgencyContext,
+  job: Job<Payload>,
+  payload: Payload,
+  { runAt = context.now, jobKey, priority = 0 }: EnqueueOptions = {},
+): Promise<void> {
+  const scopedKey = jobKey === undefined ? null : `${job.name}:${context.agency.id}:${jobKey}`;
+  await sql`
+    select enqueue_job(
+      ${job.name}, ${JSON.stringify(payload)}, ${runAt}, ${job.maxAttempts}, ${scopedKey}, ${priority}
+    )
+  `.execute(context.database);
+}

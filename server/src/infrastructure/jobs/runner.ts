@@ -1,0 +1,118 @@
+import type { Agency } from '@hearthline/contracts/agencies/schemas';
+import {
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type Task,
+  type TaskList,
+} from 'graphile-worker';
+import type { AgencyScope } from '../context';
+import { runSystemTransaction } from '../database/transactions';
+import type { Dependencies } from '../dependencies';
+import { deleteExpiredRateLimits } from '../rate-limits';
+import { RUNNER_NAMES, type Job, type ScheduledJob } from './jobs';
+import { createQueueLogger } from './queue-logger';
+
+const WORKERS_PER_RUNNER = 4;
+const CONNECTIONS_PER_RUNNER = 2;
+
+export interface JobRunner {
+  stop(): Promise<void>;
+}
+
+export function createJobScope(
+  dependencies: Dependencies,
+  agency: Agency,
+  jobName: string,
+): AgencyScope {
+  return { dependencies, agency, actor: { type: 'job', name: jobName } };
+}
+
+function listActiveAgencies(dependencies: Dependencies, agencyId?: string): Promise<Agency[]> {
+  return runSystemTransaction(dependencies, (database) => {
+    const query = database
+      .selectFrom('agencies')
+      .select(['id', 'name', 'state', 'timezone'])
+      .where('suspended', '=', false);
+    return (agencyId ? query.where('id', '=', agencyId) : query).execute();
+  });
+}
+
+export function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskList {
+  const createTask =
+    (job: Job): Task =>
+    async (envelope) => {
+      const { agencyId, payload } = envelope as { agencyId: string; payload: never };
+      const [agency] = await listActiveAgencies(dependencies, agencyId);
+      if (agency) await job.run(createJobScope(dependencies, agency, job.name), payload);
+    };
+  return Object.fromEntries(jobs.map((job) => [job.name, createTask(job)]));
+}
+
+async function runForAllAgencies(dependencies: Dependencies, job: ScheduledJob): Promise<void> {
+  for (const agency of await listActiveAgencies(dependencies)) {
+    try {
+      await job.run(createJobScope(dependencies, agency, job.name));
+    } catch (error) {
+      dependencies.logger.error({ err: error, job: job.name, agencyId: agency.id }, 'job failed');
+    }
+  }
+}
+
+function createCronOptions(
+  dependencies: Dependencies,
+  scheduledJobs: ScheduledJob[],
+): RunnerOptions {
+  const entries = [
+    ...scheduledJobs.map((job) => ({ ...job, task: () => runForAllAgencies(dependencies, job) })),
+    {
+      name: 'delete_expired_rate_limits',
+      schedule: '7 * * * *',
+      task: () => deleteExpiredRateLimits(dependencies),
+    },
+  ];
+  return {
+    taskList: Object.fromEntries(entries.map(({ name, task }) => [name, task])),
+    parsedCronItems: parseCronItems(
+      entries.map(({ name, schedule }) => ({
+        task: name,
+        match: schedule,
+        options: { maxAttempts: 1, jobKey: name },
+      })),
+    ),
+  };
+}
+
+export async function startJobRunner(
+  dependencies: Dependencies,
+  jobs: Job[],
+  scheduledJobs: ScheduledJob[],
+): Promise<JobRunner> {
+  const startRunner = (options: RunnerOptions): Promise<Runner> =>
+    run({
+      // A runner opens its own pool: it holds a LISTEN connection and needs pg's default parsers.
+      connectionString: dependencies.pool.options.connectionString,
+      maxPoolSize: CONNECTIONS_PER_RUNNER,
+      concurrency: WORKERS_PER_RUNNER,
+      logger: createQueueLogger(dependencies.logger),
+      noHandleSignals: true,
+      useNodeTime: true,
+      parsedCronItems: [],
+      ...options,
+    });
+
+  const jobGroups = RUNNER_NAMES.map((name) => jobs.filter((job) => job.runner === name));
+  const runners = await Promise.all([
+    startRunner(createCronOptions(dependencies, scheduledJobs)),
+    ...jobGroups
+      .filter((group) => group.length > 0)
+      .map((group) => startRunner({ taskList: createTaskList(dependencies, group) })),
+  ]);
+
+  return {
+    async stop(): Promise<void> {
+      await Promise.all(runners.map((runner) => runner.stop()));
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import type { DefaultEventsMap, Socket } from 'socket.io';
+import type { AgencyContext, UserPrincipal } from '../context';
+import type { Dependencies } from '../dependencies';
+
+export const EVENT_CHANNEL = 'hearthline_events';
+
+export type UserSocket = Socket<
+  DefaultEventsMap,
+  DefaultEventsMap,
+  DefaultEventsMap,
+  UserPrincipal
+>;
+
+export interface EventDelivery {
+  dependencies: Dependencies;
+  agencyId: string;
+  /**
+   * This process's sockets of the agency, or of `userIds` only. Their sessions are checked first:
+   * a socket whose session has ended is closed, and the others have current `data`.
+   */
+  getAuthenticatedSockets(userIds?: readonly string[]): Promise<UserSocket[]>;
+}
+
+/** Delivered after commit by each process that has a socket of the agency, in commit order. */
+export interface ServerEvent<Payload = never> {
+  name: string;
+  deliver(delivery: EventDelivery, payload: Payload): Promise<void>;
+}
+
+export interface EventEnvelope {
+  name: string;
+  agencyId: string;
+  payload: unknown;
+}
+
+/** `payload` passes through NOTIFY unencrypted: ids only, and under 8,000 bytes. */
+export async function publishEvent<Payload>(
+  context: AgencyContext,
+  event: ServerEvent<Payload>,
+  payload: Payload,
+): Promise<void> {
+  const envelope: EventEnvelope = { name: event.name, agencyId: context.agency.id, payload };
+  await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(envelope)})`.execute(
+    context.database,
+  );
+}

@@ -1,0 +1,126 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server, type DefaultEventsMap } from 'socket.io';
+import type { UserPrincipal } from '../context';
+import type { Dependencies } from '../dependencies';
+import type { Authenticator, ServerModule } from '../server-module';
+import { resourceChangedEvent } from './changes';
+import type { EventEnvelope, ServerEvent, UserSocket } from './events';
+import { startEventListener } from './listener';
+
+const SESSION_CHECK_INTERVAL_MS = 30_000;
+const MAX_PACKET_BYTES = 256 * 1024;
+
+export interface SocketServer {
+  close(): Promise<void>;
+}
+
+interface SocketServerOptions {
+  httpServer: HttpServer;
+  dependencies: Dependencies;
+  authenticator: Authenticator;
+  modules: ServerModule[];
+}
+
+export async function startSocketServer({
+  httpServer,
+  dependencies,
+  authenticator,
+  modules,
+}: SocketServerOptions): Promise<SocketServer> {
+  const { logger } = dependencies;
+  const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, UserPrincipal>(
+    httpServer,
+    {
+      transports: ['websocket'],
+      serveClient: false,
+      maxHttpBufferSize: MAX_PACKET_BYTES,
+    },
+  );
+  const events: ServerEvent[] = [
+    resourceChangedEvent,
+    ...modules.flatMap((module) => module.events ?? []),
+  ];
+  const lastDeliveryByAgencyId = new Map<string, Promise<void>>();
+
+  const listAllSockets = (): UserSocket[] => [...io.sockets.sockets.values()];
+
+  /** Each socket is in the room of its agency's id and in that of its user's id. */
+  function listRoomSockets(room: string): UserSocket[] {
+    const socketIds = io.sockets.adapter.rooms.get(room) ?? [];
+    return [...socketIds].flatMap((socketId) => io.sockets.sockets.get(socketId) ?? []);
+  }
+
+  /** Closing the transport, unlike `disconnect()`, makes a phone reconnect and refetch. */
+  function forceReconnect(sockets: UserSocket[]): void {
+    for (const socket of sockets) socket.conn.close();
+  }
+
+  async function checkSessions(sockets: UserSocket[]): Promise<UserSocket[]> {
+    if (sockets.length === 0) return [];
+    const sessionIds = sockets.map((socket) => socket.data.sessionId);
+    const principals = await authenticator.loadSessionPrincipals(dependencies, sessionIds);
+    for (const socket of sockets) {
+      const principal = principals.get(socket.data.sessionId);
+      if (principal) socket.data = principal;
+      else socket.disconnect(true);
+    }
+    return sockets.filter((socket) => socket.connected);
+  }
+
+  async function deliverEvent({ name, agencyId, payload }: EventEnvelope): Promise<void> {
+    const getAuthenticatedSockets = (userIds?: readonly string[]): Promise<UserSocket[]> =>
+      checkSessions([...new Set(userIds ?? [agencyId])].flatMap(listRoomSockets));
+    try {
+      const event = events.find((candidate) => candidate.name === name);
+      await event?.deliver({ dependencies, agencyId, getAuthenticatedSockets }, payload as never);
+    } catch (error) {
+      logger.error({ err: error, event: name }, 'event delivery failed');
+      forceReconnect(listRoomSockets(agencyId));
+    }
+  }
+
+  const listener = await startEventListener(dependencies, {
+    onEvent(envelope) {
+      if (!io.sockets.adapter.rooms.has(envelope.agencyId)) return;
+      const lastDelivery = lastDeliveryByAgencyId.get(envelope.agencyId) ?? Promise.resolve();
+      lastDeliveryByAgencyId.set(
+        envelope.agencyId,
+        lastDelivery.then(() => deliverEvent(envelope)),
+      );
+    },
+    onDisconnect: () => forceReconnect(listAllSockets()),
+  });
+
+  async function authenticateSocket(socket: UserSocket): Promise<Error | undefined> {
+    const token: unknown = socket.handshake.auth.token;
+    const principal =
+      typeof token === 'string' && (await authenticator.authenticateSession(dependencies, token));
+    if (!principal) return new Error('unauthenticated');
+    if (!listener.isConnected()) return new Error('unavailable');
+    socket.data = principal;
+    return undefined;
+  }
+
+  io.use((socket, next) => {
+    authenticateSocket(socket).then(next, () => next(new Error('unavailable')));
+  });
+  io.on('connection', (socket) => {
+    void socket.join([socket.data.agency.id, socket.data.user.id]);
+    for (const module of modules) module.registerSocketHandlers?.(socket, dependencies);
+  });
+
+  const sessionCheckTimer = setInterval(() => {
+    checkSessions(listAllSockets()).catch((error: unknown) =>
+      logger.warn({ err: error }, 'socket session check failed'),
+    );
+  }, SESSION_CHECK_INTERVAL_MS);
+
+  return {
+    async close(): Promise<void> {
+      clearInterval(sessionCheckTimer);
+      await listener.close();
+      await Promise.all(lastDeliveryByAgencyId.values());
+      io.engine.close();
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { AuditAction, AuditEntity } from '@hearthline/contracts/audit/vocabulary';
+import type { AgencyContext } from '../../infrastructure/context';
+
+export interface AuditEntry {
+  action: AuditAction;
+  entity: AuditEntity;
+  entityId?: string;
+  /** Stored unencrypted: ids, counts, dates and enum values only. */
+  details?: Record<string, string | number | boolean | null>;
+  /** Free text from the user. Stored encrypted. */
+  reason?: string;
+}
+
+/** Writes the event in the caller's transaction, so it exists exactly when the change does. */
+export async function recordAuditEvent(context: AgencyContext, entry: AuditEntry): Promise<void> {
+  const { actor } = context;
+  await context.database
+    .insertInto('auditEvents')
+    .values({
+      actorType: actor.type,
+      userId: actor.type === 'user' ? actor.user.id : null,
+      actorName: 'name' in actor ? actor.name : null,
+      action: entry.action,
+      entity: entry.entity,
+      entityId: entry.entityId ?? null,
+      details: entry.details ?? null,
+      reason: context.cipher.encryptText(entry.reason),
+      at: context.now,
+    })
+    .execute();
+}

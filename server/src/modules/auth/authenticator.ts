@@ -1,0 +1,89 @@
+import type { Account } from '@hearthline/contracts/auth/schemas';
+import { subHours, subMinutes } from 'date-fns';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { AgencyScope, UserPrincipal } from '../../infrastructure/context';
+import { matchAnyId } from '../../infrastructure/database/expressions';
+import { runAgencyTransaction } from '../../infrastructure/database/transactions';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import { hashToken } from '../../infrastructure/encryption/tokens';
+import type { Authenticator } from '../../infrastructure/server-module';
+import { recordAuditEvent } from '../audit/service';
+import { accountJson } from './accounts';
+import { SESSION_IDLE_TIMEOUT_MINUTES, SESSION_LIFETIME_HOURS } from './sessions';
+
+// Requests within this interval of the last recorded one do not write to the session's row.
+const LAST_SEEN_RESOLUTION_MS = 10_000;
+
+interface SessionRow {
+  id: string;
+  lastSeenAt: string;
+  account: Account;
+}
+
+async function listValidSessions(
+  { database }: Dependencies,
+  condition: Expression<SqlBool>,
+): Promise<SessionRow[]> {
+  const now = new Date();
+  const { rows } = await sql<SessionRow>`
+    select sessions.id, sessions.last_seen_at, ${accountJson} as account
+    from sessions
+    join users on users.id = sessions.user_id
+    join accounts on accounts.user_id = sessions.user_id
+    join agencies on agencies.id = sessions.agency_id
+    where ${condition}
+      and sessions.last_seen_at > ${subMinutes(now, SESSION_IDLE_TIMEOUT_MINUTES)}
+      and sessions.created_at > ${subHours(now, SESSION_LIFETIME_HOURS)}
+      and users.active and not agencies.suspended
+  `.execute(database);
+  return rows;
+}
+
+function toPrincipal({ id, account: { user, agency } }: SessionRow): UserPrincipal {
+  return { sessionId: id, user, agency, actor: { type: 'user', user } };
+}
+
+async function authenticateSession(
+  dependencies: Dependencies,
+  token: string,
+): Promise<UserPrincipal | undefined> {
+  const [session] = await listValidSessions(
+    dependencies,
+    sql`sessions.token_hash = ${hashToken(token)}`,
+  );
+  if (!session) return undefined;
+
+  if (Date.now() - Date.parse(session.lastSeenAt) > LAST_SEEN_RESOLUTION_MS) {
+    await dependencies.database
+      .updateTable('sessions')
+      .set({ lastSeenAt: new Date() })
+      .where('id', '=', session.id)
+      .execute();
+  }
+  return toPrincipal(session);
+}
+
+async function loadSessionPrincipals(
+  dependencies: Dependencies,
+  sessionIds: string[],
+): Promise<Map<string, UserPrincipal>> {
+  const sessions = await listValidSessions(dependencies, matchAnyId('sessions.id', sessionIds));
+  return new Map(sessions.map((session) => [session.id, toPrincipal(session)]));
+}
+
+function recordAccessDenied(scope: AgencyScope, operationName: string): Promise<void> {
+  return runAgencyTransaction(scope, (context) =>
+    recordAuditEvent(context, {
+      action: 'access_denied',
+      entity: 'route',
+      entityId: operationName,
+    }),
+  );
+}
+
+export const authenticator: Authenticator = {
+  authenticateRequest: authenticateSession,
+  authenticateSession,
+  loadSessionPrincipals,
+  recordAccessDenied,
+};

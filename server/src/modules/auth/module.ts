@@ -1,0 +1,45 @@
+import { authRoutes } from '@hearthline/contracts/auth/routes';
+import { runAgencyTransaction } from '../../infrastructure/database/transactions';
+import {
+  handlePublicRoute,
+  handleRoute,
+  handleRouteWithoutTransaction,
+} from '../../infrastructure/http/route-handlers';
+import type { ServerModule } from '../../infrastructure/server-module';
+import { answerChallenge, resendCode } from './challenges';
+import { logIn } from './login';
+import { setPasswordWithToken } from './password-setup';
+import { deleteExpiredSessions, endCurrentSession } from './sessions';
+
+export const authModule: ServerModule = {
+  routeHandlers: [
+    handlePublicRoute(authRoutes.setPassword, (dependencies, { body }) =>
+      setPasswordWithToken(dependencies, body),
+    ),
+    handlePublicRoute(authRoutes.logIn, (dependencies, { body, request }) =>
+      logIn(dependencies, body, request.ip),
+    ),
+    handlePublicRoute(authRoutes.resendCode, async (dependencies, { body }) => {
+      await resendCode(dependencies, body.challengeId);
+      return {};
+    }),
+    handlePublicRoute(authRoutes.enrollSecondFactor, (dependencies, { body, request }) =>
+      answerChallenge(dependencies, body, { isEnrollment: true, ipAddress: request.ip }),
+    ),
+    handlePublicRoute(authRoutes.verifySecondFactor, (dependencies, { body, request }) =>
+      answerChallenge(dependencies, body, { isEnrollment: false, ipAddress: request.ip }),
+    ),
+    handleRouteWithoutTransaction(authRoutes.getAccount, ({ user, agency }) => ({ user, agency })),
+    handleRoute(authRoutes.logOut, async (context) => {
+      await endCurrentSession(context);
+      return {};
+    }),
+  ],
+  scheduledJobs: [
+    {
+      name: 'delete_expired_sessions',
+      schedule: '17 * * * *',
+      run: (scope) => runAgencyTransaction(scope, deleteExpiredSessions),
+    },
+  ],
+};

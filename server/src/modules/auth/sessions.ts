@@ -1,0 +1,48 @@
+import type { Account, Session } from '@hearthline/contracts/auth/schemas';
+import { subHours } from 'date-fns';
+import type { AgencyContext, UserContext } from '../../infrastructure/context';
+import { generateToken, hashToken } from '../../infrastructure/encryption/tokens';
+import { publishChange } from '../../infrastructure/realtime/changes';
+import { recordAuditEvent } from '../audit/service';
+
+export const SESSION_IDLE_TIMEOUT_MINUTES = 20;
+export const SESSION_LIFETIME_HOURS = 12;
+
+export async function startSession(context: AgencyContext, account: Account): Promise<Session> {
+  const token = generateToken();
+  const session = await context.database
+    .insertInto('sessions')
+    .values({
+      userId: account.user.id,
+      tokenHash: hashToken(token),
+      createdAt: context.now,
+      lastSeenAt: context.now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await recordAuditEvent(context, { action: 'sign_in', entity: 'session', entityId: session.id });
+  return { token, ...account };
+}
+
+export async function endCurrentSession(context: UserContext): Promise<void> {
+  await context.database.deleteFrom('sessions').where('id', '=', context.sessionId).execute();
+  await recordAuditEvent(context, {
+    action: 'sign_out',
+    entity: 'session',
+    entityId: context.sessionId,
+  });
+  await publishChange(context, 'account', [context.user.id]);
+}
+
+/** Also cancels the user's sign-ins that are waiting for their code. */
+export async function endUserSessions(context: AgencyContext, userId: string): Promise<void> {
+  await context.database.deleteFrom('signInChallenges').where('userId', '=', userId).execute();
+  await context.database.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await publishChange(context, 'account', [userId]);
+}
+
+export async function deleteExpiredSessions({ database, now }: AgencyContext): Promise<void> {
+  const cutoff = subHours(now, SESSION_LIFETIME_HOURS).toISOString();
+  await database.deleteFrom('signInChallenges').where('sentAt', '<', cutoff).execute();
+  await database.deleteFrom('sessions').where('createdAt', '<', cutoff).execute();
+}

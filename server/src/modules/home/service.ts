@@ -1,0 +1,31 @@
+import {
+  ATTENTION_KINDS,
+  MAX_ATTENTION_ITEMS_PER_KIND,
+  type AttentionItem,
+  type Home,
+  type HomeSection,
+} from '@hearthline/contracts/home/schemas';
+import type { UserContext } from '../../infrastructure/context';
+import { getSchedulingHomeSection } from '../scheduling/home-section';
+
+/** Each loader returns only what the user's role allows. */
+const SECTION_LOADERS: ((context: UserContext) => Promise<HomeSection>)[] = [
+  getSchedulingHomeSection,
+];
+
+function rankAttentionItems(items: AttentionItem[]): AttentionItem[] {
+  return ATTENTION_KINDS.flatMap((kind) =>
+    items.filter((item) => item.kind === kind).slice(0, MAX_ATTENTION_ITEMS_PER_KIND),
+  );
+}
+
+export async function getHome(context: UserContext): Promise<Home> {
+  const figures: HomeSection = {};
+  const items: AttentionItem[] = [];
+  for (const loadSection of SECTION_LOADERS) {
+    const { attentionItems = [], ...sectionFigures } = await loadSection(context);
+    Object.assign(figures, sectionFigures);
+    items.push(...attentionItems);
+  }
+  return { ...figures, date: context.today, attentionItems: rankAttentionItems(items) };
+}

@@ -1,0 +1,119 @@
+import { getWeekStart } from '@hearthline/contracts/calendar';
+import { sql, type RawBuilder } from 'kysely';
+import type { AgencyContext } from '../../infrastructure/context';
+import { publishChange } from '../../infrastructure/realtime/changes';
+import { recordAuditEvent } from '../audit/service';
+import { lockAgencyShifts } from './shift-lock';
+
+/** An assigned shift without a clock-in is missed if it starts before this instant. */
+const missedVisitCutoff = sql`(
+  select latest_clock_at - make_interval(mins => missed_visit_minutes)
+  from clock_watermarks, agencies
+)`;
+
+/** Every shift of the given weeks, with its employee's minutes in that week up to its end. */
+function selectWeekShifts(weekStarts: string[]): RawBuilder<unknown> {
+  return sql`
+    select id, status, start_at, clock_in_at, clock_in_distance_feet,
+      sum(extract(epoch from coalesce(clock_out_at - clock_in_at, end_at - start_at)))
+        filter (where not cancelled)
+        over (partition by employee_id, week_start order by start_at, id) / 60 as week_minutes
+    from unnest(${weekStarts}::date[]) as week_start
+    join shifts on start_date >= week_start and start_date < week_start + 7
+  `;
+}
+
+/** One row per shift of `week_shifts` and exception type whose condition holds. */
+const selectConditions = sql`
+  select week_shifts.id as shift_id, rule.type::exception_type, rule.magnitude::integer
+  from week_shifts, agencies, lateral (
+    values
+      ('late_clock_in', clock_in_at > start_at + make_interval(mins => late_clock_in_minutes),
+        ceil(extract(epoch from clock_in_at - start_at) / 60)),
+      ('missed_visit', status = 'filled' and start_at < ${missedVisitCutoff}, null),
+      ('overtime', week_minutes > overtime_weekly_hours * 60,
+        ceil(week_minutes - overtime_weekly_hours * 60)),
+      ('gps_mismatch', clock_in_distance_feet > gps_mismatch_feet, clock_in_distance_feet)
+  ) as rule (type, holds, magnitude)
+  where rule.holds and status in ('filled', 'in_progress', 'completed')
+`;
+
+/**
+ * Raises and closes the exceptions of all shifts in the weeks that contain `startDates`; overtime
+ * makes a shift depend on the others of its week. Pass a moved shift's old and new date. An
+ * exception that a user resolved stays resolved. The caller holds `lockAgencyShifts`.
+ */
+export async function refreshExceptions(
+  context: AgencyContext,
+  startDates: Iterable<string>,
+): Promise<void> {
+  const weekStarts = [...new Set([...new Set(startDates)].map(getWeekStart))];
+  if (weekStarts.length === 0) return;
+
+  const { rows } = await sql<{ raisedCount: number; closedCount: number }>`
+    with week_shifts as materialized (${selectWeekShifts(weekStarts)}),
+    conditions as materialized (${selectConditions}),
+    raised as (
+      insert into shift_exceptions as existing (shift_id, type, magnitude, created_at)
+      select shift_id, type, magnitude, ${context.now} from conditions
+      on conflict (agency_id, shift_id, type) do update
+        set magnitude = excluded.magnitude, resolved_at = null
+        where existing.resolved_by is null
+          and (existing.resolved_at is not null or existing.magnitude <> excluded.magnitude)
+      returning id
+    ),
+    closed as (
+      update shift_exceptions set resolved_at = ${context.now}
+      where resolved_at is null and (shift_id, type) in (
+        select shift_id, type from week_shifts
+        join shift_exceptions on shift_id = week_shifts.id and resolved_at is null
+        except select shift_id, type from conditions
+      )
+      returning id
+    )
+    select (select count(*) from raised) as raised_count,
+      (select count(*) from closed) as closed_count
+  `.execute(context.database);
+
+  const { raisedCount = 0, closedCount = 0 } = rows[0] ?? {};
+  if (raisedCount + closedCount === 0) return;
+  await recordAuditEvent(context, {
+    action: 'update',
+    entity: 'exception',
+    details: { raisedCount, closedCount },
+  });
+  await publishChange(context, 'shifts');
+}
+
+/** Raises the missed visits that the clock watermark has passed, on any date. */
+export async function detectMissedVisits(context: AgencyContext): Promise<void> {
+  const { rows } = await sql<{ startDate: string }>`
+    select distinct start_date from shifts
+    where status = 'filled' and start_at < ${missedVisitCutoff}
+      and not exists (
+        select from shift_exceptions
+        where shift_id = shifts.id and type = 'missed_visit'
+          and (resolved_at is null or resolved_by is not null)
+      )
+  `.execute(context.database);
+  if (rows.length === 0) return;
+
+  await lockAgencyShifts(context);
+  await refreshExceptions(
+    context,
+    rows.map((row) => row.startDate),
+  );
+}
+
+/** Records the latest clock time of a sync or an import. Call it after writing the shifts. */
+export async function advanceClockWatermark(
+  context: AgencyContext,
+  latestClockAt: Date,
+): Promise<void> {
+  await sql`
+    insert into clock_watermarks as existing (latest_clock_at) values (${latestClockAt})
+    on conflict (agency_id) do update
+      set latest_clock_at = greatest(existing.latest_clock_at, excluded.latest_clock_at)
+  `.execute(context.database);
+  await detectMissedVisits(context);
+}

@@ -1,0 +1,17 @@
+import { insertRow } from './agencies';
+
+export function createEmployee(agency, { phone = '(512) 555-0142', ...overrides } = {}) {
+  return insertRow(agency, 'employees', ({ cipher }) => ({
+    name: 'Tanya Brooks',
+    discipline: 'CNA',
+    phone: cipher.encryptText(phone),
+    ...overrides,
+  }));
+}
+
+export function createClient(agency, { name = 'Harold Jennings', ...overrides } = {}) {
+  return insertRow(agency, 'clients', ({ cipher }) => ({
+    name: cipher.encryptText(name),
+    ...overrides,
+  }));
+}

@@ -1,0 +1,49 @@
+import { getZonedInstant } from '@hearthline/server/infrastructure/time-zones';
+import { addMinutes } from 'date-fns';
+import { getAgencyToday, insertRow } from './agencies';
+import { createClient, createEmployee } from './directory';
+
+/** Stores the facts that give `status`. Runs no exception detection. */
+export async function createShift(
+  agency,
+  {
+    status = 'filled',
+    date = getAgencyToday(agency),
+    startHour = 8,
+    endHour = 12,
+    minutesLate = 0,
+    clientName = undefined,
+    ...overrides
+  } = {},
+) {
+  const startAt = getZonedInstant(date, startHour * 60, agency.timezone);
+  const endAt = getZonedInstant(date, endHour * 60, agency.timezone);
+  const clientId = overrides.clientId ?? (await createClient(agency, { name: clientName })).id;
+  const employeeId =
+    status === 'open' ? null : (overrides.employeeId ?? (await createEmployee(agency)).id);
+  const hasClockOut = ['completed', 'processed'].includes(status);
+
+  return insertRow(agency, 'shifts', ({ now }) => ({
+    clientId,
+    employeeId,
+    startDate: date,
+    startAt,
+    endAt,
+    clockInAt: hasClockOut || status === 'in_progress' ? addMinutes(startAt, minutesLate) : null,
+    clockOutAt: hasClockOut ? endAt : null,
+    processedAt: status === 'processed' ? now : null,
+    cancelled: status === 'cancelled',
+    billRateCents: 13_600,
+    ...overrides,
+  }));
+}
+
+export function createShiftException(agency, shift, overrides = {}) {
+  return insertRow(agency, 'shiftExceptions', ({ now }) => ({
+    shiftId: shift.id,
+    type: 'late_clock_in',
+    magnitude: 22,
+    createdAt: now,
+    ...overrides,
+  }));
+}
