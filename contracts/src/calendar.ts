@@ -39,3 +39,10 @@ export function getMinuteOfDay(instant: string): number {
 export function countMinutesBetween(startInstant: string, endInstant: string): number {
   return Math.round((Date.parse(endInstant) - Date.parse(startInstant)) / 60_000);
 }
+
+/** Writes a timestamp as the API would: ISO 8601 with the given offset. */
+export function toOffsetInstant(timestamp: number, utcOffsetMinutes: number): string {
+  const wallClock = new Date(timestamp + utcOffsetMinutes * 60_000).toISOString().slice(0, 19);
+  const offset = new Date(Math.abs(utcOffsetMinutes) * 60_000).toISOString().slice(11, 16);
+  return `${wallClock}${utcOffsetMinutes < 0 ? '-' : '+'}${offset}`;
+}

@@ -9,6 +9,8 @@ create table employees (
   active boolean not null default true,
   -- Null for a person who was added in the app.
   synced_at timestamptz,
+  -- JSON: the source's values at the last import.
+  last_imported encrypted_value,
   primary key (agency_id, id),
   unique (agency_id, external_id)
 );
@@ -26,6 +28,8 @@ create table clients (
   location encrypted_value,
   -- Null for a person who was added in the app.
   synced_at timestamptz,
+  -- JSON: the source's values at the last import.
+  last_imported encrypted_value,
   primary key (agency_id, id),
   unique (agency_id, external_id)
 );

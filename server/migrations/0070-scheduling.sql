@@ -29,6 +29,8 @@ create table shifts (
   bill_rate_cents integer,
   cancelled boolean not null default false,
   processed_at timestamptz,
+  -- JSON: the source's values at the last import.
+  last_imported encrypted_value,
   status shift_status not null generated always as (
     case
       when cancelled then 'cancelled'::shift_status

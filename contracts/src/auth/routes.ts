@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emptyResponseSchema, idSchema } from '../fields';
 import { defineRoute } from '../routes';
 import {
-  accountSchema,
+  currentAccountSchema,
   challengeAnswerSchema,
   challengeSchema,
   loginBodySchema,
@@ -62,7 +62,7 @@ export const authRoutes = {
     summary: 'Get the current user and agency; also serves as the session heartbeat',
     permission: 'account.use',
     resources: ['account', 'users', 'agency'],
-    response: accountSchema,
+    response: currentAccountSchema,
   }),
   logOut: defineRoute({
     method: 'POST',

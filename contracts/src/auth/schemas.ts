@@ -49,5 +49,12 @@ export type SessionUser = z.infer<typeof sessionUserSchema>;
 export const accountSchema = z.object({ user: sessionUserSchema, agency: agencySchema });
 export type Account = z.infer<typeof accountSchema>;
 
-export const sessionSchema = accountSchema.extend({ token: z.string() });
+export const currentAccountSchema = accountSchema.extend({
+  utcOffsetMinutes: z
+    .number()
+    .describe("The agency's offset now; the phone does no time zone math"),
+});
+export type CurrentAccount = z.infer<typeof currentAccountSchema>;
+
+export const sessionSchema = currentAccountSchema.extend({ token: z.string() });
 export type Session = z.infer<typeof sessionSchema>;

@@ -15,3 +15,38 @@ export function computeFillFigures(statusCounts: Record<ShiftStatus, number>): F
   const fillRate = shiftCount === 0 ? null : Math.round((staffedShiftCount * 100) / shiftCount);
   return { shiftCount, staffedShiftCount, fillRate };
 }
+
+const HOUR_MS = 3_600_000;
+const MAX_SHIFT_DAYS = 7;
+
+/** Allows for a source whose clock runs slightly ahead of the server's. */
+const CLOCK_SKEW_TOLERANCE_MS = 60_000;
+
+/** The amount for a whole shift, rounded once. */
+export function computeBillRateCents(hourlyRateCents: number, durationMs: number): number {
+  return Math.round((hourlyRateCents * durationMs) / HOUR_MS);
+}
+
+/** Times are milliseconds since the epoch. */
+export interface ShiftTimes {
+  startAt: number;
+  endAt: number;
+  clockInAt: number | null;
+  clockOutAt: number | null;
+}
+
+/** The reason why a shift cannot have these times, if there is one. */
+export function findShiftTimeError(
+  { startAt, endAt, clockInAt, clockOutAt }: ShiftTimes,
+  now: number,
+): string | undefined {
+  if (endAt <= startAt) return 'The end must be after the start';
+  if (endAt - startAt > MAX_SHIFT_DAYS * 24 * HOUR_MS)
+    return `A shift can’t be longer than ${MAX_SHIFT_DAYS} days`;
+  if (clockInAt === null)
+    return clockOutAt === null ? undefined : 'There is a clock-out but no clock-in';
+  if (clockOutAt !== null && clockOutAt < clockInAt) return 'The clock-out is before the clock-in';
+  if ((clockOutAt ?? clockInAt) > now + CLOCK_SKEW_TOLERANCE_MS)
+    return 'A clock time is in the future';
+  return undefined;
+}

@@ -1,4 +1,5 @@
-import type { Account } from '@hearthline/contracts/auth/schemas';
+import { tzOffset } from '@date-fns/tz';
+import type { Account, CurrentAccount } from '@hearthline/contracts/auth/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AgencyScope } from '../../infrastructure/context';
 import type { Dependencies } from '../../infrastructure/dependencies';
@@ -55,4 +56,8 @@ export function createAccountScope(
   { user, agency }: Account,
 ): AgencyScope {
   return { dependencies, agency, actor: { type: 'user', user } };
+}
+
+export function toCurrentAccount({ user, agency }: Account): CurrentAccount {
+  return { user, agency, utcOffsetMinutes: tzOffset(agency.timezone, new Date()) };
 }

@@ -6,6 +6,7 @@ import {
   handleRouteWithoutTransaction,
 } from '../../infrastructure/http/route-handlers';
 import type { ServerModule } from '../../infrastructure/server-module';
+import { toCurrentAccount } from './accounts';
 import { answerChallenge, resendCode } from './challenges';
 import { logIn } from './login';
 import { setPasswordWithToken } from './password-setup';
@@ -29,7 +30,7 @@ export const authModule: ServerModule = {
     handlePublicRoute(authRoutes.verifySecondFactor, (dependencies, { body, request }) =>
       answerChallenge(dependencies, body, { isEnrollment: false, ipAddress: request.ip }),
     ),
-    handleRouteWithoutTransaction(authRoutes.getAccount, ({ user, agency }) => ({ user, agency })),
+    handleRouteWithoutTransaction(authRoutes.getAccount, toCurrentAccount),
     handleRoute(authRoutes.logOut, async (context) => {
       await endCurrentSession(context);
       return {};

@@ -4,6 +4,7 @@ import type { AgencyContext, UserContext } from '../../infrastructure/context';
 import { generateToken, hashToken } from '../../infrastructure/encryption/tokens';
 import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../audit/service';
+import { toCurrentAccount } from './accounts';
 
 export const SESSION_IDLE_TIMEOUT_MINUTES = 20;
 export const SESSION_LIFETIME_HOURS = 12;
@@ -21,7 +22,7 @@ export async function startSession(context: AgencyContext, account: Account): Pr
     .returning('id')
     .executeTakeFirstOrThrow();
   await recordAuditEvent(context, { action: 'sign_in', entity: 'session', entityId: session.id });
-  return { token, ...account };
+  return { token, ...toCurrentAccount(account) };
 }
 
 export async function endCurrentSession(context: UserContext): Promise<void> {

@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import { normalizeText } from '@hearthline/contracts/search';
+import type { ImportOptions, RowError } from '@hearthline/contracts/sync/schemas';
+import {
+  countOutcomes,
+  getChangedFields,
+  type ImportPlan,
+  type RowOutcome,
+} from '../../infrastructure/imports/plans';
+import {
+  convertRows,
+  InvalidRowError,
+  quoteValue,
+  type SourceRow,
+} from '../../infrastructure/imports/rows';
+import { normalizeExternalId, PersonIndex, type IndexedPerson } from './person-index';
+
+interface PersonFields {
+  name: string;
+  active: boolean;
+}
+
+export type IncomingPerson<Fields> = Partial<Fields> & { externalId?: string | null; name: string };
+
+export type StoredPerson<Fields> = Fields &
+  IndexedPerson & {
+    /** False for a person who was added in the app. */
+    isSynced: boolean;
+    /** `wasAbsent` marks a person who was deactivated for missing from a file. */
+    lastImported: Partial<Fields> & { wasAbsent?: boolean };
+  };
+
+/** What differs between the employee and the client import. */
+interface PersonStore<Fields> {
+  personType: 'employee' | 'client';
+  people: StoredPerson<Fields>[];
+  defaultFields: Fields;
+  savePeople(people: StoredPerson<Fields>[]): Promise<void>;
+}
+
+function matchPerson<Fields>(
+  index: PersonIndex<StoredPerson<Fields>>,
+  { externalId, name }: IncomingPerson<Fields>,
+): StoredPerson<Fields> | undefined {
+  if (!externalId) return index.findByName(name);
+
+  // An unknown id still belongs to a namesake who was imported without one, or with another spelling of it.
+  const namesakes = index
+    .listByName(name)
+    .filter((person) =>
+      person.externalId
+        ? normalizeExternalId(person.externalId) === normalizeExternalId(externalId)
+        : person.isSynced,
+    );
+  return index.findByExternalId(externalId) ?? (namesakes.length === 1 ? namesakes[0] : undefined);
+}
+
+function mergePerson<Fields extends PersonFields>(
+  stored: StoredPerson<Fields>,
+  { externalId, ...incomingFields }: IncomingPerson<Fields>,
+): { person: StoredPerson<Fields>; outcome: RowOutcome } {
+  const { wasAbsent, ...lastImported } = stored.lastImported;
+  const active = incomingFields.active ?? (wasAbsent ? true : undefined);
+  const changedFields = getChangedFields(
+    lastImported as Partial<Fields>,
+    { ...incomingFields, active } as Partial<Fields>,
+  );
+  const person = {
+    ...stored,
+    ...changedFields,
+    externalId: stored.externalId ?? externalId ?? null,
+    lastImported: { ...lastImported, ...changedFields },
+  };
+  const isChanged =
+    Object.keys(changedFields).length > 0 || person.externalId !== stored.externalId;
+  return { person, outcome: isChanged ? 'updated' : 'unchanged' };
+}
+
+function markAbsent<Fields extends PersonFields>(
+  person: StoredPerson<Fields>,
+): StoredPerson<Fields> {
+  return {
+    ...person,
+    active: false,
+    lastImported: { ...person.lastImported, active: false, wasAbsent: true },
+  };
+}
+
+export async function planPersonImport<Fields extends PersonFields>(
+  store: PersonStore<Fields>,
+  rows: SourceRow<IncomingPerson<Fields>>[],
+  options: ImportOptions,
+): Promise<ImportPlan> {
+  const index = new PersonIndex(store.personType, store.people);
+  const seenKeys = new Set<string>();
+  const errors: RowError[] = [];
+
+  const changeRows = await convertRows(rows, errors, (incoming) => {
+    const stored = matchPerson(index, incoming);
+    const key = stored?.id ?? incoming.externalId ?? normalizeText(incoming.name);
+    if (seenKeys.has(key)) {
+      throw new InvalidRowError(
+        `${quoteValue(incoming.externalId ?? incoming.name)} is listed more than once. The first entry is used.`,
+      );
+    }
+    seenKeys.add(key);
+    if (stored) return mergePerson(stored, incoming);
+
+    const emptyPerson = {
+      ...store.defaultFields,
+      id: randomUUID(),
+      externalId: null,
+      isSynced: true,
+      lastImported: store.defaultFields,
+    };
+    return { ...mergePerson<Fields>(emptyPerson, incoming), outcome: 'created' as const };
+  });
+
+  const changes = changeRows.map((row) => row.values);
+  const absentPeople = store.people.filter(
+    (person) => person.isSynced && person.active && !seenKeys.has(person.id),
+  );
+  return {
+    counts: countOutcomes(changes),
+    errors,
+    absentCount: absentPeople.length,
+    // Unchanged people are saved too, for their sync time.
+    apply: () =>
+      store.savePeople([
+        ...changes.map(({ person }) => person),
+        ...(options.removeAbsent ? absentPeople.map(markAbsent) : []),
+      ]),
+  };
+}

@@ -1,0 +1,24 @@
+import { IMPORT_KIND_DEFINITIONS } from '@hearthline/contracts/sync/kinds';
+import type { ImportOptions } from '@hearthline/contracts/sync/schemas';
+import type { AgencyContext } from '../../infrastructure/context';
+import type { ImportPlan } from '../../infrastructure/imports/plans';
+import { publishChange } from '../../infrastructure/realtime/changes';
+import { recordAuditEvent } from '../audit/service';
+import type { Importer } from './importer';
+
+/** Writes a plan, with one audit event and one change event per resource. */
+export async function applyPlan(
+  context: AgencyContext,
+  importer: Importer<unknown>,
+  plan: ImportPlan,
+  options: ImportOptions,
+): Promise<void> {
+  await plan.apply();
+  await recordAuditEvent(context, {
+    action: 'import',
+    entity: importer.auditEntity,
+    details: { ...plan.counts, ...options },
+  });
+  for (const resource of IMPORT_KIND_DEFINITIONS[importer.kind].resources)
+    await publishChange(context, resource);
+}
