@@ -81,3 +81,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatEmployeeName(name: string, discipline: string | null): string {
   return discipline ? `${name}, ${discipline}` : name;
 }
+
+export function formatFileSize(byteCount: number): string {
+  const kilobytes = Math.ceil(byteCount / 1024);
+  return kilobytes < 1024 ? `${kilobytes} KB` : `${(kilobytes / 1024).toFixed(1)} MB`;
+}

@@ -1,4 +1,8 @@
+import { runAgencyTransaction } from '@hearthline/server/infrastructure/database/transactions';
+import { createAccountScope, findActiveAccount } from '@hearthline/server/modules/auth/accounts';
 import { issueSetupToken } from '@hearthline/server/modules/auth/password-setup';
+import { startSession } from '@hearthline/server/modules/auth/sessions';
+import { sql } from 'kysely';
 import { createApiClient } from '../support/api-client';
 import { TEST_PASSWORD } from '../support/test-password';
 import { getTestServer } from '../support/test-server';
@@ -15,4 +19,13 @@ export async function createChallengeAnswer({ email }) {
 
 export function createSetupToken(agency, user) {
   return runInAgency(agency, (context) => issueSetupToken(context, user.id));
+}
+
+/** What a completed sign-in returns. */
+export async function createSession(user) {
+  const { dependencies } = getTestServer();
+  const account = await findActiveAccount(dependencies, sql`users.id = ${user.id}`);
+  return runAgencyTransaction(createAccountScope(dependencies, account), (context) =>
+    startSession(context, account),
+  );
 }

@@ -30,3 +30,13 @@ export function describeException(exception: ExceptionSummary): string {
       return `Clocked in ${formatDistance(magnitude)} away`;
   }
 }
+
+export function formatFillRate(fillRate: number | null): string {
+  return fillRate === null ? '—' : `${fillRate}%`;
+}
+
+export function describeStaffing(staffedShiftCount: number, shiftCount: number): string {
+  return shiftCount === 0
+    ? 'No shifts'
+    : `${formatNumber(staffedShiftCount)} of ${formatNumber(shiftCount)} staffed`;
+}

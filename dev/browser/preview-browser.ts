@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
+import type { AddressInfo } from 'node:net';
+import type { Session } from '@hearthline/contracts/auth/schemas';
+import { chromium, type Browser, type Page } from 'playwright-core';
+import sirv from 'sirv';
+import which from 'which';
+import { PREVIEW_OUTPUT_DIRECTORY } from './preview-build';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const ACTION_TIMEOUT_MS = 30_000;
+
+const FONT_PATH = createRequire(import.meta.url).resolve(
+  '@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2',
+);
+
+export interface PreviewBrowser {
+  browser: Browser;
+  /** A blank page with storage of its own, like another phone. `page.goto('/')` opens the app. */
+  createPage(session?: Session): Promise<Page>;
+  close(): Promise<void>;
+}
+
+function findChromium(): string {
+  const path =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!path) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
+  return path;
+}
+
+/** Inter stands in for the phone's system font, under a name in react-native-web's font stack. */
+function createFontScript(): string {
+  const source = `url(data:font/woff2;base64,${readFileSync(FONT_PATH, 'base64')})`;
+  return `document.fonts.add(new FontFace('Roboto', '${source}', { weight: '100 900' }))`;
+}
+
+/** Serves the built preview on loopback and opens it in Chromium. */
+export async function launchPreviewBrowser(apiUrl: string): Promise<PreviewBrowser> {
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
+  const staticServer = createServer(
+    sirv(PREVIEW_OUTPUT_DIRECTORY, { single: true, dotfiles: true }),
+  );
+  await once(staticServer.listen(0, '127.0.0.1'), 'listening');
+  const origin = `http://127.0.0.1:${(staticServer.address() as AddressInfo).port}`;
+
+  return {
+    browser,
+    async createPage(session): Promise<Page> {
+      const localStorage = [{ name: 'apiUrl', value: apiUrl }];
+      if (session) localStorage.push({ name: 'secure:session', value: JSON.stringify(session) });
+      const page = await browser.newPage({
+        baseURL: origin,
+        viewport: { width: 390, height: 844 },
+        deviceScaleFactor: 2,
+        reducedMotion: 'reduce',
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+      });
+      page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+      await page.addInitScript(createFontScript());
+      return page;
+    },
+    async close(): Promise<void> {
+      await browser.close();
+      staticServer.close();
+    },
+  };
+}

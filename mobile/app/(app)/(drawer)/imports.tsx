@@ -1,0 +1,1 @@
+export { ImportListScreen as default } from '../../../src/screens/sync/ImportListScreen';

@@ -1,0 +1,1 @@
+export { ShiftListScreen as default } from '../../../src/screens/scheduling/ShiftListScreen';

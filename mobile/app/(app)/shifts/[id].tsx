@@ -1,0 +1,1 @@
+export { ShiftDetailScreen as default } from '../../../src/screens/scheduling/ShiftDetailScreen';

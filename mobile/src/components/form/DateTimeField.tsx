@@ -1,0 +1,89 @@
+import { formatDate, formatMinuteOfDay } from '@hearthline/contracts/format';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useAgencyToday } from '../../context/account';
+import { useAdapters } from '../../context/environment';
+import { Touchable } from '../../design-system/Touchable';
+import { FieldFrame, ValueBox, type FieldFrameProps } from './FieldFrame';
+import type { FieldBinding } from './use-app-form';
+
+const DEFAULT_TIME = '09:00';
+
+const MODES = {
+  date: {
+    icon: 'calendar-blank-outline',
+    placeholder: 'Choose date',
+    formatValue: (date: string) => formatDate(date),
+  },
+  time: {
+    icon: 'clock-outline',
+    placeholder: 'Choose time',
+    formatValue: (time: string) =>
+      formatMinuteOfDay(Number(time.slice(0, 2)) * 60 + Number(time.slice(3))),
+  },
+} as const;
+
+interface DateTimeInputProps extends FieldFrameProps {
+  mode: keyof typeof MODES;
+  /** `YYYY-MM-DD` or `HH:mm`, in the agency's wall-clock time. */
+  value: string | null | undefined;
+  onChange(value: string): void;
+}
+
+export function DateTimeInput({ mode, value, onChange, ...frame }: DateTimeInputProps): ReactNode {
+  const { DateTimePicker } = useAdapters();
+  const today = useAgencyToday();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { icon, placeholder, formatValue } = MODES[mode];
+  const text = value ? formatValue(value) : undefined;
+
+  return (
+    <FieldFrame {...frame}>
+      <Touchable
+        label={`${frame.label}: ${text ?? placeholder}`}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsPickerOpen(true);
+        }}
+      >
+        <ValueBox
+          text={text}
+          placeholder={placeholder}
+          icon={icon}
+          hasError={Boolean(frame.error)}
+        />
+      </Touchable>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode={mode}
+          title={frame.label}
+          value={value || (mode === 'date' ? today : DEFAULT_TIME)}
+          onDismiss={() => setIsPickerOpen(false)}
+          onSelect={(selected) => {
+            setIsPickerOpen(false);
+            onChange(selected);
+          }}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+type DateTimeFieldProps = Pick<DateTimeInputProps, 'label' | 'hint' | 'mode'>;
+
+export function DateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: DateTimeFieldProps & FieldBinding<Values, Output>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateTimeInput
+      {...props}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StateMessage } from '../../components/shared/StateMessage';
+import { useSession } from '../../context/session';
+
+export function NotFoundScreen(): ReactNode {
+  const { session } = useSession();
+  return (
+    <StateMessage
+      icon="link-variant-off"
+      hue="slate"
+      title="This link doesn’t work"
+      hint="It may be incomplete or out of date."
+      action={{
+        label: 'Open Hearthline',
+        onPress: () => router.replace(session ? '/' : '/sign-in'),
+      }}
+    />
+  );
+}

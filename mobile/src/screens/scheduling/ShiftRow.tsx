@@ -1,0 +1,53 @@
+import { countMinutesBetween } from '@hearthline/contracts/calendar';
+import { formatDuration, formatEmployeeName, formatTime } from '@hearthline/contracts/format';
+import { describeException, SHIFT_STATUS_LABELS } from '@hearthline/contracts/scheduling/labels';
+import type { Shift } from '@hearthline/contracts/scheduling/schemas';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { RecordRow } from '../../components/shared/RecordRow';
+import { AppText } from '../../design-system/AppText';
+import { Column } from '../../design-system/layout';
+import { STATUS_HUES } from '../../design-system/status-hues';
+
+const TIME_COLUMN_WIDTH = 62;
+
+function describeShift({
+  openExceptions: [exception, ...otherExceptions],
+  employeeName,
+  employeeDiscipline,
+}: Shift): string {
+  if (exception)
+    return (
+      describeException(exception) +
+      (otherExceptions.length > 0 ? ` +${otherExceptions.length}` : '')
+    );
+  return employeeName ? formatEmployeeName(employeeName, employeeDiscipline) : 'Unassigned';
+}
+
+export const ShiftRow = memo(function ShiftRow({ shift }: { shift: Shift }): ReactNode {
+  const [exception] = shift.openExceptions;
+  const exceptionHue = exception && STATUS_HUES[exception.type];
+  const startTime = formatTime(shift.start);
+  const duration = formatDuration(countMinutesBetween(shift.start, shift.end));
+  return (
+    <RecordRow
+      leading={
+        <Column gap="xs" style={{ minWidth: TIME_COLUMN_WIDTH }}>
+          <AppText variant="label" tabular>
+            {startTime}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {duration}
+          </AppText>
+        </Column>
+      }
+      title={shift.clientName}
+      subtitle={describeShift(shift)}
+      subtitleColor={exceptionHue}
+      accessibilityDetail={`${startTime}, ${duration}`}
+      tag={{ label: SHIFT_STATUS_LABELS[shift.status], hue: STATUS_HUES[shift.status] }}
+      edgeHue={shift.status === 'open' ? STATUS_HUES.open : exceptionHue}
+      onPress={() => router.push(`/shifts/${shift.id}`)}
+    />
+  );
+});

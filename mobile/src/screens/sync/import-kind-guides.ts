@@ -1,0 +1,39 @@
+import type { ImportKind } from '@hearthline/contracts/sync/kinds';
+import type { IconName } from '../../design-system/Icon';
+
+interface ImportKindGuide {
+  icon: IconName;
+  summary: string;
+  requiredColumns: string;
+  optionalColumns: string;
+  /** What `removeAbsent` does, as a verb. */
+  removeAbsentVerb?: string;
+  /** Offered after the import, while the agency is being set up. */
+  nextKind?: ImportKind;
+}
+
+export const IMPORT_KIND_GUIDES: Record<ImportKind, ImportKindGuide> = {
+  employees: {
+    icon: 'account-group-outline',
+    summary: 'Your caregiver and nurse roster',
+    requiredColumns: 'Name and discipline',
+    optionalColumns: 'ID, phone, email and status',
+    removeAbsentVerb: 'Deactivate',
+    nextKind: 'clients',
+  },
+  clients: {
+    icon: 'account-heart-outline',
+    summary: 'The people you care for',
+    requiredColumns: 'Name',
+    optionalColumns: 'ID, status and home coordinates',
+    removeAbsentVerb: 'Discharge',
+    nextKind: 'shifts',
+  },
+  shifts: {
+    icon: 'calendar-clock-outline',
+    summary: 'Visits and clock times',
+    requiredColumns: 'Client, date, start and end',
+    optionalColumns: 'Shift ID, employee, clock times, rate, payer and cancellations',
+    removeAbsentVerb: 'Cancel',
+  },
+};
