@@ -46,17 +46,18 @@ export async function fillField(label, text) {
 }
 
 /** Opens the drawer. Only a native animation unhides its items, so the query includes hidden ones. */
-async function findDrawerItems(name?) {
+async function findDrawerItems() {
   await pressButton('Open menu');
-  return screen.findAllByRole('menuitem', { name, includeHiddenElements: true });
+  return screen.findAllByRole('menuitem', { includeHiddenElements: true });
 }
 
 export async function listDrawerLabels() {
   return (await findDrawerItems()).map((item) => item.props.accessibilityLabel);
 }
 
-export async function openFromDrawer(name) {
-  fireEvent.press((await findDrawerItems(name))[0]);
+export async function openFromDrawer(label) {
+  const items = await findDrawerItems();
+  fireEvent.press(items.find((item) => item.props.accessibilityLabel.startsWith(label)));
 }
 
 export async function submitPassword(email, password = TEST_PASSWORD) {
