@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { rename, rm } from 'node:fs/promises';
 import { userInfo } from 'node:os';
+import { fileURLToPath } from 'node:url';
 import { createPool } from '@hearthline/server/infrastructure/database/connection';
 import { migrateDatabase } from '@hearthline/server/infrastructure/database/migrate';
 import { createLogger } from '@hearthline/server/infrastructure/logger';
@@ -16,6 +18,11 @@ export function getDatabaseUrl(databaseName: string): string {
   const url = getServerUrl();
   url.pathname = `/${databaseName}`;
   return url.href;
+}
+
+/** The uploads that belong to a database. */
+export function getFileStorageDirectory(databaseName: string): string {
+  return fileURLToPath(new URL(`../.cache/files/${databaseName}`, import.meta.url));
 }
 
 async function queryServer(text: string, values: string[] = []): Promise<pg.QueryResult> {
@@ -66,4 +73,13 @@ export async function createTemplateDatabase(): Promise<string> {
 
 export async function dropDatabase(databaseName: string): Promise<void> {
   await queryServer(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+  await rm(getFileStorageDirectory(databaseName), { recursive: true, force: true });
+}
+
+export async function renameDatabase(oldName: string, newName: string): Promise<void> {
+  await dropDatabase(newName);
+  await rename(getFileStorageDirectory(oldName), getFileStorageDirectory(newName));
+  await queryServer(
+    `alter database ${pg.escapeIdentifier(oldName)} rename to ${pg.escapeIdentifier(newName)}`,
+  );
 }

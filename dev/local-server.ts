@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import cors from '@fastify/cors';
 import {
@@ -7,9 +8,10 @@ import {
   type Dependencies,
   type DependencyOptions,
 } from '@hearthline/server/infrastructure/dependencies';
+import { createNoteScorer } from '@hearthline/server/modules/clinical/scoring/create-note-scorer';
 import { buildServer, prepareDatabase, startJobs } from '@hearthline/server/server';
 import { pino } from 'pino';
-import { getDatabaseUrl } from './databases';
+import { getDatabaseUrl, getFileStorageDirectory } from './databases';
 import { startSmtpInbox, type ReceivedMail, type SmtpInbox } from './inbox/smtp-inbox';
 
 /** Public by design: it encrypts invented data only. */
@@ -38,6 +40,8 @@ export interface LocalServer {
 /** The real server with local stand-ins handed in. Development, tests and screenshots use it. */
 export async function startLocalServer(options: LocalServerOptions): Promise<LocalServer> {
   const { databaseName, host = '127.0.0.1', port = 0 } = options;
+  const fileStorageDirectory = getFileStorageDirectory(databaseName);
+  await mkdir(fileStorageDirectory, { recursive: true });
   const inbox = await startSmtpInbox({ onMail: options.onMail });
   const dependencies = createDependencies({
     logger: pino({ level: 'error' }),
@@ -46,6 +50,8 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     smtpUrl: inbox.url,
     mailFrom: 'Hearthline <no-reply@hearthline.example>',
     workerScriptUrl: new URL('./worker.js', import.meta.url),
+    noteScorer: createNoteScorer({}),
+    fileStorageDirectory,
     ...options.overrides,
   });
   await prepareDatabase(dependencies);

@@ -2,7 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { ROLE_LABELS } from '@hearthline/contracts/permissions';
 import { SettingsError } from '@hearthline/server/settings';
-import { createNamedDatabase, dropDatabase, hasDatabase } from './databases';
+import { createNamedDatabase, dropDatabase, hasDatabase, renameDatabase } from './databases';
 import { DEMO_PASSWORD, TEST_LOGINS } from './demo/logins';
 import { syncDemoSchedule } from './demo/scheduling-system';
 import { seedDemoData } from './demo/seed';
@@ -50,8 +50,7 @@ async function createDemoDatabase(): Promise<void> {
   await createNamedDatabase(databaseName);
   const server = await startLocalServer({ databaseName, runsJobs: false });
   await seedDemoData(server.dependencies).finally(() => server.close());
-  await createNamedDatabase(DATABASE_NAME, databaseName);
-  await dropDatabase(databaseName);
+  await renameDatabase(databaseName, DATABASE_NAME);
 }
 
 async function startDevelopment(): Promise<void> {

@@ -1,11 +1,9 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { getDatabaseUrl } from './databases';
+import { getDatabaseUrl, getFileStorageDirectory } from './databases';
 import { LOCAL_ENCRYPTION_KEY } from './local-server';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../server/', import.meta.url));
@@ -33,7 +31,7 @@ export function createProductionEnvironment(
     SMTP_URL: urls.smtpUrl,
     MAIL_FROM: 'no-reply@hearthline.example',
     PUSH_GATEWAY_URL: urls.pushGatewayUrl,
-    FILE_STORAGE_DIRECTORY: join(tmpdir(), databaseName),
+    FILE_STORAGE_DIRECTORY: getFileStorageDirectory(databaseName),
     PORT: '0',
   };
 }

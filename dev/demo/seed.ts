@@ -1,6 +1,14 @@
 import { runAgencyTransaction } from '@hearthline/server/infrastructure/database/transactions';
 import type { Dependencies } from '@hearthline/server/infrastructure/dependencies';
 import { insertAgency } from '@hearthline/server/modules/agencies/service';
+import { seedAccounts } from './accounts';
+import { seedCredentials } from './credentials';
+import { seedStaffing } from './staffing';
+import { seedMessaging } from './messaging';
+import { seedClinical } from './clinical';
+import { seedFinance } from './finance';
+import { seedCompliance } from './compliance';
+import { seedNotifications } from './notifications';
 import { DEMO_AGENCY, EMPTY_AGENCY } from './logins';
 import { syncDemoSchedule } from './scheduling-system';
 import { seedShiftHistory } from './shift-history';
@@ -16,4 +24,12 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await dependencies.pool.query('analyze');
   await seedUsers(dependencies);
   await seedShiftHistory(dependencies);
+  await seedAccounts(dependencies);
+  await seedCredentials(dependencies);
+  await seedStaffing(dependencies);
+  await seedMessaging(dependencies);
+  await seedClinical(dependencies);
+  await seedFinance(dependencies);
+  await seedCompliance(dependencies);
+  await seedNotifications(dependencies);
 }

@@ -1,7 +1,18 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
 import { createDependencies, type Dependencies } from './infrastructure/dependencies';
+import { createNoteScorer } from './modules/clinical/scoring/create-note-scorer';
 import { prepareDatabase } from './server';
 import { SettingsError, type Settings } from './settings';
+
+async function prepareFileStorage(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.W_OK);
+  } catch {
+    throw new SettingsError(`FILE_STORAGE_DIRECTORY is not a writable directory: ${directory}`);
+  }
+}
 
 /** Connects to the services that `settings` name, and migrates the database. */
 export async function openProductionDependencies(
@@ -15,7 +26,11 @@ export async function openProductionDependencies(
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     workerScriptUrl: new URL('./worker.js', import.meta.url),
+    noteScorer: createNoteScorer(settings),
+    fileStorageDirectory: settings.FILE_STORAGE_DIRECTORY,
   });
+
+  await prepareFileStorage(settings.FILE_STORAGE_DIRECTORY);
 
   await dependencies.pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
     throw new SettingsError(`DATABASE_URL cannot be opened: ${error.message || error.code}`);

@@ -36,6 +36,9 @@ const settingsSchema = z
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     TRUSTED_PROXY: z.string().optional(),
+    NOTE_MODEL_URL: secureUrlSchema.optional(),
+    NOTE_MODEL_NAME: z.string().optional(),
+    NOTE_MODEL_API_KEY: z.string().optional(),
   })
   .refine((settings) => !settings.TLS_CERT_FILE === !settings.TLS_KEY_FILE, {
     path: ['TLS_CERT_FILE'],

@@ -1,7 +1,18 @@
 import { z } from 'zod';
 
 /** Most urgent first; Home ranks its "Needs attention" list in this order. */
-export const ATTENTION_KINDS = ['missed_visit', 'open_shift', 'shift_exception'] as const;
+export const ATTENTION_KINDS = [
+  'stat_message',
+  'high_alert',
+  'missed_visit',
+  'open_shift',
+  'expired_credential',
+  'overdue_obligation',
+  'shift_exception',
+  'low_note_score',
+  'expiring_credential',
+  'pending_credential',
+] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 
 export const MAX_ATTENTION_ITEMS_PER_KIND = 2;
@@ -31,6 +42,20 @@ export const homeSchema = z.object({
   staffedShiftCount: z.number().optional(),
   fillRate: z.number().nullable().optional(),
   openShiftCount: z.number().optional(),
+  queuedShiftCount: z.number().optional(),
+  unreadStatCount: z.number().optional(),
+  unreadMessageCount: z.number().optional(),
+  complianceScore: z.number().optional(),
+  dueObligationCount: z.number().optional().describe('The obligations that the score counts'),
+  overdueObligationCount: z.number().optional(),
+  expiringCredentialCount: z.number().optional(),
+  expiredCredentialCount: z.number().optional(),
+  highAlertCount: z.number().optional(),
+  unreviewedNoteCount: z
+    .number()
+    .optional()
+    .describe('Unreviewed notes that scored below 70 or failed'),
+  unreadNotificationCount: z.number().optional(),
 });
 export type Home = z.infer<typeof homeSchema>;
 

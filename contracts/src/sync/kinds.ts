@@ -1,7 +1,15 @@
 import type { Permission } from '../permissions';
 import type { Resource } from '../realtime';
 
-export const IMPORT_KINDS = ['employees', 'clients', 'shifts'] as const;
+export const IMPORT_KINDS = [
+  'employees',
+  'clients',
+  'shifts',
+  'availability',
+  'credentials',
+  'notes',
+  'revenue',
+] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 interface ImportKindDefinition {
@@ -30,5 +38,29 @@ export const IMPORT_KIND_DEFINITIONS: Record<ImportKind, ImportKindDefinition> =
     recordName: 'shift',
     permission: 'shifts.manage',
     resources: ['shifts'],
+  },
+  availability: {
+    label: 'Availability',
+    recordName: 'availability block',
+    permission: 'shifts.manage',
+    resources: ['availability'],
+  },
+  credentials: {
+    label: 'Credentials',
+    recordName: 'credential',
+    permission: 'credentials.manage',
+    resources: ['credentials'],
+  },
+  notes: {
+    label: 'Notes',
+    recordName: 'note',
+    permission: 'clinical.manage',
+    resources: ['notes', 'clinicalAlerts'],
+  },
+  revenue: {
+    label: 'Revenue',
+    recordName: 'revenue line',
+    permission: 'pnl.manage',
+    resources: ['revenue'],
   },
 };

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { createDatabase, createPool, type Database } from './database/connection';
 import { Cipher } from './encryption/cipher';
 import { createMailer, type Mailer } from './mail';
+import type { NoteScorer } from './note-scorer';
 import { createWorkerPool, type WorkerPool } from './worker-pool';
 
 /** Everything outside the process's own logic. Each entry point builds these and passes them in. */
@@ -13,6 +14,8 @@ export interface Dependencies {
   cipher: Cipher;
   mailer: Mailer;
   workerPool: WorkerPool;
+  noteScorer: NoteScorer;
+  fileStorageDirectory: string;
 }
 
 export interface DependencyOptions {
@@ -22,6 +25,8 @@ export interface DependencyOptions {
   smtpUrl: string;
   mailFrom: string;
   workerScriptUrl: URL;
+  noteScorer: NoteScorer;
+  fileStorageDirectory: string;
 }
 
 export function createDependencies(options: DependencyOptions): Dependencies {
@@ -33,6 +38,8 @@ export function createDependencies(options: DependencyOptions): Dependencies {
     cipher: new Cipher(options.encryptionKeys),
     mailer: createMailer(options.smtpUrl, options.mailFrom, options.logger),
     workerPool: createWorkerPool(options.workerScriptUrl),
+    noteScorer: options.noteScorer,
+    fileStorageDirectory: options.fileStorageDirectory,
   };
 }
 

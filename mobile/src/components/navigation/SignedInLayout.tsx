@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { AccountContext } from '../../context/account';
+import { MessagingProvider } from '../../context/messaging';
 import { useSession } from '../../context/session';
 import { SocketProvider } from '../../context/socket';
 import { useApiQuery } from '../../hooks/api';
@@ -19,10 +20,12 @@ function SessionScreens({ session }: { session: Session }): ReactNode {
   return (
     <AccountContext value={account}>
       <SocketProvider token={session.token}>
-        {/* Sheets render at the nearest host, so this one gives them the contexts above. */}
-        <Portal.Host>
-          <Stack screenOptions={{ headerShown: false }} />
-        </Portal.Host>
+        <MessagingProvider>
+          {/* Sheets render at the nearest host, so this one gives them the contexts above. */}
+          <Portal.Host>
+            <Stack screenOptions={{ headerShown: false }} />
+          </Portal.Host>
+        </MessagingProvider>
       </SocketProvider>
     </AccountContext>
   );

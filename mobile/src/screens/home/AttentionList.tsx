@@ -12,6 +12,13 @@ import { STATUS_HUES } from '../../design-system/status-hues';
 import { spacing } from '../../design-system/tokens';
 
 const KIND_APPEARANCES: Record<AttentionKind, { icon: IconName; hue: Hue }> = {
+  stat_message: { icon: 'alarm-light-outline', hue: STATUS_HUES.stat },
+  high_alert: { icon: 'alert-outline', hue: STATUS_HUES.high },
+  expired_credential: { icon: 'card-account-details-outline', hue: STATUS_HUES.expired },
+  expiring_credential: { icon: 'card-account-details-outline', hue: STATUS_HUES.expiring },
+  pending_credential: { icon: 'card-account-details-outline', hue: STATUS_HUES.pending },
+  overdue_obligation: { icon: 'clipboard-alert-outline', hue: STATUS_HUES.overdue },
+  low_note_score: { icon: 'file-document-alert-outline', hue: STATUS_HUES.medium },
   missed_visit: { icon: 'calendar-remove-outline', hue: STATUS_HUES.missed_visit },
   open_shift: { icon: 'calendar-alert-outline', hue: STATUS_HUES.open },
   shift_exception: { icon: 'clock-alert-outline', hue: STATUS_HUES.late_clock_in },

@@ -36,4 +36,28 @@ export const IMPORT_KIND_GUIDES: Record<ImportKind, ImportKindGuide> = {
     optionalColumns: 'Shift ID, employee, clock times, rate, payer and cancellations',
     removeAbsentVerb: 'Cancel',
   },
+  availability: {
+    icon: 'calendar-account-outline',
+    summary: 'When each employee can work',
+    requiredColumns: 'Employee, weekday, start and end',
+    optionalColumns: 'Employee ID',
+  },
+  credentials: {
+    icon: 'card-account-details-outline',
+    summary: 'Licenses and certificates',
+    requiredColumns: 'Employee, type and expiry date',
+    optionalColumns: 'Number and issue date',
+  },
+  notes: {
+    icon: 'file-document-outline',
+    summary: 'Nursing and aide visit notes',
+    requiredColumns: 'Client, employee, date and note text',
+    optionalColumns: 'Note ID and time',
+  },
+  revenue: {
+    icon: 'chart-bar',
+    summary: 'Amounts from your billing system',
+    requiredColumns: 'Date and amount',
+    optionalColumns: 'Source or payer',
+  },
 };

@@ -6,6 +6,7 @@ import {
   handleRouteWithoutTransaction,
 } from '../../infrastructure/http/route-handlers';
 import type { ServerModule } from '../../infrastructure/server-module';
+import { accountRouteHandlers } from './account/route-handlers';
 import { toCurrentAccount } from './accounts';
 import { answerChallenge, resendCode } from './challenges';
 import { logIn } from './login';
@@ -14,6 +15,7 @@ import { deleteExpiredSessions, endCurrentSession } from './sessions';
 
 export const authModule: ServerModule = {
   routeHandlers: [
+    ...accountRouteHandlers,
     handlePublicRoute(authRoutes.setPassword, (dependencies, { body }) =>
       setPasswordWithToken(dependencies, body),
     ),

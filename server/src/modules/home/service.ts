@@ -6,10 +6,20 @@ import {
   type HomeSection,
 } from '@hearthline/contracts/home/schemas';
 import type { UserContext } from '../../infrastructure/context';
+import { getCredentialsHomeSection } from '../credentials/home-section';
+import { getMessagingHomeSection } from '../messaging/home-section';
+import { getClinicalHomeSection } from '../clinical/home-section';
+import { getComplianceHomeSection } from '../compliance/home-section';
+import { getNotificationsHomeSection } from '../notifications/home-section';
 import { getSchedulingHomeSection } from '../scheduling/home-section';
 
 /** Each loader returns only what the user's role allows. */
 const SECTION_LOADERS: ((context: UserContext) => Promise<HomeSection>)[] = [
+  getNotificationsHomeSection,
+  getComplianceHomeSection,
+  getClinicalHomeSection,
+  getMessagingHomeSection,
+  getCredentialsHomeSection,
   getSchedulingHomeSection,
 ];
 

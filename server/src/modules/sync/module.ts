@@ -12,6 +12,7 @@ import type { ServerModule } from '../../infrastructure/server-module';
 import { importFile, previewFile } from './file-import';
 import type { Importer } from './importer';
 import { IMPORTERS } from './importers/registry';
+import { statementRouteHandlers } from './statements/route-handlers';
 import { syncRecords } from './sync-records';
 
 function createImporterHandlers(importer: Importer<unknown>): RouteHandler[] {
@@ -35,5 +36,5 @@ function createImporterHandlers(importer: Importer<unknown>): RouteHandler[] {
 }
 
 export const syncModule: ServerModule = {
-  routeHandlers: IMPORTERS.flatMap(createImporterHandlers),
+  routeHandlers: [...IMPORTERS.flatMap(createImporterHandlers), ...statementRouteHandlers],
 };

@@ -1,0 +1,5 @@
+import type { Dependencies } from '@hearthline/server/infrastructure/dependencies';
+
+export async function seedAccounts(dependencies: Dependencies): Promise<void> {
+  void dependencies;
+}

@@ -1,0 +1,3 @@
+export function EditorSurface(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type EditorSurfaceProps = object;
+
+export function EditorSurface(): null {
+  return null;
+}

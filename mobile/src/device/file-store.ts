@@ -1,0 +1,3 @@
+export type FileStore = Record<string, never>;
+
+export const fileStore: FileStore = {};

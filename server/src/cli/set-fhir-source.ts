@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const setFhirSourceCommand = new Command('set-fhir-source');

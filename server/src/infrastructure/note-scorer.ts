@@ -1,0 +1,3 @@
+export interface NoteScorer {
+  name: string;
+}

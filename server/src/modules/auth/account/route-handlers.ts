@@ -1,0 +1,3 @@
+import type { RouteHandler } from '../../../infrastructure/http/route-handlers';
+
+export const accountRouteHandlers: RouteHandler[] = [];

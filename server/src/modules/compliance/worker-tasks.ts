@@ -1,0 +1,3 @@
+import type { WorkerTask } from '../../infrastructure/worker-pool';
+
+export const complianceWorkerTasks: WorkerTask[] = [];

@@ -1,0 +1,5 @@
+import type { HomeSection } from '@hearthline/contracts/home/schemas';
+
+export async function getMessagingHomeSection(): Promise<HomeSection> {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function FakeEditorSurface() {
+  return null;
+}

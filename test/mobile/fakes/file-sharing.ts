@@ -1,0 +1,3 @@
+export function createFakeFileSharing() {
+  return { shareFile: jest.fn(async () => undefined), deleteSharedFiles: jest.fn() };
+}
