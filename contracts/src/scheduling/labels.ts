@@ -1,5 +1,5 @@
-import { formatDuration, formatNumber } from '../format';
-import type { ExceptionSummary, ShiftStatus } from './schemas';
+import { formatDuration, formatEmployeeName, formatMinuteOfDay, formatNumber } from '../format';
+import type { ExceptionSummary, Shift, ShiftStatus } from './schemas';
 
 const FEET_PER_MILE = 5280;
 
@@ -11,6 +11,43 @@ export const SHIFT_STATUS_LABELS: Record<ShiftStatus, string> = {
   processed: 'Processed',
   cancelled: 'Cancelled',
 };
+
+/** By weekday number. */
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+export function formatShortWeekday(weekday: number): string {
+  return WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? '';
+}
+
+/** "8 AM" or "8:30 AM". */
+export function formatShortTime(minuteOfDay: number): string {
+  return formatMinuteOfDay(minuteOfDay).replace(':00', '');
+}
+
+/** "8 AM – 4:30 PM" or "All day". */
+export function formatMinuteRange({
+  startMin,
+  endMin,
+}: {
+  startMin: number;
+  endMin: number;
+}): string {
+  if (endMin - startMin === 24 * 60) return 'All day';
+  return `${formatShortTime(startMin)} – ${formatShortTime(endMin)}`;
+}
+
+export function describeAssignee({ employeeName, employeeDiscipline }: Shift): string {
+  return employeeName ? formatEmployeeName(employeeName, employeeDiscipline) : 'Unassigned';
+}
 
 function formatDistance(feet: number): string {
   if (feet < FEET_PER_MILE) return `${formatNumber(feet)} ft`;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, dateSchema, idParamsSchema } from '../fields';
+import { createPageSchema, dateSchema, idParamsSchema, pageQuerySchema } from '../fields';
 import { defineRoute } from '../routes';
 import {
   daySummarySchema,
@@ -8,6 +8,7 @@ import {
   shiftExceptionSchema,
   shiftListQuerySchema,
   shiftSchema,
+  upcomingShiftQuerySchema,
 } from './schemas';
 
 export const schedulingRoutes = {
@@ -18,6 +19,24 @@ export const schedulingRoutes = {
     permission: 'shifts.manage',
     resources: ['shifts', 'directory'],
     query: shiftListQuerySchema,
+    response: createPageSchema(shiftSchema),
+  }),
+  listUpcomingShifts: defineRoute({
+    method: 'GET',
+    path: '/upcoming-shifts',
+    summary: 'List the shifts that have not ended and are not cancelled, by start time',
+    permission: 'shifts.manage',
+    resources: ['shifts', 'directory'],
+    query: upcomingShiftQuerySchema,
+    response: createPageSchema(shiftSchema),
+  }),
+  listOpenShifts: defineRoute({
+    method: 'GET',
+    path: '/open-shifts',
+    summary: 'List the open shifts of the 28 days from today, by start time',
+    permission: 'shifts.manage',
+    resources: ['shifts', 'directory'],
+    query: pageQuerySchema,
     response: createPageSchema(shiftSchema),
   }),
   getShiftWeek: defineRoute({

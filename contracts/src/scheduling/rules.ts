@@ -17,7 +17,7 @@ export function computeFillFigures(statusCounts: Record<ShiftStatus, number>): F
 }
 
 const HOUR_MS = 3_600_000;
-const MAX_SHIFT_DAYS = 7;
+export const MAX_SHIFT_DAYS = 7;
 
 /** Allows for a source whose clock runs slightly ahead of the server's. */
 const CLOCK_SKEW_TOLERANCE_MS = 60_000;

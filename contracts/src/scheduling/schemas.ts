@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, dateSchema, pageQuerySchema, searchSchema } from '../fields';
+import {
+  createRequiredTextSchema,
+  dateSchema,
+  idSchema,
+  pageQuerySchema,
+  searchSchema,
+} from '../fields';
 
 export const SHIFT_STATUSES = [
   'open',
@@ -71,6 +77,12 @@ export const shiftListQuerySchema = pageQuerySchema.extend({
   search: searchSchema.optional(),
 });
 export type ShiftListQuery = z.output<typeof shiftListQuerySchema>;
+
+export const upcomingShiftQuerySchema = pageQuerySchema.extend({
+  employeeId: idSchema.optional(),
+  clientId: idSchema.optional(),
+});
+export type UpcomingShiftQuery = z.output<typeof upcomingShiftQuerySchema>;
 
 export const daySummarySchema = z.object({
   date: z.string(),

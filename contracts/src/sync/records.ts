@@ -49,3 +49,11 @@ export const shiftRecordSchema = z.object({
   clockInLongitude: longitudeSchema,
 });
 export type ShiftRecord = z.infer<typeof shiftRecordSchema>;
+
+/** The ranges are checked once the employee is known, so that a rejected record deletes no block. */
+export const availabilityRecordSchema = z.object({
+  employeeExternalId: externalIdSchema,
+  weekday: z.number().describe('0 (Sunday) to 6'),
+  startMin: z.number().describe('Minutes after midnight, from 0'),
+  endMin: z.number().describe('Minutes after midnight, up to 1440'),
+});

@@ -25,7 +25,7 @@ export const importOptionsSchema = z.object({
 });
 export type ImportOptions = Omit<z.output<typeof importOptionsSchema>, 'columnMapping'>;
 
-const recordCountsSchema = z.object({
+export const recordCountsSchema = z.object({
   createdCount: z.number(),
   updatedCount: z.number(),
   unchangedCount: z.number(),

@@ -38,6 +38,9 @@ const TRAILING_TIME_PATTERN =
   /(?:T|,? (?:at )?)(\d{1,2}(?::[\d:.]+(?: ?[ap]\.?m?\.?)?| ?[ap]\.?m?\.?))$/i;
 const TRAILING_OFFSET_PATTERN = /(?<=:\d{2}(?:\.\d+)?) ?(?:Z|UTC|GMT|([+-])([01]\d):?([0-5]\d)?)$/i;
 
+/** Excel's number for a date and time: days since its epoch, from 1954 to 2119, or 0 for a time alone. */
+const SERIAL_PATTERN = /^([2-7]\d{4}|0(?=[.,]))(?:[.,](\d+))?$/;
+
 export interface DateTimeParts {
   date?: string;
   /** Seconds are a fraction of it. */
@@ -88,6 +91,22 @@ function parseMinuteOfDay(text: string): number | undefined {
   return minute < 60 && second < 60 && minuteOfDay <= 1440 ? minuteOfDay : undefined;
 }
 
+/** Under 4 decimals, a fraction may be rounded by minutes: 0.33 is 7:55, but was typed as 8:00. */
+function convertDayFraction(digits: string): number | undefined {
+  const minuteOfDay = Number(`0.${digits}`) * 1440;
+  return digits.length >= 4 || minuteOfDay % 30 === 0 ? Math.round(minuteOfDay) : undefined;
+}
+
+function parseExcelSerial(text: string): DateTimeParts | undefined {
+  const [, dayDigits, fractionDigits] = SERIAL_PATTERN.exec(text) ?? [];
+  if (dayDigits === undefined) return undefined;
+
+  const minuteOfDay = fractionDigits ? convertDayFraction(fractionDigits) : undefined;
+  if (dayDigits === '0') return minuteOfDay === undefined ? undefined : { minuteOfDay };
+  const date = new Date(Date.UTC(1899, 11, 30 + Number(dayDigits)));
+  return { date: date.toISOString().slice(0, 10), minuteOfDay };
+}
+
 /** Reads a date, a time, or a date with a time and an optional UTC offset. */
 export function parseDateTime(rawText: string): DateTimeParts | undefined {
   const text = rawText.replace(/\s+/g, ' ');
@@ -95,6 +114,9 @@ export function parseDateTime(rawText: string): DateTimeParts | undefined {
   if (dateAlone) return { date: dateAlone };
   const timeAlone = parseMinuteOfDay(text);
   if (timeAlone !== undefined) return { minuteOfDay: timeAlone };
+
+  const serialParts = parseExcelSerial(text);
+  if (serialParts) return serialParts;
 
   const offsetMatch = TRAILING_OFFSET_PATTERN.exec(text);
   const timeMatch = TRAILING_TIME_PATTERN.exec(text.slice(0, offsetMatch?.index));

@@ -23,6 +23,11 @@ export type Cell = string | number;
 /** The rows that have at least one value. */
 export type Sheet = SourceRow<Cell[]>[];
 
+/** Trims, and converts a value typed with full-width digits (１２：３０) to ASCII. */
+function normalizeCellText(text: string): string {
+  return (/[０-９]/.test(text) ? text.normalize('NFKC') : text).trim();
+}
+
 function createSheet(rows: Cell[][]): Sheet {
   return rows
     .map((values, index) => ({ rowNumber: index + 1, values }))
@@ -62,7 +67,7 @@ function readDelimitedText(bytes: Uint8Array): Sheet {
   const { data, errors, meta } = Papa.parse<string[]>(text, {
     delimiter: chooseDelimiter(text),
     preview: MAX_LINE_COUNT,
-    transform: (cell) => cell.trim(),
+    transform: normalizeCellText,
   });
   if (meta.truncated) throw new ValidationError(TOO_MANY_ROWS_MESSAGE);
   // After a stray quote, the parser cannot tell where later rows begin.
@@ -86,7 +91,7 @@ function formatWorkbookDate(date: Date): string {
 function convertWorkbookCell(value: unknown): Cell {
   // Excel shows 15 significant digits; the rest is floating-point residue.
   if (typeof value === 'number') return Number(value.toPrecision(15));
-  return value instanceof Date ? formatWorkbookDate(value) : String(value ?? '').trim();
+  return value instanceof Date ? formatWorkbookDate(value) : normalizeCellText(String(value ?? ''));
 }
 
 function checkUnpackedSize(bytes: Uint8Array): void {

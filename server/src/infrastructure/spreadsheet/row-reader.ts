@@ -9,6 +9,9 @@ import type { ColumnDefinition, Table } from './table';
 
 const EMPTY_MARKERS = new Set(['', '-', '--', '–', '—', 'n/a', '#n/a', 'null']);
 
+/** An export from a floating-point column writes the id 9001 as "9001.0". */
+const ZERO_FRACTION_PATTERN = /^(\d+)\.00?$/;
+
 export const TRUE_SPELLINGS = ['yes', 'y', 'true', 't', '1'];
 export const FALSE_SPELLINGS = ['no', 'n', 'false', 'f', '0'];
 
@@ -148,7 +151,9 @@ export class RowReader<Key extends string> {
     const cell = this.getCell(key);
     if (cell === undefined) return undefined;
     if (EMPTY_MARKERS.has(String(cell).toLowerCase())) return null;
-    const value = parse(cell);
+    const value = parse(
+      typeof cell === 'string' ? cell.replace(ZERO_FRACTION_PATTERN, '$1') : cell,
+    );
     if (value === undefined) throw this.createError(key, problem);
     return value;
   }

@@ -1,11 +1,14 @@
+import { availabilityRoutes } from '@hearthline/contracts/scheduling/availability';
 import { schedulingRoutes } from '@hearthline/contracts/scheduling/routes';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import { handleRoute } from '../../infrastructure/http/route-handlers';
 import type { ServerModule } from '../../infrastructure/server-module';
+import { getAvailability, listAvailability, setAvailability } from './availability/service';
+import { getShiftPattern } from './availability/shift-pattern';
 import { listWeekSummaries } from './day-summaries';
 import { detectMissedVisits } from './exception-detection';
 import { processShift, resolveException } from './processing';
-import { listShifts } from './shift-list';
+import { listOpenShifts, listShifts, listUpcomingShifts } from './shift-list';
 import { getShiftDetail } from './shift-queries';
 
 export const schedulingModule: ServerModule = {
@@ -23,6 +26,22 @@ export const schedulingModule: ServerModule = {
     handleRoute(schedulingRoutes.resolveException, (context, { params, body }) =>
       resolveException(context, params.id, body.note),
     ),
+    handleRoute(schedulingRoutes.listUpcomingShifts, (context, { query }) =>
+      listUpcomingShifts(context, query),
+    ),
+    handleRoute(schedulingRoutes.listOpenShifts, (context, { query }) =>
+      listOpenShifts(context, query),
+    ),
+    handleRoute(availabilityRoutes.listAvailability, (context, { query }) =>
+      listAvailability(context, query),
+    ),
+    handleRoute(availabilityRoutes.getAvailability, (context, { params }) =>
+      getAvailability(context, params.id),
+    ),
+    handleRoute(availabilityRoutes.setAvailability, (context, { params, body }) =>
+      setAvailability(context, params.id, body.blocks),
+    ),
+    handleRoute(availabilityRoutes.getShiftPattern, getShiftPattern),
   ],
   scheduledJobs: [
     {

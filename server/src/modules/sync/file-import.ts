@@ -14,6 +14,7 @@ import type { ImportPlan } from '../../infrastructure/imports/plans';
 import type { ParsedTable } from '../../infrastructure/spreadsheet/parse-table';
 import { applyPlan } from './apply-plan';
 import { loadColumnMappings, parseColumnMapping, saveColumnMapping } from './column-mappings';
+import { recordImportRun } from './import-runs';
 import type { Importer } from './importer';
 
 interface ParsedUpload {
@@ -94,6 +95,12 @@ export async function importFile(
     }
 
     await applyPlan(context, importer, plan, options);
+    await recordImportRun(context, {
+      kind: importer.kind,
+      source: 'file',
+      counts: plan.counts,
+      errors: table.errors.concat(plan.errors),
+    });
     if (columnMapping)
       await saveColumnMapping(context, importer.kind, table.headerHash, columnMapping);
     return result;

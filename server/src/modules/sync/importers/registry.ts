@@ -1,4 +1,5 @@
 import type { Importer } from '../importer';
+import { availabilityImporter } from './availability';
 import { clientImporter } from './clients';
 import { employeeImporter } from './employees';
 import { credentialImporter } from './credentials';
@@ -10,6 +11,7 @@ export const IMPORTERS: Importer<unknown>[] = [
   employeeImporter,
   clientImporter,
   shiftImporter,
+  availabilityImporter,
   credentialImporter,
   noteImporter,
   revenueImporter,

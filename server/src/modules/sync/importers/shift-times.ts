@@ -108,6 +108,22 @@ type TimeReader = Pick<
 >;
 
 /** An end time without a date that is before the start is on the next day. */
+export function isEndOnNextDay(
+  row: Pick<RowReader<'end'>, 'getText' | 'createError'>,
+  startMinute: number,
+  endMinute: number,
+): boolean {
+  if (endMinute >= startMinute) return false;
+  if (
+    TWELVE_HOUR_PATTERN.test(row.getText('end') ?? '') &&
+    endMinute + HALF_DAY_MINUTES > startMinute &&
+    startMinute < 13 * 60
+  ) {
+    throw row.createError('end', 'could be the same afternoon or the next morning. Add AM or PM.');
+  }
+  return true;
+}
+
 function readEnd(
   row: TimeReader,
   { date: startDate = '', minuteOfDay: startMinute = 0 }: DateTimeParts,
@@ -116,21 +132,13 @@ function readEnd(
   const statedDate = end.date ?? row.getDate('endDate');
   const endMinute = end.minuteOfDay ?? 0;
   if (statedDate) return { ...end, date: statedDate };
-  if (endMinute > startMinute) return { ...end, date: startDate };
-
   if (endMinute === startMinute)
     throw row.createError(
       'end',
       'is the same as the start. For a 24-hour shift, add the end date.',
     );
-  if (
-    TWELVE_HOUR_PATTERN.test(row.getText('end') ?? '') &&
-    endMinute + HALF_DAY_MINUTES > startMinute &&
-    startMinute < 13 * 60
-  ) {
-    throw row.createError('end', 'could be the same afternoon or the next morning. Add AM or PM.');
-  }
-  return { ...end, date: addCalendarDays(startDate, 1) };
+  const isOvernight = isEndOnNextDay(row, startMinute, endMinute);
+  return { ...end, date: isOvernight ? addCalendarDays(startDate, 1) : startDate };
 }
 
 /** A clock time without a date is on the day that puts it nearest to its scheduled time. */

@@ -1,3 +1,4 @@
+import { formatDate } from '@hearthline/contracts/format';
 import {
   externalIdSchema,
   shiftRecordSchema,
@@ -15,6 +16,7 @@ import {
   type RowReader,
 } from '../../../infrastructure/spreadsheet/row-reader';
 import { normalizeHeader, type ColumnDefinition } from '../../../infrastructure/spreadsheet/table';
+import { getZonedDate } from '../../../infrastructure/time-zones';
 import { planShiftImport } from '../../scheduling/import/plan-shift-import';
 import type { IncomingShift } from '../../scheduling/import/resolve-rows';
 import type { Importer } from '../importer';
@@ -149,9 +151,20 @@ function readRow(row: RowReader<ShiftKey>): IncomingShift {
   };
 }
 
+/** Only the user can notice a day-first file whose days are all 12 or lower. */
+function describeDateRange(timestamps: number[], timezone: string): string {
+  const [firstDate, lastDate] = [
+    timestamps.reduce((a, b) => Math.min(a, b)),
+    timestamps.reduce((a, b) => Math.max(a, b)),
+  ].map((timestamp) => formatDate(getZonedDate(new Date(timestamp), timezone)));
+  const range =
+    firstDate === lastDate ? `are on ${firstDate}` : `run from ${firstDate} to ${lastDate}`;
+  return `These shifts ${range}. If that’s wrong, save the dates as month/day/year.`;
+}
+
 function listNotices(
-  { headers, fields }: ParsedTable<IncomingShift>,
-  canWriteAmounts: boolean,
+  { headers, fields, rows }: ParsedTable<IncomingShift>,
+  { canWriteAmounts, timezone }: ParseRequest,
 ): string[] {
   const hasColumn = (keyPattern: RegExp): boolean =>
     fields.some(({ key, header }) => header && keyPattern.test(key));
@@ -166,6 +179,8 @@ function listNotices(
       `“${rateHeader}” could be per hour or per shift, so it is left out. To import it, set it as the hourly rate or the amount per shift.`,
     );
   }
+  const startTimestamps = rows.map((row) => row.values.startAt);
+  if (rows.length > 0) notices.push(describeDateRange(startTimestamps, timezone));
   return notices;
 }
 
@@ -180,7 +195,7 @@ async function parseShiftFile(request: ParseRequest): Promise<ParsedTable<Incomi
     },
     request,
   );
-  return { ...table, notices: listNotices(table, request.canWriteAmounts) };
+  return { ...table, notices: listNotices(table, request) };
 }
 
 function parseOptionalInstant(instant: string | null | undefined): number | null | undefined {

@@ -1,0 +1,73 @@
+import { formatRelativeDate, formatTimeRange } from '@hearthline/contracts/format';
+import { describeAssignee, SHIFT_STATUS_LABELS } from '@hearthline/contracts/scheduling/labels';
+import { schedulingRoutes } from '@hearthline/contracts/scheduling/routes';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ActionButton } from '../../components/shared/ActionButton';
+import { RowGroup } from '../../components/shared/ContentCard';
+import { QueryBoundary } from '../../components/shared/QueryBoundary';
+import { RecordRow } from '../../components/shared/RecordRow';
+import { SectionHeading } from '../../components/shared/SectionHeading';
+import { SkeletonRows } from '../../components/shared/Skeleton';
+import { TintedIcon } from '../../components/shared/TintedIcon';
+import { useAgencyToday, usePermission } from '../../context/account';
+import { Column } from '../../design-system/layout';
+import { STATUS_HUES } from '../../design-system/status-hues';
+import { spacing } from '../../design-system/tokens';
+import { useApiList } from '../../hooks/api';
+
+const PAGE_SIZE = 5;
+
+interface UpcomingShiftsCardProps {
+  employeeId?: string;
+  clientId?: string;
+}
+
+/** The next shifts of one employee or one client. Shows nothing to a role without shifts. */
+export function UpcomingShiftsCard({ employeeId, clientId }: UpcomingShiftsCardProps): ReactNode {
+  const today = useAgencyToday();
+  const isPermitted = usePermission('shifts.manage');
+  const query = useApiList(
+    schedulingRoutes.listUpcomingShifts,
+    { query: { employeeId, clientId, limit: PAGE_SIZE } },
+    { enabled: isPermitted },
+  );
+  if (!isPermitted) return null;
+
+  return (
+    <Column gap="sm" style={{ paddingTop: spacing.sm }}>
+      <SectionHeading title="Upcoming shifts" />
+      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
+        {(shifts) => (
+          <RowGroup>
+            {shifts.length === 0 && (
+              <RecordRow
+                leading={<TintedIcon name="calendar-blank-outline" hue="slate" />}
+                title="Nothing scheduled"
+                subtitle="New shifts will show up here."
+              />
+            )}
+            {shifts.map((shift) => (
+              <RecordRow
+                key={shift.id}
+                title={clientId ? describeAssignee(shift) : shift.clientName}
+                subtitle={`${formatRelativeDate(shift.start, today)} · ${formatTimeRange(shift.start, shift.end)}`}
+                tag={{ label: SHIFT_STATUS_LABELS[shift.status], hue: STATUS_HUES[shift.status] }}
+                edgeHue={shift.status === 'open' ? STATUS_HUES.open : undefined}
+                onPress={() => router.push(`/shifts/${shift.id}`)}
+              />
+            ))}
+            {query.hasNextPage && (
+              <ActionButton
+                label="Show more shifts"
+                variant="text"
+                isPending={query.isFetchingNextPage}
+                onPress={() => void query.fetchNextPage()}
+              />
+            )}
+          </RowGroup>
+        )}
+      </QueryBoundary>
+    </Column>
+  );
+}
