@@ -13,6 +13,7 @@ import { buildServer, prepareDatabase, startJobs } from '@hearthline/server/serv
 import { pino } from 'pino';
 import { getDatabaseUrl, getFileStorageDirectory } from './databases';
 import { startSmtpInbox, type ReceivedMail, type SmtpInbox } from './inbox/smtp-inbox';
+import { createPushRecorder, type PushRecorder } from './push-recorder';
 
 /** Public by design: it encrypts invented data only. */
 export const LOCAL_ENCRYPTION_KEY = hash('sha256', 'hearthline local development', 'buffer');
@@ -34,6 +35,7 @@ export interface LocalServer {
   databaseName: string;
   dependencies: Dependencies;
   inbox: SmtpInbox;
+  pushRecorder: PushRecorder;
   close(): Promise<void>;
 }
 
@@ -43,6 +45,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   const fileStorageDirectory = getFileStorageDirectory(databaseName);
   await mkdir(fileStorageDirectory, { recursive: true });
   const inbox = await startSmtpInbox({ onMail: options.onMail });
+  const pushRecorder = createPushRecorder();
   const dependencies = createDependencies({
     logger: pino({ level: 'error' }),
     databaseUrl: getDatabaseUrl(databaseName),
@@ -51,6 +54,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     mailFrom: 'Hearthline <no-reply@hearthline.example>',
     workerScriptUrl: new URL('./worker.js', import.meta.url),
     noteScorer: createNoteScorer({}),
+    pushSender: pushRecorder,
     fileStorageDirectory,
     ...options.overrides,
   });
@@ -67,6 +71,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     databaseName,
     dependencies,
     inbox,
+    pushRecorder,
     async close(): Promise<void> {
       await Promise.all([app.close(), jobRunner?.stop()]);
       await Promise.all([closeDependencies(dependencies), inbox.close()]);

@@ -2,6 +2,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
 import { createDependencies, type Dependencies } from './infrastructure/dependencies';
 import { createNoteScorer } from './modules/clinical/scoring/create-note-scorer';
+import { createGatewayPushSender } from './modules/notifications/push-gateway';
 import { prepareDatabase } from './server';
 import { SettingsError, type Settings } from './settings';
 
@@ -27,6 +28,7 @@ export async function openProductionDependencies(
     mailFrom: settings.MAIL_FROM,
     workerScriptUrl: new URL('./worker.js', import.meta.url),
     noteScorer: createNoteScorer(settings),
+    pushSender: createGatewayPushSender(settings.PUSH_GATEWAY_URL),
     fileStorageDirectory: settings.FILE_STORAGE_DIRECTORY,
   });
 

@@ -4,6 +4,7 @@ import { createDatabase, createPool, type Database } from './database/connection
 import { Cipher } from './encryption/cipher';
 import { createMailer, type Mailer } from './mail';
 import type { NoteScorer } from './note-scorer';
+import type { PushSender } from './push-sender';
 import { createWorkerPool, type WorkerPool } from './worker-pool';
 
 /** Everything outside the process's own logic. Each entry point builds these and passes them in. */
@@ -15,6 +16,7 @@ export interface Dependencies {
   mailer: Mailer;
   workerPool: WorkerPool;
   noteScorer: NoteScorer;
+  pushSender: PushSender;
   fileStorageDirectory: string;
 }
 
@@ -26,6 +28,7 @@ export interface DependencyOptions {
   mailFrom: string;
   workerScriptUrl: URL;
   noteScorer: NoteScorer;
+  pushSender: PushSender;
   fileStorageDirectory: string;
 }
 
@@ -39,6 +42,7 @@ export function createDependencies(options: DependencyOptions): Dependencies {
     mailer: createMailer(options.smtpUrl, options.mailFrom, options.logger),
     workerPool: createWorkerPool(options.workerScriptUrl),
     noteScorer: options.noteScorer,
+    pushSender: options.pushSender,
     fileStorageDirectory: options.fileStorageDirectory,
   };
 }

@@ -1,3 +1,59 @@
+import { notificationRoutes } from '@hearthline/contracts/notifications/routes';
+import { runAgencyTransaction } from '../../infrastructure/database/transactions';
+import {
+  handleRoute,
+  handleRouteWithoutTransaction,
+} from '../../infrastructure/http/route-handlers';
 import type { ServerModule } from '../../infrastructure/server-module';
+import { recordAuditEvent } from '../audit/service';
+import {
+  deleteExpiredNotifications,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './notification-list';
+import { enqueueOverdueDeliveries, sendPushesJob } from './push-deliveries';
+import { deleteExpiredReminders } from './reminders';
 
-export const notificationsModule: ServerModule = { routeHandlers: [] };
+export const notificationsModule: ServerModule = {
+  routeHandlers: [
+    handleRoute(notificationRoutes.listNotifications, (context, { query }) =>
+      listNotifications(context, query),
+    ),
+    handleRoute(notificationRoutes.markNotificationRead, (context, { params }) =>
+      markNotificationRead(context, params.id),
+    ),
+    handleRoute(notificationRoutes.markAllNotificationsRead, async (context) => {
+      await markAllNotificationsRead(context);
+      return {};
+    }),
+    handleRouteWithoutTransaction(notificationRoutes.registerPushToken, (scope, { body }) =>
+      runAgencyTransaction(scope, async (context) => {
+        await scope.dependencies.pushSender.register(context, body);
+        await recordAuditEvent(context, {
+          action: 'create',
+          entity: 'push_token',
+          details: { platform: body.platform },
+        });
+        return {};
+      }),
+    ),
+  ],
+  jobs: [sendPushesJob],
+  scheduledJobs: [
+    {
+      name: 'enqueue_overdue_pushes',
+      schedule: '* * * * *',
+      run: (scope) => runAgencyTransaction(scope, enqueueOverdueDeliveries),
+    },
+    {
+      name: 'delete_expired_notifications',
+      schedule: '43 7 * * *',
+      run: (scope) =>
+        runAgencyTransaction(scope, async (context) => {
+          await deleteExpiredNotifications(context);
+          await deleteExpiredReminders(context);
+        }),
+    },
+  ],
+};
