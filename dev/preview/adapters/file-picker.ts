@@ -1,4 +1,5 @@
 import type { FilePicker, PickedFile } from '@hearthline/mobile/src/device/file-picker';
+import { fileUploader } from '@hearthline/mobile/src/device/file-uploader';
 
 function chooseFile(): Promise<PickedFile | undefined> {
   return new Promise((resolve) => {
@@ -13,4 +14,12 @@ function chooseFile(): Promise<PickedFile | undefined> {
   });
 }
 
-export const filePicker: FilePicker = { pickDocument: chooseFile };
+export const filePicker: FilePicker = {
+  uploader: fileUploader,
+  pickDocument: chooseFile,
+  pickPhoto: chooseFile,
+  // The preview has no camera, so it shows the prompt for a denied permission.
+  requestCameraPermission: async () => false,
+  takePhoto: chooseFile,
+  openPermissionSettings: async () => undefined,
+};

@@ -1,5 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { fileUploader, type FileUploader } from './file-uploader';
+
+const PHOTO_OPTIONS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 0.7,
+  // iOS converts HEIC to JPEG, which older Android phones can display.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 export interface PickedFile {
   name: string;
@@ -10,9 +27,16 @@ export interface PickedFile {
   discard(): void;
 }
 
+/** A picker resolves to undefined when the user cancels. */
 export interface FilePicker {
-  /** Resolves to undefined when the user cancels. */
   pickDocument(): Promise<PickedFile | undefined>;
+  /** The system's photo picker, which needs no permission. */
+  pickPhoto(): Promise<PickedFile | undefined>;
+  /** Resolves to whether the permission is granted. Call it before `takePhoto`. */
+  requestCameraPermission(): Promise<boolean>;
+  takePhoto(): Promise<PickedFile | undefined>;
+  openPermissionSettings(): Promise<void>;
+  uploader: FileUploader;
 }
 
 function toPickedFile(uri: string, name: string): PickedFile {
@@ -28,7 +52,17 @@ function toPickedFile(uri: string, name: string): PickedFile {
   };
 }
 
+function toPickedPhoto({ assets }: ImagePickerResult): PickedFile | undefined {
+  const uri = assets?.[0]?.uri;
+  return uri === undefined ? undefined : toPickedFile(uri, `Photo${new File(uri).extension}`);
+}
+
 export const filePicker: FilePicker = {
+  uploader: fileUploader,
+  pickPhoto: async () => toPickedPhoto(await launchImageLibraryAsync(PHOTO_OPTIONS)),
+  requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
+  takePhoto: async () => toPickedPhoto(await launchCameraAsync(PHOTO_OPTIONS)),
+  openPermissionSettings: () => Linking.openSettings(),
   async pickDocument() {
     // Providers label a CSV with many types or none, so any file can be picked; the server checks its bytes.
     const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
