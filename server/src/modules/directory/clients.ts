@@ -1,0 +1,75 @@
+import type { Client, ClientBody, ClientListQuery } from '@hearthline/contracts/directory/schemas';
+import type { Page } from '@hearthline/contracts/fields';
+import type { AgencyContext } from '../../infrastructure/context';
+import { acquireAgencyLock } from '../../infrastructure/database/locks';
+import { NotFoundError } from '../../infrastructure/errors';
+import { publishChange } from '../../infrastructure/realtime/changes';
+import { recordAuditEvent } from '../audit/service';
+import { buildNamePage } from './name-pages';
+import { requireUnchangedFields } from './synced-fields';
+
+const CLIENT_COLUMNS = ['id', 'externalId', 'name', 'status', 'syncedAt'] as const;
+
+export async function listClients(
+  { database, cipher }: AgencyContext,
+  query: ClientListQuery,
+): Promise<Page<Client>> {
+  const rows = await database.selectFrom('clients').select(CLIENT_COLUMNS).execute();
+  const clients = rows.map((row) => ({ ...row, name: cipher.decryptText(row.name) }));
+  return buildNamePage(clients, query, ({ name, externalId, status }) => ({
+    status,
+    searchTexts: [name, externalId],
+  }));
+}
+
+async function getClient({ database, cipher }: AgencyContext, clientId: string): Promise<Client> {
+  const row = await database
+    .selectFrom('clients')
+    .select(CLIENT_COLUMNS)
+    .where('id', '=', clientId)
+    .executeTakeFirst();
+  if (!row) throw new NotFoundError('Client');
+  return { ...row, name: cipher.decryptText(row.name) };
+}
+
+export async function viewClient(context: AgencyContext, clientId: string): Promise<Client> {
+  const client = await getClient(context, clientId);
+  await recordAuditEvent(context, { action: 'view', entity: 'client', entityId: clientId });
+  return client;
+}
+
+export async function createClient(context: AgencyContext, body: ClientBody): Promise<Client> {
+  const { id } = await context.database
+    .insertInto('clients')
+    .values({ name: context.cipher.encryptText(body.name), status: body.status })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await recordAuditEvent(context, { action: 'create', entity: 'client', entityId: id });
+  await publishChange(context, 'directory');
+  return getClient(context, id);
+}
+
+export async function updateClient(
+  context: AgencyContext,
+  clientId: string,
+  changes: Partial<ClientBody>,
+): Promise<Client> {
+  await acquireAgencyLock(context, 'directory');
+  const client = await getClient(context, clientId);
+  if (client.syncedAt) requireUnchangedFields(['name', 'status'], client, changes);
+
+  const { name, status } = { ...client, ...changes };
+  await context.database
+    .updateTable('clients')
+    .set({ name: context.cipher.encryptText(name), status })
+    .where('id', '=', clientId)
+    .execute();
+  await recordAuditEvent(context, {
+    action: 'update',
+    entity: 'client',
+    entityId: clientId,
+    details: status === client.status ? undefined : { oldStatus: client.status, newStatus: status },
+  });
+  await publishChange(context, 'directory');
+  return getClient(context, clientId);
+}
