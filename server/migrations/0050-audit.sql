@@ -13,8 +13,12 @@ create table audit_events (
   -- Ids, counts, dates and enum values only: this column is not encrypted.
   details jsonb,
   reason encrypted_value,
-  at timestamptz not null,
-  primary key (agency_id, id),
+  -- Milliseconds, the precision of a list cursor.
+  at timestamptz(3) not null,
+  primary key (agency_id, at, id),
   foreign key (agency_id, user_id) references users (agency_id, id)
 );
+create index on audit_events (agency_id, user_id, at, id);
+create index on audit_events (agency_id, action, at, id);
+create index on audit_events (agency_id, entity, at, id);
 call enable_agency_isolation('audit_events', 'select, insert');

@@ -1,5 +1,6 @@
 import { runAgencyTransaction } from '@hearthline/server/infrastructure/database/transactions';
 import { createAccountScope, findActiveAccount } from '@hearthline/server/modules/auth/accounts';
+import { createApiKey } from '@hearthline/server/modules/auth/api-keys';
 import { issueSetupToken } from '@hearthline/server/modules/auth/password-setup';
 import { startSession } from '@hearthline/server/modules/auth/sessions';
 import { sql } from 'kysely';
@@ -28,4 +29,8 @@ export async function createSession(user) {
   return runAgencyTransaction(createAccountScope(dependencies, account), (context) =>
     startSession(context, account),
   );
+}
+
+export function createAgencyApiKey(agency, name = 'Scheduling system') {
+  return runInAgency(agency, (context) => createApiKey(context, name));
 }

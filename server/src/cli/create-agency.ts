@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { STATE_NAMES } from '@hearthline/contracts/agencies/states';
 import { createRequiredTextSchema, emailSchema } from '@hearthline/contracts/fields';
+import { displayNameSchema } from '@hearthline/contracts/users/schemas';
 import { Command } from 'commander';
 import { z } from 'zod';
 import type { AgencyScope } from '../infrastructure/context';
@@ -31,7 +32,7 @@ const optionsSchema = z.object({
     .refine((state) => state in STATE_NAMES, 'must be a two-letter US state code, such as TX'),
   timezone: z.string().refine(isTimeZoneName, 'must be an IANA name, such as America/Chicago'),
   ownerEmail: emailSchema,
-  ownerName: createRequiredTextSchema(120, 'must not be empty'),
+  ownerName: displayNameSchema,
 });
 
 /** Creates the agency and its first owner, and emails the invitation. Returns the agency's id. */

@@ -1,9 +1,17 @@
 import { subMinutes } from 'date-fns';
 import { createUser, updateRow } from '../../factories/agencies';
-import { createChallengeAnswer, createSetupToken } from '../../factories/auth';
+import { createAgencyApiKey, createChallengeAnswer, createSetupToken } from '../../factories/auth';
 import { TEST_PASSWORD } from '../../support/test-password';
 
 export const examples = {
+  'GET /api-keys': async ({ agency }) => {
+    await createAgencyApiKey(agency);
+    return {};
+  },
+  'POST /api-keys': () => ({ body: { name: 'Scheduling system' } }),
+  'DELETE /api-keys/:id': async ({ agency }) => ({
+    params: { id: (await createAgencyApiKey(agency)).id },
+  }),
   'POST /auth/setup': async ({ agency, staffClient }) => ({
     body: { token: await createSetupToken(agency, staffClient.user), password: TEST_PASSWORD },
   }),

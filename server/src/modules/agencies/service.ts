@@ -1,4 +1,5 @@
 import type { AgencyContext } from '../../infrastructure/context';
+import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../audit/service';
 
 /** Stores the agency that `context` is scoped to. */
@@ -12,4 +13,22 @@ export async function insertAgency(context: AgencyContext): Promise<void> {
     entity: 'agency',
     entityId: context.agency.id,
   });
+}
+
+/** A suspended agency keeps its data. Its users and API keys are refused, and its jobs do not run. */
+export async function setAgencySuspended(
+  context: AgencyContext,
+  suspended: boolean,
+): Promise<void> {
+  await context.database
+    .updateTable('agencies')
+    .set({ suspended })
+    .where('id', '=', context.agency.id)
+    .execute();
+  await recordAuditEvent(context, {
+    action: suspended ? 'suspend' : 'resume',
+    entity: 'agency',
+    entityId: context.agency.id,
+  });
+  await publishChange(context, 'agency');
 }

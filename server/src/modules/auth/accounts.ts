@@ -39,6 +39,7 @@ export function findAccountRecord(
       sql<Account | null>`case when agencies.id is not null then ${accountJson} end`.as('account'),
     )
     .where(userCondition)
+    .where('users.invitationRevokedAt', 'is', null)
     .executeTakeFirst();
 }
 

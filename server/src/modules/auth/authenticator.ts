@@ -1,14 +1,17 @@
 import type { Account } from '@hearthline/contracts/auth/schemas';
+import type { RouteDefinition } from '@hearthline/contracts/routes';
 import { subHours, subMinutes } from 'date-fns';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { AgencyScope, UserPrincipal } from '../../infrastructure/context';
+import type { AgencyScope, Principal, UserPrincipal } from '../../infrastructure/context';
 import { matchAnyId } from '../../infrastructure/database/expressions';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { hashToken } from '../../infrastructure/encryption/tokens';
+import { NotPermittedError } from '../../infrastructure/errors';
 import type { Authenticator } from '../../infrastructure/server-module';
 import { recordAuditEvent } from '../audit/service';
 import { accountJson } from './accounts';
+import { API_KEY_PREFIX, authenticateApiKey } from './api-keys';
 import { SESSION_IDLE_TIMEOUT_MINUTES, SESSION_LIFETIME_HOURS } from './sessions';
 
 // Requests within this interval of the last recorded one do not write to the session's row.
@@ -81,8 +84,23 @@ function recordAccessDenied(scope: AgencyScope, operationName: string): Promise<
   );
 }
 
+async function authenticateRequest(
+  dependencies: Dependencies,
+  token: string,
+  route: RouteDefinition,
+): Promise<Principal | undefined> {
+  if (!token.startsWith(API_KEY_PREFIX)) return authenticateSession(dependencies, token);
+
+  const principal = await authenticateApiKey(dependencies, token);
+  if (principal && !route.acceptsApiKey) {
+    await recordAccessDenied({ dependencies, ...principal }, `${route.method} ${route.path}`);
+    throw new NotPermittedError();
+  }
+  return principal;
+}
+
 export const authenticator: Authenticator = {
-  authenticateRequest: authenticateSession,
+  authenticateRequest,
   authenticateSession,
   loadSessionPrincipals,
   recordAccessDenied,

@@ -8,6 +8,14 @@ interface Recipient {
   displayName: string;
 }
 
+function listSetupInstructions(token: string): string[] {
+  return [
+    `Open this link on your phone to choose a password:\nhearthline://setup?token=${token}`,
+    `Or tap "Set up account" in the app and paste this setup code:\n${token}`,
+    `It works once and expires in ${SETUP_TOKEN_LIFETIME_DAYS} days.`,
+  ];
+}
+
 export function createInvitationMail(recipient: Recipient, agency: Agency, token: string): Mail {
   return {
     to: recipient.email,
@@ -15,9 +23,20 @@ export function createInvitationMail(recipient: Recipient, agency: Agency, token
     text: [
       `Hello ${recipient.displayName},`,
       `You have been invited to ${agency.name} on Hearthline.`,
-      `Open this link on your phone to choose a password:\nhearthline://setup?token=${token}`,
-      `Or tap "Set up account" in the app and paste this setup code:\n${token}`,
-      `It works once and expires in ${SETUP_TOKEN_LIFETIME_DAYS} days.`,
+      ...listSetupInstructions(token),
+    ].join('\n\n'),
+  };
+}
+
+export function createPasswordResetMail(recipient: Recipient, agency: Agency, token: string): Mail {
+  return {
+    to: recipient.email,
+    subject: 'Reset your Hearthline password',
+    text: [
+      `Hello ${recipient.displayName},`,
+      `A password reset was approved for your account at ${agency.name}.`,
+      ...listSetupInstructions(token),
+      'If you did not ask for this, tell your agency’s owner. Your password has not changed.',
     ].join('\n\n'),
   };
 }

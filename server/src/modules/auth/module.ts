@@ -1,3 +1,4 @@
+import { apiKeyRoutes } from '@hearthline/contracts/auth/api-keys';
 import { authRoutes } from '@hearthline/contracts/auth/routes';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import {
@@ -8,6 +9,7 @@ import {
 import type { ServerModule } from '../../infrastructure/server-module';
 import { accountRouteHandlers } from './account/route-handlers';
 import { toCurrentAccount } from './accounts';
+import { createApiKey, listApiKeys, revokeApiKey } from './api-keys';
 import { answerChallenge, resendCode } from './challenges';
 import { logIn } from './login';
 import { setPasswordWithToken } from './password-setup';
@@ -35,6 +37,15 @@ export const authModule: ServerModule = {
     handleRouteWithoutTransaction(authRoutes.getAccount, toCurrentAccount),
     handleRoute(authRoutes.logOut, async (context) => {
       await endCurrentSession(context);
+      return {};
+    }),
+    handleRoute(apiKeyRoutes.listApiKeys, async (context) => ({
+      items: await listApiKeys(context),
+      nextCursor: null,
+    })),
+    handleRoute(apiKeyRoutes.createApiKey, (context, { body }) => createApiKey(context, body.name)),
+    handleRoute(apiKeyRoutes.revokeApiKey, async (context, { params }) => {
+      await revokeApiKey(context, params.id);
       return {};
     }),
   ],

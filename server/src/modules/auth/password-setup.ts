@@ -11,6 +11,7 @@ import { recordAuditEvent } from '../audit/service';
 import { createAccountScope, findActiveAccount } from './accounts';
 import { hashNewPassword, savePasswordHash } from './passwords';
 import { endUserSessions } from './sessions';
+import { resetAccountAttempts } from './throttling';
 
 export const SETUP_TOKEN_LIFETIME_DAYS = 7;
 
@@ -58,5 +59,7 @@ export async function setPasswordWithToken(
     await recordAuditEvent(context, { action: 'password_set', entity: 'user', entityId: userId });
     await publishChange(context, 'users');
   });
+  // Guesses at a forgotten password must not lock out the new one.
+  await resetAccountAttempts(dependencies, email);
   return { email };
 }

@@ -40,6 +40,11 @@ export async function verifyPassword(
   return verify(passwordHash ?? (await placeholderHash), password.normalize('NFKC'));
 }
 
+/** Invalidates the user's unused invitation or reset link. */
+export async function deleteSetupToken(context: AgencyContext, userId: string): Promise<void> {
+  await context.database.deleteFrom('setupTokens').where('userId', '=', userId).execute();
+}
+
 export async function savePasswordHash(
   context: AgencyContext,
   userId: string,
@@ -50,4 +55,5 @@ export async function savePasswordHash(
     .values({ userId, passwordHash })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet({ passwordHash }))
     .execute();
+  await deleteSetupToken(context, userId);
 }

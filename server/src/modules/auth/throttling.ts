@@ -19,6 +19,10 @@ export async function reserveSignInAttempt(
   await reserveAttempt(dependencies, ACCOUNT_LIMIT, email);
 }
 
+export function resetAccountAttempts(dependencies: Dependencies, email: string): Promise<void> {
+  return resetAttempts(dependencies, ACCOUNT_LIMIT, email);
+}
+
 /** Called after the second factor, so a known password does not allow unlimited code guesses. */
 export async function releaseSignInAttempt(
   dependencies: Dependencies,
@@ -26,5 +30,5 @@ export async function releaseSignInAttempt(
   ipAddress: string,
 ): Promise<void> {
   await releaseAttempt(dependencies, ADDRESS_LIMIT, ipAddress);
-  await resetAttempts(dependencies, ACCOUNT_LIMIT, email);
+  await resetAccountAttempts(dependencies, email);
 }

@@ -1,0 +1,101 @@
+import type { Page } from '@hearthline/contracts/fields';
+import { createSearchMatcher, normalizeText } from '@hearthline/contracts/search';
+import type {
+  User,
+  UserCounts,
+  UserDetail,
+  UserListQuery,
+  UserStatus,
+} from '@hearthline/contracts/users/schemas';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import type { AgencyContext } from '../../infrastructure/context';
+import { buildPage, decodeCursor } from '../../infrastructure/database/pagination';
+import { NotFoundError } from '../../infrastructure/errors';
+
+/** For a query that joins `users` and `accounts`. */
+const userStatus = sql<UserStatus>`case
+  when not users.active then 'deactivated'
+  when accounts.user_id is null then 'invited'
+  else 'active'
+end`;
+
+function selectUsers(context: AgencyContext, condition: Expression<SqlBool>): Promise<User[]> {
+  return context.database
+    .selectFrom('users')
+    .leftJoin('accounts', 'accounts.userId', 'users.id')
+    .leftJoin('setupTokens', 'setupTokens.userId', 'users.id')
+    .leftJoin('employees', 'employees.id', 'users.employeeId')
+    .select([
+      'users.id',
+      'users.agencyId',
+      'users.email',
+      'users.displayName',
+      'users.role',
+      'users.financeAccess',
+      'users.active',
+      'users.employeeId',
+      'users.passwordResetRequestedAt',
+      'employees.name as employeeName',
+      'setupTokens.expiresAt as setupExpiresAt',
+      sql<boolean>`coalesce(accounts.mfa_enrolled, false)`.as('mfaEnrolled'),
+      userStatus.as('status'),
+    ])
+    .where('users.invitationRevokedAt', 'is', null)
+    .where(condition)
+    .$narrowType<{ agencyId: string }>()
+    .execute();
+}
+
+export async function getUser(context: AgencyContext, userId: string): Promise<User> {
+  const [user] = await selectUsers(context, sql`users.id = ${userId}`);
+  if (!user) throw new NotFoundError('User');
+  return user;
+}
+
+export async function getUserDetail(context: AgencyContext, userId: string): Promise<UserDetail> {
+  const user = await getUser(context, userId);
+  const lastSignIn = await context.database
+    .selectFrom('auditEvents')
+    .select('at')
+    .where('userId', '=', userId)
+    .where('action', '=', 'sign_in')
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return { ...user, lastSignInAt: lastSignIn?.at ?? null };
+}
+
+function getSortKey(user: User): string {
+  return `${user.passwordResetRequestedAt ? 0 : 1}\t${normalizeText(user.displayName)}\t${user.id}`;
+}
+
+/** Searches and sorts outside SQL, to ignore accents and punctuation as every other search does. */
+export async function listUsers(
+  context: AgencyContext,
+  { status, search = '', cursor, limit }: UserListQuery,
+): Promise<Page<User>> {
+  const previousKey = decodeCursor(cursor, z.string()) ?? '';
+  const matchesSearch = createSearchMatcher(search);
+  const users = await selectUsers(context, status ? sql`${userStatus} = ${status}` : sql`true`);
+  const remainingUsers = users
+    .filter((user) => matchesSearch(`${user.displayName} ${user.email}`))
+    .map((user) => ({ user, sortKey: getSortKey(user) }))
+    .filter(({ sortKey }) => sortKey > previousKey)
+    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
+    .map(({ user }) => user);
+  return buildPage(remainingUsers, limit, getSortKey);
+}
+
+export async function countUsers(context: AgencyContext): Promise<UserCounts> {
+  const rows = await context.database
+    .selectFrom('users')
+    .leftJoin('accounts', 'accounts.userId', 'users.id')
+    .select([userStatus.as('status'), sql<number>`count(*)`.as('userCount')])
+    .where('users.invitationRevokedAt', 'is', null)
+    .groupBy('status')
+    .execute();
+  const counts = { active: 0, invited: 0, deactivated: 0 };
+  for (const { status, userCount } of rows) counts[status] = userCount;
+  return counts;
+}

@@ -1,0 +1,3 @@
+export const examples = {
+  'PATCH /agency/exception-thresholds': () => ({ body: { lateClockInMinutes: 15 } }),
+};
