@@ -8,9 +8,9 @@ import { generateToken, hashToken } from '../../infrastructure/encryption/tokens
 import { ValidationError } from '../../infrastructure/errors';
 import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../audit/service';
+import { revokeUserDevices } from './account/revoke-devices';
 import { createAccountScope, findActiveAccount } from './accounts';
 import { hashNewPassword, savePasswordHash } from './passwords';
-import { endUserSessions } from './sessions';
 import { resetAccountAttempts } from './throttling';
 
 export const SETUP_TOKEN_LIFETIME_DAYS = 7;
@@ -55,7 +55,7 @@ export async function setPasswordWithToken(
     if (deletion.numDeletedRows === 0n) throw new ValidationError(INVALID_TOKEN_MESSAGE, 'token');
 
     await savePasswordHash(context, userId, passwordHash);
-    await endUserSessions(context, userId);
+    await revokeUserDevices(context, userId);
     await recordAuditEvent(context, { action: 'password_set', entity: 'user', entityId: userId });
     await publishChange(context, 'users');
   });

@@ -9,11 +9,16 @@ import { toCurrentAccount } from './accounts';
 export const SESSION_IDLE_TIMEOUT_MINUTES = 20;
 export const SESSION_LIFETIME_HOURS = 12;
 
-export async function startSession(context: AgencyContext, account: Account): Promise<Session> {
+export async function startSession(
+  context: AgencyContext,
+  account: Account,
+  device: { deviceId?: string; isQuickSignIn?: boolean } = {},
+): Promise<Session> {
   const token = generateToken();
   const session = await context.database
     .insertInto('sessions')
     .values({
+      ...device,
       userId: account.user.id,
       tokenHash: hashToken(token),
       createdAt: context.now,
@@ -33,13 +38,6 @@ export async function endCurrentSession(context: UserContext): Promise<void> {
     entityId: context.sessionId,
   });
   await publishChange(context, 'account', [context.user.id]);
-}
-
-/** Also cancels the user's sign-ins that are waiting for their code. */
-export async function endUserSessions(context: AgencyContext, userId: string): Promise<void> {
-  await context.database.deleteFrom('signInChallenges').where('userId', '=', userId).execute();
-  await context.database.deleteFrom('sessions').where('userId', '=', userId).execute();
-  await publishChange(context, 'account', [userId]);
 }
 
 export async function deleteExpiredSessions({ database, now }: AgencyContext): Promise<void> {

@@ -12,6 +12,8 @@ import { createAccountScope, findActiveAccount } from '../auth/accounts';
 import { createPasswordResetMail } from '../auth/mails';
 import { issueSetupToken } from '../auth/password-setup';
 import { deleteSetupToken } from '../auth/passwords';
+import { notifyUsers } from '../notifications/notify-users';
+import { listRecipientIds } from '../notifications/recipients';
 import { getUser } from './queries';
 import { lockUser, setResetRequestTime } from './service';
 
@@ -34,6 +36,19 @@ async function recordResetRequest(context: AgencyContext, userId: string): Promi
     entity: 'user',
     entityId: userId,
   });
+  const ownerIds = await listRecipientIds(context, { role: 'owner' });
+  await notifyUsers(
+    context,
+    ownerIds
+      .filter((ownerId) => ownerId !== userId)
+      .map((ownerId) => ({
+        userId: ownerId,
+        kind: 'password_reset_request',
+        title: 'Password reset request',
+        body: `${user.displayName} can’t sign in and asked for a new password.`,
+        path: `/users/${userId}`,
+      })),
+  );
 }
 
 /** The mailbox is the second factor, so this only asks the owners and emails no link. */

@@ -5,8 +5,8 @@ import { acquireAgencyLock } from '../../infrastructure/database/locks';
 import { ConflictError, ValidationError } from '../../infrastructure/errors';
 import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent, type AuditEntry } from '../audit/service';
+import { revokeUserDevices } from '../auth/account/revoke-devices';
 import { deleteSetupToken } from '../auth/passwords';
-import { endUserSessions } from '../auth/sessions';
 import { getUser } from './queries';
 
 // One lock for all of an agency's users: the last-owner and employee-link rules span several rows.
@@ -139,7 +139,7 @@ export async function updateUser(
     .execute();
   if (!active) {
     await deleteSetupToken(context, oldUser.id);
-    await endUserSessions(context, oldUser.id);
+    await revokeUserDevices(context, oldUser.id);
   }
 
   const user = await getUser(context, userId);

@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
-import { findLatestMail, listRows } from '../../../../test/factories/agencies';
+import { createUser, findLatestMail, listRows } from '../../../../test/factories/agencies';
+import { listPushes } from '../../../../test/factories/notifications';
 import { buildNewUser, createInvitedUser } from '../../../../test/factories/users';
 import {
   createTestAgency,
@@ -121,6 +122,19 @@ describe('a password reset request', () => {
       id: donClient.user.id,
       passwordResetRequestedAt: expect.any(String),
     });
+  });
+
+  test('notifies the other owners only', async () => {
+    const { agency, ownerClient, adminClient } = await createTestAgency();
+    const secondOwner = await createUser(agency, { role: 'owner' });
+
+    await requestReset(secondOwner);
+
+    expect(await listPushes(agency, ownerClient.user)).toMatchObject([
+      { path: `/users/${secondOwner.id}` },
+    ]);
+    expect(await listPushes(agency, secondOwner)).toEqual([]);
+    expect(await listPushes(agency, adminClient.user)).toEqual([]);
   });
 
   test('has the same response for an unknown email', async () => {
