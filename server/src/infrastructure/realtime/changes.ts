@@ -5,22 +5,18 @@ import {
   type ResourceChange,
 } from '@hearthline/contracts/realtime';
 import { isPermitted, type AgencyContext } from '../context';
-import { publishEvent, type ServerEvent } from './events';
-
-// More ids would not fit in a NOTIFY payload.
-const MAX_ADDRESSED_USER_COUNT = 150;
+import { MAX_EVENT_ID_COUNT, publishEvent, type ServerEvent } from './events';
 
 export const resourceChangedEvent: ServerEvent<{
   resource: Resource;
   userIds?: readonly string[];
 }> = {
   name: 'resource_changed',
-  async deliver(delivery, { resource, userIds }) {
-    for (const socket of await delivery.getAuthenticatedSockets(userIds)) {
-      if (isPermitted(socket.data, RESOURCE_PERMISSIONS[resource])) {
-        socket.emit(RESOURCE_CHANGED_EVENT, { resource } satisfies ResourceChange);
-      }
-    }
+  async listEmissions(delivery, { resource, userIds }) {
+    const payload: ResourceChange = { resource };
+    return (await delivery.getAuthenticatedSockets(userIds))
+      .filter((socket) => isPermitted(socket.data, RESOURCE_PERMISSIONS[resource]))
+      .map((socket) => ({ socket, eventName: RESOURCE_CHANGED_EVENT, payload }));
   },
 };
 
@@ -33,7 +29,7 @@ export function publishChange(
   resource: Resource,
   userIds?: readonly string[],
 ): Promise<void> {
-  const isAddressed = userIds !== undefined && userIds.length <= MAX_ADDRESSED_USER_COUNT;
+  const isAddressed = userIds !== undefined && userIds.length <= MAX_EVENT_ID_COUNT;
   return publishEvent(context, resourceChangedEvent, {
     resource,
     userIds: isAddressed ? userIds : undefined,

@@ -1,9 +1,13 @@
+import type { Agency } from '@hearthline/contracts/agencies/schemas';
 import { sql } from 'kysely';
 import type { DefaultEventsMap, Socket } from 'socket.io';
 import type { AgencyContext, UserPrincipal } from '../context';
 import type { Dependencies } from '../dependencies';
 
 export const EVENT_CHANNEL = 'hearthline_events';
+
+/** More ids would not fit in a NOTIFY payload. */
+export const MAX_EVENT_ID_COUNT = 150;
 
 export type UserSocket = Socket<
   DefaultEventsMap,
@@ -14,7 +18,7 @@ export type UserSocket = Socket<
 
 export interface EventDelivery {
   dependencies: Dependencies;
-  agencyId: string;
+  agency: Agency;
   /**
    * This process's sockets of the agency, or of `userIds` only. Their sessions are checked first:
    * a socket whose session has ended is closed, and the others have current `data`.
@@ -22,10 +26,17 @@ export interface EventDelivery {
   getAuthenticatedSockets(userIds?: readonly string[]): Promise<UserSocket[]>;
 }
 
+export interface Emission {
+  socket: UserSocket;
+  eventName: string;
+  payload: unknown;
+}
+
 /** Delivered after commit by each process that has a socket of the agency, in commit order. */
 export interface ServerEvent<Payload = never> {
   name: string;
-  deliver(delivery: EventDelivery, payload: Payload): Promise<void>;
+  /** Runs concurrently with that of other events; only the emitting waits for earlier events. */
+  listEmissions(delivery: EventDelivery, payload: Payload): Promise<Emission[]>;
 }
 
 export interface EventEnvelope {

@@ -1,10 +1,11 @@
 import type { Server as HttpServer } from 'node:http';
+import type { Agency } from '@hearthline/contracts/agencies/schemas';
 import { Server, type DefaultEventsMap } from 'socket.io';
 import type { UserPrincipal } from '../context';
 import type { Dependencies } from '../dependencies';
 import type { Authenticator, ServerModule } from '../server-module';
 import { resourceChangedEvent } from './changes';
-import type { EventEnvelope, ServerEvent, UserSocket } from './events';
+import type { Emission, EventEnvelope, ServerEvent, UserSocket } from './events';
 import { startEventListener } from './listener';
 
 const SESSION_CHECK_INTERVAL_MS = 30_000;
@@ -67,26 +68,37 @@ export async function startSocketServer({
     return sockets.filter((socket) => socket.connected);
   }
 
-  async function deliverEvent({ name, agencyId, payload }: EventEnvelope): Promise<void> {
+  async function listEmissions(agency: Agency, envelope: EventEnvelope): Promise<Emission[]> {
     const getAuthenticatedSockets = (userIds?: readonly string[]): Promise<UserSocket[]> =>
-      checkSessions([...new Set(userIds ?? [agencyId])].flatMap(listRoomSockets));
+      checkSessions([...new Set(userIds ?? [agency.id])].flatMap(listRoomSockets));
+    const delivery = { dependencies, agency, getAuthenticatedSockets };
     try {
-      const event = events.find((candidate) => candidate.name === name);
-      await event?.deliver({ dependencies, agencyId, getAuthenticatedSockets }, payload as never);
+      const event = events.find(({ name }) => name === envelope.name);
+      return (await event?.listEmissions(delivery, envelope.payload as never)) ?? [];
     } catch (error) {
-      logger.error({ err: error, event: name }, 'event delivery failed');
-      forceReconnect(listRoomSockets(agencyId));
+      logger.error({ err: error, event: envelope.name }, 'event delivery failed');
+      forceReconnect(listRoomSockets(agency.id));
+      return [];
     }
+  }
+
+  /** Undefined when this process has no socket of the agency. */
+  function findConnectedAgency(agencyId: string): Agency | undefined {
+    const [socketId = ''] = io.sockets.adapter.rooms.get(agencyId) ?? [];
+    return io.sockets.sockets.get(socketId)?.data.agency;
+  }
+
+  async function deliverEvent(agency: Agency, envelope: EventEnvelope): Promise<void> {
+    const previousDelivery = lastDeliveryByAgencyId.get(agency.id);
+    const emissions = await listEmissions(agency, envelope);
+    await previousDelivery;
+    for (const { socket, eventName, payload } of emissions) socket.emit(eventName, payload);
   }
 
   const listener = await startEventListener(dependencies, {
     onEvent(envelope) {
-      if (!io.sockets.adapter.rooms.has(envelope.agencyId)) return;
-      const lastDelivery = lastDeliveryByAgencyId.get(envelope.agencyId) ?? Promise.resolve();
-      lastDeliveryByAgencyId.set(
-        envelope.agencyId,
-        lastDelivery.then(() => deliverEvent(envelope)),
-      );
+      const agency = findConnectedAgency(envelope.agencyId);
+      if (agency) lastDeliveryByAgencyId.set(agency.id, deliverEvent(agency, envelope));
     },
     onDisconnect: () => forceReconnect(listAllSockets()),
   });

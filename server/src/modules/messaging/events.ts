@@ -1,0 +1,89 @@
+import {
+  CONVERSATION_NEW_EVENT,
+  MESSAGE_NEW_EVENT,
+  MESSAGE_READ_EVENT,
+  type ReadReceipt,
+} from '@hearthline/contracts/messaging/events';
+import { sql } from 'kysely';
+import type { AgencyContext } from '../../infrastructure/context';
+import { matchAnyId } from '../../infrastructure/database/expressions';
+import { runAgencyTransaction } from '../../infrastructure/database/transactions';
+import {
+  MAX_EVENT_ID_COUNT,
+  publishEvent,
+  type EventDelivery,
+  type ServerEvent,
+} from '../../infrastructure/realtime/events';
+import { queryConversations } from './conversation-queries';
+import { listMemberIds, selectMemberIds } from './membership';
+import { MESSAGE_COLUMNS, MESSAGE_JOINS, toMessage, type MessageRow } from './message-queries';
+
+// Each event reads the members at delivery, so a removed member receives nothing more.
+
+function runDeliveryTransaction<Result>(
+  { dependencies, agency }: EventDelivery,
+  callback: (context: AgencyContext) => Promise<Result>,
+): Promise<Result> {
+  const actor = { type: 'job', name: 'deliver_event' } as const;
+  return runAgencyTransaction({ dependencies, agency, actor }, callback);
+}
+
+export const messageNewEvent: ServerEvent<{ messageId: string }> = {
+  name: 'message_new',
+  async listEmissions(delivery, { messageId }) {
+    const { message, memberIds } = await runDeliveryTransaction(delivery, async (context) => {
+      const { rows } = await sql<MessageRow & { memberIds: string[] }>`
+        select ${MESSAGE_COLUMNS}, ${selectMemberIds('messages.conversation_id')} as member_ids
+        from messages ${MESSAGE_JOINS} where messages.id = ${messageId}
+      `.execute(context.database);
+      if (!rows[0]) throw new Error(`No message has the id ${messageId}`);
+      const { memberIds, ...row } = rows[0];
+      return { message: toMessage(context, row), memberIds };
+    });
+    const sockets = await delivery.getAuthenticatedSockets(memberIds);
+    return sockets.map((socket) => ({ socket, eventName: MESSAGE_NEW_EVENT, payload: message }));
+  },
+};
+
+export const messageReadEvent: ServerEvent<ReadReceipt> = {
+  name: 'message_read',
+  async listEmissions(delivery, receipt) {
+    const memberIds = await runDeliveryTransaction(delivery, (context) =>
+      listMemberIds(context, receipt.conversationId),
+    );
+    const sockets = await delivery.getAuthenticatedSockets(memberIds);
+    return sockets.map((socket) => ({ socket, eventName: MESSAGE_READ_EVENT, payload: receipt }));
+  },
+};
+
+export const conversationNewEvent: ServerEvent<{ conversationId: string; userIds: string[] }> = {
+  name: 'conversation_new',
+  async listEmissions(delivery, { conversationId, userIds }) {
+    const conversations = await runDeliveryTransaction(delivery, (context) =>
+      queryConversations(
+        context,
+        sql`where id = ${conversationId} and ${matchAnyId('user_id', userIds)}`,
+      ),
+    );
+    const conversationByUserId = new Map(
+      conversations.map(({ userId, ...conversation }) => [userId, conversation]),
+    );
+    const sockets = await delivery.getAuthenticatedSockets([...conversationByUserId.keys()]);
+    return sockets.map((socket) => ({
+      socket,
+      eventName: CONVERSATION_NEW_EVENT,
+      payload: conversationByUserId.get(socket.data.user.id),
+    }));
+  },
+};
+
+export async function publishNewConversation(
+  context: AgencyContext,
+  conversationId: string,
+  memberIds: string[],
+): Promise<void> {
+  for (let index = 0; index < memberIds.length; index += MAX_EVENT_ID_COUNT) {
+    const userIds = memberIds.slice(index, index + MAX_EVENT_ID_COUNT);
+    await publishEvent(context, conversationNewEvent, { conversationId, userIds });
+  }
+}

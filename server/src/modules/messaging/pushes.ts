@@ -1,0 +1,26 @@
+import { getConversationPath } from '@hearthline/contracts/messaging/rules';
+import type { Message } from '@hearthline/contracts/messaging/schemas';
+import type { AgencyContext } from '../../infrastructure/context';
+import type { PushContent } from '../../infrastructure/push-sender';
+import { enqueuePush } from '../notifications/push-deliveries';
+
+function createPushContent({ stat, senderName, conversationId }: Message): PushContent {
+  const path = getConversationPath(conversationId);
+  return stat
+    ? { title: `STAT from ${senderName}`, body: 'Open to read it now.', priority: 'high', path }
+    : {
+        title: senderName,
+        body: 'New message',
+        priority: 'normal',
+        path,
+        threadId: conversationId,
+      };
+}
+
+export function enqueueMessagePush(
+  context: AgencyContext,
+  message: Message,
+  userIds: string[],
+): Promise<void> {
+  return enqueuePush(context, userIds, createPushContent(message));
+}

@@ -1,0 +1,256 @@
+import { addHours, subMinutes } from 'date-fns';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import {
+  createSessionToken,
+  listRows,
+  runInAgency,
+  updateRow,
+} from '../../../../test/factories/agencies';
+import { uploadTestFile } from '../../../../test/factories/files';
+import { buildSendRequest, listNumberedBodies } from '../../../../test/factories/messaging';
+import { listPushes } from '../../../../test/factories/notifications';
+import { connectSocket, setCurrentTime, setUpTestServer } from '../../../../test/server/harness';
+import {
+  createTestConversation,
+  listPayloads,
+  startAdditionalServer,
+} from '../../../../test/server/messaging-harness';
+import { getTestServer } from '../../../../test/support/test-server';
+
+setUpTestServer();
+
+test('a recipient receives the acknowledged message', async () => {
+  const { staffClient, sendAsAdmin } = await createTestConversation();
+  const recipient = await connectSocket(staffClient);
+
+  const { message } = await sendAsAdmin({ body: 'Can you take the 10:30?' });
+
+  expect(message).toMatchObject({
+    sequenceNumber: 1,
+    senderName: 'Marcus Bell',
+    body: 'Can you take the 10:30?',
+  });
+  await expect.poll(() => listPayloads(recipient, 'message:new')).toEqual([message]);
+});
+
+test('messages emitted without waiting for acknowledgements keep their order', async () => {
+  const { sendAsAdmin } = await createTestConversation();
+
+  const acknowledgements = await Promise.all(
+    listNumberedBodies(20).map((body) => sendAsAdmin({ body })),
+  );
+
+  expect(acknowledgements.map(({ message }) => `Message ${message.sequenceNumber}`)).toEqual(
+    listNumberedBodies(20),
+  );
+});
+
+test('an ordinary message sends a normal-priority push, grouped by conversation, without its text', async () => {
+  const { agency, conversation, staffClient, sendAsAdmin } = await createTestConversation();
+
+  await sendAsAdmin();
+
+  expect(await listPushes(agency, staffClient.user)).toMatchObject([
+    { title: 'Marcus Bell', body: 'New message', priority: 'normal', threadId: conversation.id },
+  ]);
+});
+
+describe('a repeated clientMessageId', () => {
+  test('sent from two sockets at once gives one row, one push and one id', async () => {
+    const { agency, conversation, adminClient, staffClient } = await createTestConversation();
+    const connections = [await connectSocket(adminClient), await connectSocket(adminClient)];
+    const request = buildSendRequest(conversation);
+
+    const [first, second] = await Promise.all(
+      connections.map(({ socket }) => socket.emitWithAck('message:send', request)),
+    );
+
+    expect(second.message.id).toBe(first.message.id);
+    expect(await listRows(agency, 'messages')).toHaveLength(1);
+    expect(await listPushes(agency, staffClient.user)).toHaveLength(1);
+  });
+
+  test('sent to a restarted server an hour later gives one row, one push and one id', async () => {
+    const { agency, conversation, adminClient, staffClient, sendAsAdmin } =
+      await createTestConversation();
+    const request = buildSendRequest(conversation);
+    const first = await sendAsAdmin(request);
+    const restartedServer = await startAdditionalServer();
+    onTestFinished(restartedServer.close);
+    setCurrentTime(addHours(new Date(), 1));
+    const token = await createSessionToken(agency, adminClient.user);
+    const { socket } = await connectSocket({ token }, restartedServer.url);
+
+    const second = await socket.emitWithAck('message:send', request);
+
+    expect(second.message.id).toBe(first.message.id);
+    expect(await listRows(agency, 'messages')).toHaveLength(1);
+    expect(await listPushes(agency, staffClient.user)).toHaveLength(1);
+  });
+
+  test('leaves no gap in the sequence numbers', async () => {
+    const { sendAsAdmin } = await createTestConversation();
+    await sendAsAdmin({ clientMessageId: 'repeated' });
+    await sendAsAdmin({ clientMessageId: 'repeated' });
+
+    expect((await sendAsAdmin()).message.sequenceNumber).toBe(2);
+  });
+
+  test('from another sender is a new message', async () => {
+    const { conversation, staffClient, sendAsAdmin } = await createTestConversation();
+    const request = buildSendRequest(conversation);
+    await sendAsAdmin(request);
+    const { socket } = await connectSocket(staffClient);
+
+    expect((await socket.emitWithAck('message:send', request)).message.sequenceNumber).toBe(2);
+  });
+});
+
+describe('a refused send', () => {
+  test.each([
+    ['an empty body', { body: ' \n ' }, 'Type a message or attach a file'],
+    ['10,001 characters', { body: 'a'.repeat(10_001) }, 'Use 10,000 characters or fewer'],
+    [
+      'an external attachment',
+      { attachmentUrl: 'https://files.example/a.pdf' },
+      'Use a url from POST /files',
+    ],
+  ])('names the cause of %s', async (_name, overrides, expectedMessage) => {
+    const { sendAsAdmin } = await createTestConversation();
+
+    expect(await sendAsAdmin(overrides)).toMatchObject({
+      error: { code: 'invalid_request', message: expectedMessage },
+    });
+  });
+
+  test('without a payload or a callback leaves the socket usable', async () => {
+    const { adminConnection, sendAsAdmin } = await createTestConversation();
+
+    adminConnection.socket.emit('message:send').emit('message:read', null);
+
+    expect(await sendAsAdmin()).toHaveProperty('message.sequenceNumber', 1);
+  });
+
+  test('tells an owner who is not a member that the conversation does not exist', async () => {
+    const { conversation, ownerClient } = await createTestConversation();
+    const { socket } = await connectSocket(ownerClient);
+
+    const { error } = await socket.emitWithAck('message:send', buildSendRequest(conversation));
+
+    expect(error.code).toBe('not_found');
+  });
+});
+
+describe.each([
+  ['sign-out', ({ staffClient }) => staffClient.post('/auth/logout')],
+  ['deactivation', ({ staffClient }) => updateRow('users', staffClient.user.id, { active: false })],
+  [
+    'an idle timeout',
+    ({ agency, staffClient }) =>
+      runInAgency(agency, ({ database, now }) =>
+        database
+          .updateTable('sessions')
+          .set({ lastSeenAt: subMinutes(now, 21) })
+          .where('userId', '=', staffClient.user.id)
+          .execute(),
+      ),
+  ],
+])('an open socket after %s', (_name, endSession) => {
+  test('receives nothing more and is closed', async () => {
+    const testConversation = await createTestConversation();
+    const recipient = await connectSocket(testConversation.staffClient);
+    await endSession(testConversation);
+
+    await testConversation.sendAsAdmin();
+
+    await expect.poll(() => recipient.socket.connected).toBe(false);
+    expect(listPayloads(recipient, 'message:new')).toEqual([]);
+  });
+
+  test('cannot send', async () => {
+    const testConversation = await createTestConversation();
+    const { socket } = await connectSocket(testConversation.staffClient);
+    await endSession(testConversation);
+
+    socket.emit('message:send', buildSendRequest(testConversation.conversation));
+
+    await expect.poll(() => socket.connected).toBe(false);
+    expect(await listRows(testConversation.agency, 'messages')).toEqual([]);
+  });
+});
+
+describe('an attachment', () => {
+  async function sendAttachment() {
+    const testConversation = await createTestConversation();
+    const { body: file } = await uploadTestFile(testConversation.adminClient);
+    const { message } = await testConversation.sendAsAdmin({ body: '', attachmentUrl: file.url });
+    return { ...testConversation, file, message };
+  }
+
+  test('needs no body, and the message describes it', async () => {
+    const { file, message } = await sendAttachment();
+
+    expect(message).toMatchObject({
+      attachmentUrl: file.url,
+      attachmentMime: 'image/png',
+      attachmentName: 'photo.png',
+      attachmentSize: file.size,
+    });
+  });
+
+  test('is readable by a member and not by the owner', async () => {
+    const { file, staffClient, ownerClient } = await sendAttachment();
+
+    expect((await staffClient.get(file.url)).status).toBe(200);
+    expect((await ownerClient.get(file.url)).status).toBe(403);
+  });
+
+  test("cannot be another user's upload", async () => {
+    const { ownerClient, sendAsAdmin } = await createTestConversation();
+    const { body: file } = await uploadTestFile(ownerClient);
+
+    expect((await sendAsAdmin({ attachmentUrl: file.url })).error.code).toBe('file_unavailable');
+  });
+});
+
+describe('a burst of long messages through two servers', () => {
+  const LONG_BODY = 'Mrs. Vance fell. '.repeat(580).trim();
+  const MESSAGES_PER_SENDER = 25;
+
+  async function sendBurst() {
+    const { conversation, adminConnection, staffClient } = await createTestConversation();
+    const secondServer = await startAdditionalServer();
+    onTestFinished(secondServer.close);
+    const connections = [adminConnection, await connectSocket(staffClient, secondServer.url)];
+    const sendBatch = ({ socket }) =>
+      Array.from({ length: MESSAGES_PER_SENDER }, () =>
+        socket.emitWithAck('message:send', buildSendRequest(conversation, { body: LONG_BODY })),
+      );
+    await Promise.all(connections.flatMap(sendBatch));
+    return connections;
+  }
+
+  test('arrives complete and in order at both', async () => {
+    const expected = Array.from({ length: 2 * MESSAGES_PER_SENDER }, (_value, index) => ({
+      sequenceNumber: index + 1,
+      body: LONG_BODY,
+    }));
+
+    for (const connection of await sendBurst()) {
+      await expect.poll(() => listPayloads(connection, 'message:new')).toMatchObject(expected);
+    }
+  });
+
+  test('leaves no plain text in any table', async () => {
+    await sendBurst();
+
+    const [, { rows }] = await getTestServer().dependencies.pool.query(
+      `set xmlbinary = hex; select database_to_xml(false, false, '')::text as dump`,
+    );
+
+    expect(rows[0].dump).toContain('<messages>');
+    expect(
+      new RegExp(`Vance fell|${Buffer.from('Vance fell').toString('hex')}`, 'i').test(rows[0].dump),
+    ).toBe(false);
+  });
+});

@@ -1,0 +1,107 @@
+import type { Message, SendRequest } from '@hearthline/contracts/messaging/schemas';
+import { sql } from 'kysely';
+import { requirePermission, type UserContext } from '../../infrastructure/context';
+import { ConflictError } from '../../infrastructure/errors';
+import { publishEvent } from '../../infrastructure/realtime/events';
+import { recordAuditEvent } from '../audit/service';
+import { attachFile } from '../files/attachments';
+import { messageNewEvent } from './events';
+import { lockConversation, type LockedConversation } from './membership';
+import {
+  MESSAGE_COLUMNS,
+  MESSAGE_JOINS,
+  queryMessages,
+  toMessage,
+  type MessageRow,
+} from './message-queries';
+import { enqueueMessagePush } from './pushes';
+import { pinStatMessage } from './stat-reminders';
+
+interface NewMessage {
+  message: Message;
+  /** The other members who are active users. */
+  recipientIds: string[];
+}
+
+/**
+ * Stores the message and advances the conversation's counters in one round trip. Resolves to
+ * undefined, and changes nothing, if the sender has used this `clientMessageId` before.
+ */
+async function insertMessage(
+  context: UserContext,
+  conversation: LockedConversation,
+  request: SendRequest,
+): Promise<NewMessage | undefined> {
+  const attachment = request.attachmentUrl
+    ? await attachFile(context, request.attachmentUrl, {
+        type: 'conversation',
+        id: conversation.id,
+      })
+    : undefined;
+  const { rows } = await sql<MessageRow & { recipientIds: string[] }>`
+    with inserted as (
+      insert into messages (
+        conversation_id, sequence_number, sender_id, client_message_id, body, stat,
+        attachment_file_id, sent_at
+      ) values (
+        ${conversation.id}, ${conversation.lastSequenceNumber + 1}, ${context.user.id},
+        ${request.clientMessageId}, ${context.cipher.encryptText(request.body)}, ${request.stat},
+        ${attachment?.id ?? null}, ${context.now}
+      )
+      on conflict (agency_id, client_message_id, sender_id) do nothing
+      returning *
+    ), updated_conversation as (
+      update conversations set last_sequence_number = sequence_number, last_activity_at = sent_at
+      from inserted where conversations.id = ${conversation.id}
+    ), updated_sender as (
+      update conversation_members members set sent_since_read_count = sent_since_read_count + 1
+      from inserted
+      where members.conversation_id = ${conversation.id} and user_id = ${context.user.id}
+    )
+    select ${MESSAGE_COLUMNS}, array(
+      select user_id from conversation_members join users recipients on recipients.id = user_id
+      where conversation_id = messages.conversation_id and user_id <> sender_id and recipients.active
+    ) as recipient_ids
+    from inserted messages ${MESSAGE_JOINS}
+  `.execute(context.database);
+  if (!rows[0]) return undefined;
+  const { recipientIds, ...row } = rows[0];
+  return { message: toMessage(context, row), recipientIds };
+}
+
+async function getSentMessage(context: UserContext, clientMessageId: string): Promise<Message> {
+  const [message] = await queryMessages(
+    context,
+    sql`where sender_id = ${context.user.id} and client_message_id = ${clientMessageId}`,
+  );
+  if (!message) throw new Error('No message has the clientMessageId that caused the conflict');
+  return message;
+}
+
+/** Idempotent: a repeated `clientMessageId` resolves to the first message and has no effect. */
+export async function sendMessage(context: UserContext, request: SendRequest): Promise<Message> {
+  const conversation = await lockConversation(context, request.conversationId);
+  const newMessage = await insertMessage(context, conversation, request);
+  if (!newMessage) return getSentMessage(context, request.clientMessageId);
+
+  const { message, recipientIds } = newMessage;
+  if (message.stat) {
+    // These checks follow the insert, which a refusal rolls back, so that they never refuse the
+    // retry of a message that was already delivered.
+    requirePermission(context, 'messages.sendStat');
+    if (recipientIds.length === 0) {
+      throw new ConflictError('no_recipients', 'No one else here has an active account');
+    }
+    await pinStatMessage(context, message, conversation.type, recipientIds);
+  }
+
+  await enqueueMessagePush(context, message, recipientIds);
+  await recordAuditEvent(context, {
+    action: 'send',
+    entity: 'message',
+    entityId: message.id,
+    details: { conversationId: conversation.id, stat: message.stat },
+  });
+  await publishEvent(context, messageNewEvent, { messageId: message.id });
+  return message;
+}

@@ -1,0 +1,98 @@
+import {
+  MESSAGE_READ_EVENT,
+  MESSAGE_SEND_EVENT,
+  type Acknowledgement,
+} from '@hearthline/contracts/messaging/events';
+import { readRequestSchema, sendRequestSchema } from '@hearthline/contracts/messaging/schemas';
+import type { z } from 'zod';
+import { requirePermission, type UserContext } from '../../infrastructure/context';
+import { runAgencyTransaction } from '../../infrastructure/database/transactions';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import {
+  NotPermittedError,
+  UnauthenticatedError,
+  ValidationError,
+} from '../../infrastructure/errors';
+import { toRequestError } from '../../infrastructure/http/error-responses';
+import type { UserSocket } from '../../infrastructure/realtime/events';
+import { authenticator } from '../auth/authenticator';
+import { markRead } from './receipts';
+import { sendMessage } from './send-message';
+
+interface SocketHandler {
+  eventName: string;
+  handle(context: UserContext, payload: unknown): Promise<object>;
+}
+
+function parsePayload<Request>(schema: z.ZodType<Request>, payload: unknown): Request {
+  const result = schema.safeParse(payload);
+  if (result.success) return result.data;
+  const { message = 'Invalid value', path = [] } = result.error.issues[0] ?? {};
+  throw new ValidationError(message, path.join('.') || undefined);
+}
+
+const SOCKET_HANDLERS: SocketHandler[] = [
+  {
+    eventName: MESSAGE_SEND_EVENT,
+    async handle(context, payload) {
+      return { message: await sendMessage(context, parsePayload(sendRequestSchema, payload)) };
+    },
+  },
+  {
+    eventName: MESSAGE_READ_EVENT,
+    async handle(context, payload) {
+      await markRead(context, parsePayload(readRequestSchema, payload));
+      return {};
+    },
+  },
+];
+
+export function registerSocketHandlers(socket: UserSocket, dependencies: Dependencies): void {
+  /** Authenticates each event anew: the session or the role may have changed since the handshake. */
+  async function runHandler(handler: SocketHandler, payload: unknown): Promise<object> {
+    const token = String(socket.handshake.auth.token);
+    const principal = await authenticator.authenticateSession(dependencies, token);
+    if (!principal) throw new UnauthenticatedError();
+
+    const scope = { dependencies, ...principal };
+    try {
+      requirePermission(principal, 'messages.use');
+      return await runAgencyTransaction(scope, (context) => handler.handle(context, payload));
+    } catch (error) {
+      if (error instanceof NotPermittedError) {
+        await authenticator.recordAccessDenied(scope, handler.eventName);
+      }
+      throw error;
+    }
+  }
+
+  /** Acknowledges after the commit, and never rejects. */
+  async function handleEvent(
+    handler: SocketHandler,
+    payload: unknown,
+    callback: unknown,
+  ): Promise<void> {
+    function acknowledge(acknowledgement: Acknowledgement<object>): void {
+      if (typeof callback === 'function') callback(acknowledgement);
+    }
+    try {
+      acknowledge(await runHandler(handler, payload));
+    } catch (error) {
+      const { statusCode, code, message, field } = toRequestError(error);
+      if (statusCode === 500) {
+        dependencies.logger.error({ err: error, event: handler.eventName }, 'socket event failed');
+      }
+      acknowledge({ error: { code, message, field } });
+      if (error instanceof UnauthenticatedError) socket.disconnect(true);
+    }
+  }
+
+  // A socket's events run one at a time, so messages keep their order without a wait for each
+  // acknowledgement, and one socket holds at most one database connection.
+  let lastEvent = Promise.resolve();
+  for (const handler of SOCKET_HANDLERS) {
+    socket.on(handler.eventName, (...args: unknown[]) => {
+      lastEvent = lastEvent.then(() => handleEvent(handler, args[0], args.at(-1)));
+    });
+  }
+}
