@@ -1,5 +1,33 @@
 import type { Dependencies } from '@hearthline/server/infrastructure/dependencies';
+import { createApiKey } from '@hearthline/server/modules/auth/api-keys';
+import { issueSetupToken } from '@hearthline/server/modules/auth/password-setup';
+import { hashNewPassword, savePasswordHash } from '@hearthline/server/modules/auth/passwords';
+import { requestPasswordReset } from '@hearthline/server/modules/users/password-resets';
+import { createUser, updateUser } from '@hearthline/server/modules/users/service';
+import { DEMO_PASSWORD, TEST_LOGINS } from './logins';
+import { runAsUser } from './users';
 
+/** Adds an API key, a former administrator, a pending invitation and a password reset request. */
 export async function seedAccounts(dependencies: Dependencies): Promise<void> {
-  void dependencies;
+  const passwordHash = await hashNewPassword(DEMO_PASSWORD);
+  await runAsUser(dependencies, TEST_LOGINS.owner, async (context) => {
+    await createApiKey(context, 'Scheduling system');
+    await context.database.updateTable('apiKeys').set({ lastUsedAt: context.now }).execute();
+
+    const formerUserId = await createUser(context, {
+      displayName: 'Walter Simmons',
+      email: 'walter@bluebonnet.example',
+      role: 'admin',
+    });
+    await savePasswordHash(context, formerUserId, passwordHash);
+    await updateUser(context, formerUserId, { role: 'staff', active: false });
+
+    const invitedUserId = await createUser(context, {
+      displayName: 'Nina Castellanos',
+      email: 'nina@bluebonnet.example',
+      role: 'admin',
+    });
+    await issueSetupToken(context, invitedUserId);
+  });
+  await requestPasswordReset(dependencies, 'luis@bluebonnet.example', '127.0.0.1');
 }

@@ -17,8 +17,11 @@ export const displayNameSchema = createRequiredTextSchema(120, 'Enter a name').r
 );
 
 /** An `invited` user has not chosen a password yet. */
-const userStatusSchema = z.enum(['active', 'invited', 'deactivated']);
+const userStatusSchema = z.enum(['active', 'invited', 'deactivated', 'revoked']);
 export type UserStatus = z.infer<typeof userStatusSchema>;
+
+/** A user whose invitation is revoked can only be read by id. */
+const listedStatusSchema = userStatusSchema.exclude(['revoked']);
 
 export const userSchema = sessionUserSchema.extend({
   status: userStatusSchema,
@@ -34,11 +37,11 @@ export type User = z.infer<typeof userSchema>;
 export const userDetailSchema = userSchema.extend({ lastSignInAt: z.string().nullable() });
 export type UserDetail = z.infer<typeof userDetailSchema>;
 
-export const userCountsSchema = z.record(userStatusSchema, z.number());
+export const userCountsSchema = z.record(listedStatusSchema, z.number());
 export type UserCounts = z.infer<typeof userCountsSchema>;
 
 export const userListQuerySchema = pageQuerySchema.extend({
-  status: userStatusSchema.optional(),
+  status: listedStatusSchema.optional(),
   search: searchSchema.optional(),
 });
 export type UserListQuery = z.output<typeof userListQuerySchema>;

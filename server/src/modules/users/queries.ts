@@ -15,6 +15,7 @@ import { NotFoundError } from '../../infrastructure/errors';
 
 /** For a query that joins `users` and `accounts`. */
 const userStatus = sql<UserStatus>`case
+  when users.invitation_revoked_at is not null then 'revoked'
   when not users.active then 'deactivated'
   when accounts.user_id is null then 'invited'
   else 'active'
@@ -41,7 +42,6 @@ function selectUsers(context: AgencyContext, condition: Expression<SqlBool>): Pr
       sql<boolean>`coalesce(accounts.mfa_enrolled, false)`.as('mfaEnrolled'),
       userStatus.as('status'),
     ])
-    .where('users.invitationRevokedAt', 'is', null)
     .where(condition)
     .$narrowType<{ agencyId: string }>()
     .execute();
@@ -77,7 +77,10 @@ export async function listUsers(
 ): Promise<Page<User>> {
   const previousKey = decodeCursor(cursor, z.string()) ?? '';
   const matchesSearch = createSearchMatcher(search);
-  const users = await selectUsers(context, status ? sql`${userStatus} = ${status}` : sql`true`);
+  const users = await selectUsers(
+    context,
+    status ? sql`${userStatus} = ${status}` : sql`${userStatus} <> 'revoked'`,
+  );
   const remainingUsers = users
     .filter((user) => matchesSearch(`${user.displayName} ${user.email}`))
     .map((user) => ({ user, sortKey: getSortKey(user) }))
@@ -92,10 +95,11 @@ export async function countUsers(context: AgencyContext): Promise<UserCounts> {
     .selectFrom('users')
     .leftJoin('accounts', 'accounts.userId', 'users.id')
     .select([userStatus.as('status'), sql<number>`count(*)`.as('userCount')])
-    .where('users.invitationRevokedAt', 'is', null)
     .groupBy('status')
     .execute();
   const counts = { active: 0, invited: 0, deactivated: 0 };
-  for (const { status, userCount } of rows) counts[status] = userCount;
+  for (const { status, userCount } of rows) {
+    if (status !== 'revoked') counts[status] = userCount;
+  }
   return counts;
 }

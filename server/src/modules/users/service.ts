@@ -14,7 +14,11 @@ const USERS_LOCK_NAME = 'users';
 
 export async function lockUser(context: AgencyContext, userId: string): Promise<User> {
   await acquireAgencyLock(context, USERS_LOCK_NAME);
-  return getUser(context, userId);
+  const user = await getUser(context, userId);
+  if (user.status === 'revoked') {
+    throw new ConflictError('invitation_revoked', 'This invitation was revoked. Send a new one.');
+  }
+  return user;
 }
 
 function validateFinanceAccess(role: Role, financeAccess: boolean | undefined): void {

@@ -81,6 +81,25 @@ describe('an invitation', () => {
     expect((await setPassword(getSetupToken(user))).status).toBe(400);
   });
 
+  test('leaves the list once revoked', async () => {
+    const { agency, ownerClient } = await createTestAgency();
+    const user = await createInvitedUser(agency, { displayName: 'Nina Patel' });
+
+    await ownerClient.delete(`/users/${user.id}/invitation`);
+
+    expect((await ownerClient.get('/users?search=nina')).body.items).toEqual([]);
+  });
+
+  test('cannot be reactivated once revoked', async () => {
+    const { agency, ownerClient } = await createTestAgency();
+    const user = await createInvitedUser(agency);
+    await ownerClient.delete(`/users/${user.id}/invitation`);
+
+    const response = await ownerClient.patch(`/users/${user.id}`, { active: true });
+
+    expect(response.body.code).toBe('invitation_revoked');
+  });
+
   test('releases its email to another agency once revoked', async () => {
     const { agency, ownerClient } = await createTestAgency();
     const { id, email } = await createInvitedUser(agency);

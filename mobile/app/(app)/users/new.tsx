@@ -1,0 +1,1 @@
+export { InviteUserScreen as default } from '../../../src/screens/users/InviteUserScreen';

@@ -1,0 +1,75 @@
+import { userRoutes } from '@hearthline/contracts/users/routes';
+import { newUserSchema } from '@hearthline/contracts/users/schemas';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { FormLayout } from '../../components/form/FormLayout';
+import { TextField } from '../../components/form/TextField';
+import { useAppForm } from '../../components/form/use-app-form';
+import { goBack } from '../../components/navigation/actions';
+import { EmployeeField } from '../../components/people/PersonField';
+import { ContentCard } from '../../components/shared/ContentCard';
+import { ScreenLayout } from '../../components/shared/ScreenLayout';
+import { usePermission } from '../../context/account';
+import { useApiMutation } from '../../hooks/api';
+import { RoleFields } from './RoleFields';
+import { EMPLOYEE_LINK_TEXT } from './user-labels';
+
+const TITLE = 'Invite User';
+
+export function InviteUserScreen(): ReactNode {
+  const isPermitted = usePermission('users.manage');
+  const form = useAppForm(newUserSchema, {
+    displayName: '',
+    email: '',
+    role: 'staff',
+    financeAccess: false,
+    employeeId: null,
+  });
+  const invite = useApiMutation(userRoutes.inviteUser, {
+    successMessage: (user) => `Invitation sent to ${user.email}`,
+    onSuccess: goBack,
+    onError: form.showServerError,
+  });
+  if (!isPermitted) return <ScreenLayout title={TITLE} permission="users.manage" />;
+
+  return (
+    <FormLayout
+      title={TITLE}
+      submitLabel="Send invitation"
+      isDirty={form.formState.isDirty}
+      isPending={invite.isPending}
+      onSubmit={form.handleSubmit((body) => invite.submit({ body }))}
+    >
+      <ContentCard title="Person">
+        <TextField
+          control={form.control}
+          name="displayName"
+          label="Full name"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <TextField
+          control={form.control}
+          name="email"
+          label="Work email"
+          hint="Their sign-in codes go here, so avoid a shared mailbox."
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      </ContentCard>
+      <ContentCard title="Access">
+        <FormProvider {...form}>
+          <RoleFields />
+        </FormProvider>
+        <EmployeeField control={form.control} name="employeeId" {...EMPLOYEE_LINK_TEXT} />
+      </ContentCard>
+    </FormLayout>
+  );
+}
