@@ -12,6 +12,11 @@ export const CATEGORY_KIND_LABELS: Record<CategoryKind, string> = {
   expense: 'Expense',
 };
 
+/** Shows the account path "Insurance:Liability" as "Insurance: Liability", which can wrap. */
+export function formatCategory(category: string): string {
+  return category.replace(/: ?/g, ': ');
+}
+
 /** "$42,180". */
 export function formatWholeDollars(cents: number): string {
   const dollars = Math.round(Math.abs(cents) / 100);

@@ -1,4 +1,4 @@
-import type { CategoryKind, Variance } from './pnl-schemas';
+import type { CategoryKind, Pnl, Variance } from './pnl-schemas';
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
@@ -8,6 +8,11 @@ export function computeVariance(actualCents: number, budgetCents: number): Varia
   const varianceCents = actualCents - budgetCents;
   const variancePercent = budgetCents === 0 ? null : (varianceCents * 100) / budgetCents;
   return { actualCents, budgetCents, varianceCents, variancePercent };
+}
+
+/** The months that the totals of `pnl` cover. */
+export function listComparedMonths({ from, to, importedMonths }: Pnl): string[] {
+  return importedMonths.filter((month) => month >= from && month <= to);
 }
 
 /** What an amount of this kind adds to net income. A positive effect of a variance is favorable. */

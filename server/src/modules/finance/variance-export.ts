@@ -4,6 +4,7 @@ import {
   formatMonthList,
 } from '@hearthline/contracts/finance/labels';
 import type { CategoryKind, PnlQuery, Variance } from '@hearthline/contracts/finance/pnl-schemas';
+import { listComparedMonths } from '@hearthline/contracts/finance/rules';
 import type { AgencyContext } from '../../infrastructure/context';
 import { writeCsv } from '../../infrastructure/spreadsheet/write-csv';
 import { recordAuditEvent } from '../audit/service';
@@ -32,8 +33,9 @@ function toAmountCells(kind: CategoryKind, variance: Variance): (string | number
 }
 
 export async function exportVariance(context: AgencyContext, query: PnlQuery): Promise<Buffer> {
-  const { from, to, lines, totals, importedMonths } = await getPnl(context, query);
-  const countedMonths = importedMonths.filter((month) => month >= from && month <= to);
+  const pnl = await getPnl(context, query);
+  const { from, to, lines, totals } = pnl;
+  const countedMonths = listComparedMonths(pnl);
   const rows = lines.map((line) => [
     line.month,
     line.category,

@@ -1,0 +1,1 @@
+export { PnlScreen as default } from '../../../src/screens/finance/PnlScreen';

@@ -1,0 +1,1 @@
+export { BudgetImportScreen as default } from '../../../src/screens/finance/StatementImportScreen';

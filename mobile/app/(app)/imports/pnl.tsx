@@ -1,0 +1,1 @@
+export { PnlImportScreen as default } from '../../../src/screens/finance/StatementImportScreen';
