@@ -73,7 +73,11 @@ export function PnlScreen(): ReactNode {
       }
     >
       <ScreenScroll onRefresh={query.refetch}>
-        <SegmentedTabs options={PNL_PERIOD_OPTIONS} value={periodType} onChange={setPeriodType} />
+        <SegmentedTabs<PnlPeriodType>
+          options={PNL_PERIOD_OPTIONS}
+          value={periodType}
+          onChange={setPeriodType}
+        />
         <Row gap="md">
           <RoundButton
             icon="chevron-left"

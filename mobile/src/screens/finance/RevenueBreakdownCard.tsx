@@ -104,7 +104,7 @@ export function RevenueBreakdownCard({ period, periodType }: RevenueBreakdownCar
 
   return (
     <ContentCard title="Breakdown" accessory={periodText} gap="lg">
-      <SegmentedTabs options={DIMENSIONS} value={dimension} onChange={setDimension} />
+      <SegmentedTabs<Dimension> options={DIMENSIONS} value={dimension} onChange={setDimension} />
       <QueryBoundary
         query={query}
         skeleton={Array.from({ length: 4 }, (_value, index) => (

@@ -126,7 +126,11 @@ export function RevenueScreen(): ReactNode {
       }
     >
       <ScreenScroll onRefresh={() => invalidateResources(queryClient, ['revenue'])}>
-        <SegmentedTabs options={PERIOD_TYPES} value={periodType} onChange={setPeriodType} />
+        <SegmentedTabs<PeriodType>
+          options={PERIOD_TYPES}
+          value={periodType}
+          onChange={setPeriodType}
+        />
         <QueryBoundary
           query={query}
           skeleton={

@@ -1,5 +1,7 @@
 import { formatMonthList } from '@hearthline/contracts/finance/labels';
 import { formatCount } from '@hearthline/contracts/format';
+import type { RecordCounts } from '@hearthline/contracts/sync/schemas';
+import { countOutcomes, type RowOutcome } from '../../../infrastructure/imports/plans';
 import { getLineKey, type LineChange, type StoredLine } from '../pnl-storage';
 import type { CategoryAmount } from './category-amounts';
 import type { CategoryRegistry } from './category-registry';
@@ -61,6 +63,19 @@ export function buildLineChanges(
       changeByKey.set(key, { ...change, month, categoryId, actualCents: null });
   }
   return [...changeByKey.values()];
+}
+
+/** Counts lines: one for each month and category. */
+export function countLineChanges(changes: LineChange[], storedLines: StoredLine[]): RecordCounts {
+  const storedByKey = new Map(storedLines.map((line) => [getLineKey(line), line]));
+  function getOutcome(change: LineChange): RowOutcome {
+    const stored = storedByKey.get(getLineKey(change));
+    if (!stored) return 'created';
+    const { actualCents = stored.actualCents, budgetCents = stored.budgetCents } = change;
+    const isUnchanged = actualCents === stored.actualCents && budgetCents === stored.budgetCents;
+    return isUnchanged ? 'unchanged' : 'updated';
+  }
+  return countOutcomes(changes.map((change) => ({ outcome: getOutcome(change) })));
 }
 
 /** What `changes` would overwrite, in the user's words. */

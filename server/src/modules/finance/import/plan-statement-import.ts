@@ -5,7 +5,10 @@ import type {
   StatementSummary,
 } from '@hearthline/contracts/finance/pnl-schemas';
 import { sumBy } from '@hearthline/contracts/finance/rules';
-import { MAX_REPORTED_ROW_ERROR_COUNT } from '@hearthline/contracts/sync/schemas';
+import {
+  MAX_REPORTED_ROW_ERROR_COUNT,
+  type RecordCounts,
+} from '@hearthline/contracts/sync/schemas';
 import type { AgencyContext } from '../../../infrastructure/context';
 import { ValidationError } from '../../../infrastructure/errors';
 import { listStoredLines, lockPnl, saveCategories, saveLineChanges } from '../pnl-storage';
@@ -16,13 +19,19 @@ import {
   listCategoryTotals,
 } from './category-amounts';
 import { loadCategoryRegistry } from './category-registry';
-import { buildLineChanges, describeReplacements, getRejectedLineKeys } from './line-changes';
+import {
+  buildLineChanges,
+  countLineChanges,
+  describeReplacements,
+  getRejectedLineKeys,
+} from './line-changes';
 import { checkNetIncome } from './net-income-check';
 import { PRIMARY_FIELDS, type Statement } from './statement';
 
 /** A preview reports `summary`; an import also calls `apply`. */
 export interface StatementPlan {
   summary: StatementSummary;
+  counts: RecordCounts;
   apply(): Promise<void>;
 }
 
@@ -71,6 +80,7 @@ export async function planStatementImport(
       netIncomeCheck,
       expensesAreNegative,
     },
+    counts: countLineChanges(changes, storedLines),
     async apply(): Promise<void> {
       if (mismatch && !options.acceptMismatch)
         throw new ValidationError(mismatch.message, 'acceptMismatch');

@@ -18,6 +18,7 @@ import { readUpload } from '../../../infrastructure/http/uploads';
 import { recordAuditEvent } from '../../audit/service';
 import { planStatementImport } from '../../finance/import/plan-statement-import';
 import type { Statement } from '../../finance/import/statement';
+import { recordImportRun } from '../import-runs';
 import { readStatementTask } from './worker-tasks';
 
 interface StatementUpload {
@@ -61,6 +62,12 @@ async function importStatement(
     const plan = await planStatementImport(context, kind, statement, options);
     const { validRowCount, errorCount, months, netIncomeCheck } = plan.summary;
     await plan.apply();
+    await recordImportRun(context, {
+      kind,
+      source: 'file',
+      counts: plan.counts,
+      errors: statement.errors,
+    });
     await recordAuditEvent(context, {
       action: 'import',
       entity: kind,
