@@ -1,13 +1,10 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useFeedback } from '../../context/feedback';
 import { goBack } from '../navigation/actions';
 import { ActionButton } from '../shared/ActionButton';
 import { ButtonRow } from '../shared/ButtonRow';
 import { ScreenLayout } from '../shared/ScreenLayout';
 import { ScreenScroll } from '../shared/ScreenScroll';
-import { DISCARD_PROMPT } from './discard-prompt';
+import { useDiscardPrompt } from './use-discard-prompt';
 
 export interface FormProps {
   title: string;
@@ -29,12 +26,8 @@ export function FormLayout({
   onSubmit,
   children,
 }: PropsWithChildren<FormProps>): ReactNode {
-  const navigation = useNavigation();
-  const { confirmAction } = useFeedback();
   // A mutation is still pending in its onSuccess, so leaving from there asks nothing.
-  usePreventRemove(isDirty && !isPending, async ({ data }) => {
-    if (await confirmAction(DISCARD_PROMPT)) navigation.dispatch(data.action);
-  });
+  useDiscardPrompt(isDirty && !isPending);
 
   return (
     <ScreenLayout

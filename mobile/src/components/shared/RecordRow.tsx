@@ -28,6 +28,11 @@ interface RecordRowProps {
   children?: ReactNode;
 }
 
+export function RowEdge({ hue }: { hue: Hue }): ReactNode {
+  const palette = usePalette();
+  return <View style={[styles.edge, { backgroundColor: palette.hues[hue].text }]} />;
+}
+
 export function RecordRow({
   title,
   subtitle,
@@ -41,7 +46,6 @@ export function RecordRow({
   accessibilityDetail,
   children,
 }: RecordRowProps): ReactNode {
-  const palette = usePalette();
   const isNarrow = useIsNarrow();
   const content = (
     <>
@@ -70,7 +74,7 @@ export function RecordRow({
 
   return (
     <Row>
-      {edgeHue && <View style={[styles.edge, { backgroundColor: palette.hues[edgeHue].text }]} />}
+      {edgeHue && <RowEdge hue={edgeHue} />}
       {onPress ? (
         <Touchable
           label={[title, subtitle, accessibilityDetail, tag?.label].filter(Boolean).join(', ')}
