@@ -1,3 +1,4 @@
+import { hash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
@@ -37,6 +38,23 @@ function createFontScript(): string {
   return `document.fonts.add(new FontFace('Roboto', '${source}', { weight: '100 900' }))`;
 }
 
+/** What the app stores at sign-in; see mobile/src/services/session/local-user.ts. */
+function buildSessionStorage({ token, ...account }: Session): { name: string; value: string }[] {
+  const profile = {
+    account,
+    token,
+    storeKey: randomBytes(32).toString('base64'),
+    // Derived from the user, so that all of a user's pages are one device.
+    deviceToken: hash('sha256', account.user.id, 'base64'),
+    quickSignInExpiresAt: null,
+  };
+  const activity = { lastActiveAt: Date.now(), lastOnlineAt: Date.now() };
+  return [
+    { name: 'secure:profile', value: JSON.stringify(profile) },
+    { name: 'activity', value: JSON.stringify(activity) },
+  ];
+}
+
 /** Serves the built preview on loopback and opens it in Chromium. */
 export async function launchPreviewBrowser(apiUrl: string): Promise<PreviewBrowser> {
   const browser = await chromium.launch({
@@ -53,7 +71,7 @@ export async function launchPreviewBrowser(apiUrl: string): Promise<PreviewBrows
     browser,
     async createPage(session): Promise<Page> {
       const localStorage = [{ name: 'apiUrl', value: apiUrl }];
-      if (session) localStorage.push({ name: 'secure:session', value: JSON.stringify(session) });
+      if (session) localStorage.push(...buildSessionStorage(session));
       const page = await browser.newPage({
         baseURL: origin,
         viewport: { width: 390, height: 844 },

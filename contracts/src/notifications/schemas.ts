@@ -9,6 +9,7 @@ export const NOTIFICATION_KINDS = [
   'credential_reviewed',
   'obligation_reminder',
   'password_reset_request',
+  'sync_failed',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
@@ -21,6 +22,7 @@ export const NOTIFICATION_PERMISSIONS: Record<NotificationKind, Permission> = {
   credential_reviewed: 'credentials.own',
   obligation_reminder: 'compliance.manage',
   password_reset_request: 'users.manage',
+  sync_failed: 'directory.edit',
 };
 
 export const notificationSchema = z.object({

@@ -1,73 +1,74 @@
-import { authRoutes } from '@hearthline/contracts/auth/routes';
-import type { Session } from '@hearthline/contracts/auth/schemas';
-import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   useEffect,
   useMemo,
   useState,
+  useSyncExternalStore,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { createApiClient, type ApiClient } from '../services/api-client';
-import { deleteStoredSession, loadStoredSession, saveSession } from '../services/session-storage';
+import type { ApiClient } from '../services/api-client';
+import { watchAppLifecycle } from '../services/session/lifecycle';
+import { loadLocalUser } from '../services/session/local-user';
+import {
+  SessionManager,
+  type OpenSession,
+  type SessionState,
+} from '../services/session/session-manager';
+import type { UserStore } from '../services/user-store';
 import { useEnvironment } from './environment';
 import { useRequiredContext } from './use-required-context';
 
-interface SessionState {
-  session: Session | null;
-  apiClient: ApiClient;
-  startSession(session: Session): Promise<void>;
-  /** For a session that the server has ended. */
-  expireSession(): void;
-  signOut(): Promise<void>;
+const SessionManagerContext = createContext<SessionManager | null>(null);
+
+export const UserStoreContext = createContext<UserStore | null>(null);
+
+export function useSessionManager(): SessionManager {
+  return useRequiredContext(SessionManagerContext, 'SessionManagerContext');
 }
 
-const SessionContext = createContext<SessionState | null>(null);
+interface SessionSnapshot extends SessionState, Pick<OpenSession, 'expireSession'> {
+  /** A session that was opened offline has no `token` until the server answers. */
+  session: (OpenSession & { token: string | undefined }) | null;
+  /** Without a session, it can call public routes only. */
+  apiClient: ApiClient;
+}
 
-export function useSession(): SessionState {
-  return useRequiredContext(SessionContext, 'SessionContext');
+export function useSession(): SessionSnapshot {
+  const { subscribe, getState, publicApiClient } = useSessionManager();
+  const { session, profile, endReason } = useSyncExternalStore(subscribe, getState);
+  return useMemo(
+    () => ({
+      profile,
+      endReason,
+      session: session && { ...session, token: profile?.token ?? undefined },
+      apiClient: session?.apiClient ?? publicApiClient,
+      expireSession: session?.expireSession ?? (() => undefined),
+    }),
+    [session, profile, endReason, publicApiClient],
+  );
+}
+
+/** The signed-in user's encrypted store. A timeout keeps it, and sign-out deletes it. */
+export function useUserStore(): UserStore {
+  return useRequiredContext(UserStoreContext, 'UserStoreContext');
 }
 
 /** Renders nothing until the stored session has been read. */
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const { adapters, apiUrl } = useEnvironment();
-  const { secureStorage } = adapters;
-  const queryClient = useQueryClient();
-  const [session, setSession] = useState<Session | null>();
+  const [sessionManager, setSessionManager] = useState<SessionManager>();
 
   useEffect(() => {
-    loadStoredSession(secureStorage).then(setSession, () => setSession(null));
-  }, [secureStorage]);
+    void loadLocalUser(adapters)
+      .catch(() => null)
+      .then((localUser) => setSessionManager(new SessionManager(adapters, apiUrl, localUser)));
+  }, [adapters, apiUrl]);
+  useEffect(() => sessionManager && watchAppLifecycle(sessionManager), [sessionManager]);
 
-  const state = useMemo((): SessionState | null => {
-    if (session === undefined) return null;
-
-    async function clearSession(): Promise<void> {
-      setSession(null);
-      await deleteStoredSession(secureStorage);
-      queryClient.clear();
-    }
-    const expireSession = (): void => void clearSession();
-    const apiClient = createApiClient({
-      apiUrl,
-      token: session?.token,
-      onSessionEnded: expireSession,
-    });
-
-    return {
-      session,
-      apiClient,
-      expireSession,
-      async startSession(newSession) {
-        await saveSession(secureStorage, newSession);
-        setSession(newSession);
-      },
-      async signOut() {
-        await Promise.allSettled([apiClient.sendRequest(authRoutes.logOut, {}), clearSession()]);
-      },
-    };
-  }, [session, apiUrl, secureStorage, queryClient]);
-
-  return state && <SessionContext value={state}>{children}</SessionContext>;
+  return (
+    sessionManager && (
+      <SessionManagerContext value={sessionManager}>{children}</SessionManagerContext>
+    )
+  );
 }

@@ -2,7 +2,7 @@ import { RESOURCE_CHANGED_EVENT, type ResourceChange } from '@hearthline/contrac
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { io, type Socket } from 'socket.io-client';
-import { invalidateResources } from '../services/query-client';
+import { invalidateResources, refreshQueries } from '../services/query-client';
 import { useEnvironment } from './environment';
 import { useSession } from './session';
 import { useRequiredContext } from './use-required-context';
@@ -19,7 +19,7 @@ export function useSocket(): Socket {
 export function SocketProvider({
   token,
   children,
-}: PropsWithChildren<{ token: string }>): ReactNode {
+}: PropsWithChildren<{ token: string | null }>): ReactNode {
   const { apiUrl } = useEnvironment();
   const { expireSession } = useSession();
   const queryClient = useQueryClient();
@@ -35,10 +35,10 @@ export function SocketProvider({
   );
 
   useEffect(() => {
+    if (!token) return undefined;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     // Changes made while the socket was closed were not reported.
-    const handleConnect = (): void =>
-      void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    const handleConnect = (): void => void refreshQueries(queryClient);
     const handleChange = ({ resource }: ResourceChange): void =>
       void invalidateResources(queryClient, [resource]);
     const handleDisconnect = (reason: Socket.DisconnectReason): void => {
@@ -60,7 +60,7 @@ export function SocketProvider({
       socket.off('disconnect', handleDisconnect).off('connect_error', handleConnectError);
       socket.disconnect();
     };
-  }, [socket, queryClient, expireSession]);
+  }, [socket, token, queryClient, expireSession]);
 
   return <SocketContext value={socket}>{children}</SocketContext>;
 }

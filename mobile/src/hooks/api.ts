@@ -1,4 +1,4 @@
-import type { Page } from '@hearthline/contracts/fields';
+import { binaryResponseSchema, type Page } from '@hearthline/contracts/fields';
 import type {
   RouteDefinition,
   RouteInput,
@@ -24,11 +24,15 @@ import { invalidateResources } from '../services/query-client';
 interface QueryOptions {
   enabled?: boolean;
   refetchInterval?: number;
+  staleTime?: number;
   /** Shows the previous input's data until the new data arrives, as while typing a search. */
   keepsPreviousData?: boolean;
 }
 
-/** Refetches when one of the route's resources changes, while its screen is in front. */
+/**
+ * Shows the cached response at once, also offline. Refetches when one of the route's resources
+ * changes, while its screen is in front.
+ */
 export function useApiQuery<Route extends RouteDefinition>(
   route: Route,
   input: RouteInput<Route>,
@@ -38,7 +42,7 @@ export function useApiQuery<Route extends RouteDefinition>(
   return useQuery<RouteResponse<Route>>({
     queryKey: [route.path, input],
     queryFn: () => apiClient.sendRequest(route, input),
-    meta: { resources: route.resources },
+    meta: { resources: route.resources, isPersisted: route.response !== binaryResponseSchema },
     subscribed: useIsFocused(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...options,
@@ -69,7 +73,7 @@ export function useApiList<Route extends RouteDefinition>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
-    meta: { resources: route.resources },
+    meta: { resources: route.resources, isPersisted: true },
     subscribed: useIsFocused(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...options,

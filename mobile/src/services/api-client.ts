@@ -48,15 +48,16 @@ export interface ApiClient {
 
 interface ApiClientOptions {
   apiUrl: string;
-  token: string | undefined;
-  onSessionEnded(): void;
+  getToken?(): Promise<string>;
+  onSessionEnded?(): void;
 }
 
-export function createApiClient({ apiUrl, token, onSessionEnded }: ApiClientOptions): ApiClient {
+export function createApiClient({ apiUrl, getToken, onSessionEnded }: ApiClientOptions): ApiClient {
   async function fetchResponse(
     route: RouteDefinition,
     input: UntypedRouteInput,
   ): Promise<{ response: Response; body: unknown }> {
+    const token = await getToken?.();
     const isDownload = route.response === binaryResponseSchema;
     const abortController = new AbortController();
     const timeoutMs = input.formData || isDownload ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
@@ -87,12 +88,12 @@ export function createApiClient({ apiUrl, token, onSessionEnded }: ApiClientOpti
   return {
     async sendRequest<Route extends RouteDefinition>(route: Route, input: RouteInput<Route>) {
       const { response, body } = await fetchResponse(route, input as UntypedRouteInput);
-      setServerReachable(true);
+      const errorResponse = response.ok ? undefined : errorResponseSchema.safeParse(body).data;
+      setServerReachable(response.ok || errorResponse !== undefined);
       if (response.ok) return body as RouteResponse<Route>;
 
-      const { data: errorResponse } = errorResponseSchema.safeParse(body);
       if (!errorResponse) throw new ConnectionError();
-      if (errorResponse.code === 'unauthenticated') onSessionEnded();
+      if (errorResponse.code === 'unauthenticated') onSessionEnded?.();
       throw new ApiError(response.status, errorResponse);
     },
   };

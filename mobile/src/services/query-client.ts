@@ -1,10 +1,23 @@
 import type { Resource } from '@hearthline/contracts/realtime';
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryClient,
+  type Query,
+  type QueryCacheNotifyEvent,
+  type QueryKey,
+  type QueryPersister,
+} from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { ApiError } from './api-client';
+import type { QueryStore } from './query-store';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { resources: readonly Resource[] };
+    queryMeta: {
+      resources: readonly Resource[];
+      /** Keeps the data, which must be JSON, in the encrypted cache for offline reading. */
+      isPersisted?: boolean;
+    };
   }
 }
 
@@ -18,14 +31,58 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(persister?: QueryPersister): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { staleTime: STALE_TIME_MS, retry: false, networkMode: 'always' },
+      queries: { staleTime: STALE_TIME_MS, retry: false, networkMode: 'always', persister },
       // A mutation's variables can hold a password or a file, so they are not kept.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+async function restoreQuery(queryStore: QueryStore, query: Query): Promise<void> {
+  if (!query.meta?.isPersisted || query.state.data !== undefined) return;
+  const storedQuery = await queryStore.readQuery(query.queryHash);
+  if (storedQuery && storedQuery.dataUpdatedAt > query.state.dataUpdatedAt) {
+    query.setState({ ...storedQuery, status: 'success' });
+  }
+}
+
+async function persistQueryChange(
+  queryStore: QueryStore,
+  event: QueryCacheNotifyEvent,
+): Promise<void> {
+  if (event.type !== 'updated' || !event.query.meta?.isPersisted) return;
+  const { queryHash, state } = event.query;
+  const isRefused = state.error instanceof ApiError && [403, 404].includes(state.error.status);
+  if (event.action.type === 'success') {
+    await queryStore.saveQuery(queryHash, { data: state.data, dataUpdatedAt: state.dataUpdatedAt });
+  } else if (event.action.type === 'error' && isRefused) {
+    await queryStore.deleteQuery(queryHash);
+  }
+}
+
+/** A full disk must not fail a query whose request succeeds. */
+function reportStoreError(error: unknown): void {
+  console.warn('The query store failed', error);
+}
+
+/** A query's first fetch shows its stored response, which stays if the request then fails. */
+export function createPersistedQueryClient(queryStore: QueryStore): QueryClient {
+  const queryClient = createQueryClient(async (fetchData, context, query) => {
+    await restoreQuery(queryStore, query).catch(reportStoreError);
+    return fetchData(context);
+  });
+  queryClient
+    .getQueryCache()
+    .subscribe((event) => void persistQueryChange(queryStore, event).catch(reportStoreError));
+  return queryClient;
+}
+
+/** A request from the background would keep the session alive on the server. */
+function getRefetchType(): 'active' | 'none' {
+  return AppState.currentState === 'background' ? 'none' : 'active';
 }
 
 /** Refetches the visible queries that read one of `resources`, and marks the others stale. */
@@ -35,5 +92,14 @@ export function invalidateResources(
 ): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: (query) => resources.some((resource) => query.meta?.resources.includes(resource)),
+    refetchType: getRefetchType(),
   });
+}
+
+/** Refetches the query with `queryKey`, or else every visible one. A request in flight continues. */
+export function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
+  return queryClient.invalidateQueries(
+    { queryKey, refetchType: getRefetchType() },
+    { cancelRefetch: false },
+  );
 }

@@ -1,4 +1,6 @@
 import { AppRoot } from '@hearthline/mobile/src/AppRoot';
+import { loadLocalUser } from '@hearthline/mobile/src/services/session/local-user';
+import { SessionManager } from '@hearthline/mobile/src/services/session/session-manager';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { TEST_PASSWORD } from '../../support/test-password';
@@ -20,10 +22,12 @@ export function renderApp({
 }
 
 export async function renderSignedIn(user, { path = '/', adapters = createFakeAdapters() } = {}) {
-  await adapters.secureStorage.setItem(
-    'session',
-    JSON.stringify(await factories.createSession(user)),
+  const sessionManager = new SessionManager(
+    adapters,
+    process.env.TEST_API_URL,
+    await loadLocalUser(adapters),
   );
+  await sessionManager.startSession(await factories.createSession(user));
   return renderApp({ path, adapters });
 }
 

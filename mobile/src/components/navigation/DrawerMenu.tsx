@@ -7,7 +7,6 @@ import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../context/account';
-import { useSession } from '../../context/session';
 import { AppText } from '../../design-system/AppText';
 import type { IconName } from '../../design-system/Icon';
 import { Column, Row } from '../../design-system/layout';
@@ -15,6 +14,7 @@ import { usePalette, type Hue } from '../../design-system/palette';
 import { radii, sizes, spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { useHome } from '../../hooks/home';
+import { useSignOut } from '../../hooks/sign-out';
 import { Hairline } from '../shared/ContentCard';
 import { InitialsAvatar } from '../shared/InitialsAvatar';
 import { StatusTag, type StatusTagProps } from '../shared/StatusTag';
@@ -66,7 +66,7 @@ interface DrawerMenuProps {
 
 export function DrawerMenu({ activeRouteName, onClose }: DrawerMenuProps): ReactNode {
   const { user, agency } = useAccount();
-  const { signOut } = useSession();
+  const signOut = useSignOut();
   const { data: home } = useHome();
   const insets = useSafeAreaInsets();
   const isClosed = useDrawerStatus() === 'closed';

@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useAdapters } from '../../context/environment';
 import { FeedbackProvider } from '../../context/feedback';
 import { SessionProvider, useSession } from '../../context/session';
 import { AppThemeProvider } from '../../design-system/AppThemeProvider';
@@ -11,10 +12,13 @@ import { createQueryClient } from '../../services/query-client';
 
 function RootStack(): ReactNode {
   const isSignedIn = useSession().session !== null;
+  const { protectAppSwitcher } = useAdapters();
   useEffect(hideSplashScreen, []);
+  useEffect(() => void protectAppSwitcher(), [protectAppSwitcher]);
 
+  // "lastUnhandled" opens a link that arrived without a session once the user has signed in.
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
       </Stack.Protected>

@@ -1,37 +1,47 @@
-import { authRoutes } from '@hearthline/contracts/auth/routes';
-import type { Session } from '@hearthline/contracts/auth/schemas';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { AccountContext } from '../../context/account';
+import { FeedbackProvider } from '../../context/feedback';
 import { MessagingProvider } from '../../context/messaging';
-import { useSession } from '../../context/session';
+import { UserStoreContext, useSession } from '../../context/session';
 import { SocketProvider } from '../../context/socket';
-import { useApiQuery } from '../../hooks/api';
+import { useDeviceRegistration } from '../../hooks/device-registration';
+import { useHeartbeat } from '../../hooks/heartbeat';
+import { useNotificationTaps } from '../../hooks/push';
+import { PrivacyCover } from './PrivacyCover';
 
-const HEARTBEAT_INTERVAL_MS = 60_000;
-
-function SessionScreens({ session }: { session: Session }): ReactNode {
-  const { data: account = session } = useApiQuery(
-    authRoutes.getAccount,
-    {},
-    { refetchInterval: HEARTBEAT_INTERVAL_MS },
-  );
+function SessionScreens(): ReactNode {
+  useHeartbeat();
+  useDeviceRegistration();
+  useNotificationTaps();
+  // Sheets render at the nearest host, so this one gives them the session's contexts.
   return (
-    <AccountContext value={account}>
-      <SocketProvider token={session.token}>
-        <MessagingProvider>
-          {/* Sheets render at the nearest host, so this one gives them the contexts above. */}
-          <Portal.Host>
-            <Stack screenOptions={{ headerShown: false }} />
-          </Portal.Host>
-        </MessagingProvider>
-      </SocketProvider>
-    </AccountContext>
+    <Portal.Host>
+      <Stack screenOptions={{ headerShown: false }} />
+    </Portal.Host>
   );
 }
 
 export function SignedInLayout(): ReactNode {
-  const { session } = useSession();
-  return session && <SessionScreens key={session.user.id} session={session} />;
+  const { session, profile } = useSession();
+  if (!session || !profile) return null;
+  return (
+    <QueryClientProvider client={session.queryClient}>
+      <AccountContext value={profile.account}>
+        <UserStoreContext value={session.userStore}>
+          {/* A dialog or snackbar can name a client, so it must close with the session. */}
+          <FeedbackProvider>
+            <SocketProvider token={profile.token}>
+              <MessagingProvider>
+                <SessionScreens />
+              </MessagingProvider>
+            </SocketProvider>
+          </FeedbackProvider>
+          <PrivacyCover />
+        </UserStoreContext>
+      </AccountContext>
+    </QueryClientProvider>
+  );
 }

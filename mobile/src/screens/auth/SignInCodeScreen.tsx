@@ -9,7 +9,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { TintedIcon } from '../../components/shared/TintedIcon';
-import { useSession } from '../../context/session';
+import { useSessionManager } from '../../context/session';
 import { AppText } from '../../design-system/AppText';
 import { Column } from '../../design-system/layout';
 import { useApiMutation } from '../../hooks/api';
@@ -49,12 +49,12 @@ export function SignInCodeScreen(): ReactNode {
     step: 'enroll' | 'verify';
   }>();
   const isEnrollment = step === 'enroll';
-  const { startSession } = useSession();
+  const sessionManager = useSessionManager();
   const [code, setCode] = useState('');
   const answer = useApiMutation(
     isEnrollment ? authRoutes.enrollSecondFactor : authRoutes.verifySecondFactor,
     {
-      onSuccess: (session) => startSession(session),
+      onSuccess: (session) => sessionManager.startSession(session),
       onError() {
         playResultHaptic('error');
         setCode('');

@@ -13,7 +13,7 @@ import { createApiKey, listApiKeys, revokeApiKey } from './api-keys';
 import { answerChallenge, resendCode } from './challenges';
 import { logIn } from './login';
 import { setPasswordWithToken } from './password-setup';
-import { deleteExpiredSessions, endCurrentSession } from './sessions';
+import { deleteExpiredSessions } from './sessions';
 
 export const authModule: ServerModule = {
   routeHandlers: [
@@ -35,10 +35,6 @@ export const authModule: ServerModule = {
       answerChallenge(dependencies, body, { isEnrollment: false, ipAddress: request.ip }),
     ),
     handleRouteWithoutTransaction(authRoutes.getAccount, toCurrentAccount),
-    handleRoute(authRoutes.logOut, async (context) => {
-      await endCurrentSession(context);
-      return {};
-    }),
     handleRoute(apiKeyRoutes.listApiKeys, async (context) => ({
       items: await listApiKeys(context),
       nextCursor: null,

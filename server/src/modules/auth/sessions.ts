@@ -1,8 +1,7 @@
 import type { Account, Session } from '@hearthline/contracts/auth/schemas';
 import { subHours } from 'date-fns';
-import type { AgencyContext, UserContext } from '../../infrastructure/context';
+import type { AgencyContext } from '../../infrastructure/context';
 import { generateToken, hashToken } from '../../infrastructure/encryption/tokens';
-import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../audit/service';
 import { toCurrentAccount } from './accounts';
 
@@ -28,16 +27,6 @@ export async function startSession(
     .executeTakeFirstOrThrow();
   await recordAuditEvent(context, { action: 'sign_in', entity: 'session', entityId: session.id });
   return { token, ...toCurrentAccount(account) };
-}
-
-export async function endCurrentSession(context: UserContext): Promise<void> {
-  await context.database.deleteFrom('sessions').where('id', '=', context.sessionId).execute();
-  await recordAuditEvent(context, {
-    action: 'sign_out',
-    entity: 'session',
-    entityId: context.sessionId,
-  });
-  await publishChange(context, 'account', [context.user.id]);
 }
 
 export async function deleteExpiredSessions({ database, now }: AgencyContext): Promise<void> {

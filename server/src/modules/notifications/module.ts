@@ -5,7 +5,6 @@ import {
   handleRouteWithoutTransaction,
 } from '../../infrastructure/http/route-handlers';
 import type { ServerModule } from '../../infrastructure/server-module';
-import { recordAuditEvent } from '../audit/service';
 import {
   deleteExpiredNotifications,
   listNotifications,
@@ -30,11 +29,6 @@ export const notificationsModule: ServerModule = {
     handleRouteWithoutTransaction(notificationRoutes.registerPushToken, (scope, { body }) =>
       runAgencyTransaction(scope, async (context) => {
         await scope.dependencies.pushSender.register(context, body);
-        await recordAuditEvent(context, {
-          action: 'create',
-          entity: 'push_token',
-          details: { platform: body.platform },
-        });
         return {};
       }),
     ),

@@ -46,12 +46,17 @@ const PUSH_TEMPLATES: Record<NotificationKind, Omit<PushContent, 'path'>> = {
   },
   obligation_reminder: {
     title: 'Compliance reminder',
-    body: 'An obligation is coming due.',
+    body: 'An obligation needs your attention.',
     priority: 'normal',
   },
   password_reset_request: {
     title: 'Password reset request',
     body: 'Someone on your team can’t sign in.',
+    priority: 'normal',
+  },
+  sync_failed: {
+    title: 'Directory sync failed',
+    body: 'The latest sync didn’t finish. Nothing was changed.',
     priority: 'normal',
   },
 };

@@ -15,7 +15,7 @@ const URGENT_JOB_PRIORITY = -10;
 
 const MERGED_REMINDER_CONTENT = {
   title: 'Today’s reminders',
-  body: 'Several items are coming due.',
+  body: 'Several items need your attention.',
   path: '/notifications',
 };
 

@@ -1,6 +1,7 @@
 import type { PushToken } from '@hearthline/contracts/notifications/schemas';
 import type { AgencyContext, UserContext } from '../../infrastructure/context';
 import { UnauthenticatedError } from '../../infrastructure/errors';
+import { recordAuditEvent } from '../audit/service';
 
 export interface DevicePushToken extends PushToken {
   deviceId: string;
@@ -29,6 +30,11 @@ export function listPushTokens(context: AgencyContext, userId: string): Promise<
 /** A device has one token, and a token belongs to the user who registered it last. */
 export async function savePushToken(context: UserContext, pushToken: PushToken): Promise<void> {
   const owner = { userId: context.user.id, deviceId: await lockSessionDeviceId(context) };
+  const isUnchanged = (await listPushTokens(context, owner.userId)).some(
+    ({ token, deviceId }) => token === pushToken.token && deviceId === owner.deviceId,
+  );
+  if (isUnchanged) return;
+
   await context.database
     .deleteFrom('pushTokens')
     .where((expression) => expression.and(owner))
@@ -39,6 +45,7 @@ export async function savePushToken(context: UserContext, pushToken: PushToken):
     .values(values)
     .onConflict((conflict) => conflict.columns(['agencyId', 'token']).doUpdateSet(values))
     .execute();
+  await recordAuditEvent(context, { action: 'create', entity: 'push_token' });
 }
 
 export async function deletePushToken(context: AgencyContext, token: string): Promise<void> {
