@@ -14,8 +14,6 @@ create table credentials (
   rejection_reason encrypted_value,
   -- True for the approved credential with the latest expiry of its employee and type.
   is_current boolean not null default false,
-  -- The latest alert sent for expires_on, as days before it.
-  last_alert_days integer,
   -- JSON: the source's values at the last import.
   last_imported encrypted_value,
   created_at timestamptz not null,

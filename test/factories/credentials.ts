@@ -1,5 +1,6 @@
 import { addCalendarDays } from '@hearthline/contracts/calendar';
-import { insertRow } from './agencies';
+import { insertRow, updateRow } from './agencies';
+import { createEmployee } from './directory';
 
 /** An approved, current credential. A negative `expiresInDays` makes it expired. */
 export function createCredential(agency, employee, { expiresInDays = 200, ...overrides } = {}) {
@@ -18,4 +19,11 @@ export function createCredentialRequirement(agency, discipline, type) {
     disciplineKey: discipline.toLowerCase(),
     type,
   }));
+}
+
+/** An employee whose credentials are the own credentials of `user`. */
+export async function createLinkedEmployee(agency, user, overrides = {}) {
+  const employee = await createEmployee(agency, { name: user.displayName, ...overrides });
+  await updateRow('users', user.id, { employeeId: employee.id });
+  return employee;
 }
