@@ -1,5 +1,4 @@
 import { createWorkerHandler } from './infrastructure/worker-pool';
-import { clinicalWorkerTasks } from './modules/clinical/worker-tasks';
 import { complianceWorkerTasks } from './modules/compliance/worker-tasks';
 import { IMPORTERS } from './modules/sync/importers/registry';
 import { statementWorkerTasks } from './modules/sync/statements/worker-tasks';
@@ -8,6 +7,5 @@ import { statementWorkerTasks } from './modules/sync/statements/worker-tasks';
 export default createWorkerHandler([
   ...IMPORTERS.map((importer) => importer.parseFileTask),
   ...statementWorkerTasks,
-  ...clinicalWorkerTasks,
   ...complianceWorkerTasks,
 ]);

@@ -1,3 +1,0 @@
-import type { WorkerTask } from '../../infrastructure/worker-pool';
-
-export const clinicalWorkerTasks: WorkerTask[] = [];
