@@ -26,6 +26,7 @@ function RootStack(): ReactNode {
         <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
         <Stack.Screen name="sign-in-code" />
         <Stack.Screen name="setup" />
+        <Stack.Screen name="forgot-password" />
       </Stack.Protected>
     </Stack>
   );

@@ -10,6 +10,7 @@ import { SocketProvider } from '../../context/socket';
 import { useDeviceRegistration } from '../../hooks/device-registration';
 import { useHeartbeat } from '../../hooks/heartbeat';
 import { useNotificationTaps } from '../../hooks/push';
+import { PushPermissionSheet } from '../../screens/notifications/PushPermissionSheet';
 import { PrivacyCover } from './PrivacyCover';
 
 function SessionScreens(): ReactNode {
@@ -20,6 +21,7 @@ function SessionScreens(): ReactNode {
   return (
     <Portal.Host>
       <Stack screenOptions={{ headerShown: false }} />
+      <PushPermissionSheet />
     </Portal.Host>
   );
 }

@@ -6,6 +6,7 @@ const HINTS_BY_CODE: Record<string, string> = {
   sign_in_failed: 'Check your email and password, then try again.',
   wrong_code: 'That code isn’t right. Use the one in the newest email.',
   challenge_expired: 'This code is no longer valid. Go back and sign in again.',
+  quick_sign_in_ended: 'Quick sign-in has ended on this phone. Use your password.',
   no_agency: 'This account isn’t part of an active agency.',
 };
 

@@ -6,15 +6,20 @@ import { useAppForm } from '../../components/form/use-app-form';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { BrandMark } from '../../components/shared/BrandMark';
 import { ContentCard } from '../../components/shared/ContentCard';
+import { useSession } from '../../context/session';
 import { AppText } from '../../design-system/AppText';
 import { Icon } from '../../design-system/Icon';
 import { Column, Row } from '../../design-system/layout';
+import { useQuickSignInExpiry } from '../../hooks/quick-sign-in';
 import { AuthLayout } from './AuthLayout';
+import { ReturningUserCard } from './ReturningUserCard';
 import { SignInError } from './SignInError';
 import { useLogIn } from './use-log-in';
 
 export function SignInScreen(): ReactNode {
-  const form = useAppForm(loginBodySchema, { email: '', password: '' });
+  const email = useSession().profile?.account.user.email ?? '';
+  const hasQuickSignIn = useQuickSignInExpiry() !== undefined;
+  const form = useAppForm(loginBodySchema, { email, password: '' });
   const logIn = useLogIn(router.push);
   const submitForm = form.handleSubmit(logIn.submit);
 
@@ -25,11 +30,19 @@ export function SignInScreen(): ReactNode {
       title="Hearthline"
       subtitle="Home care operations and compliance"
       footer={
-        <AppText variant="label" color="secondary" align="center">
-          {'For licensed franchise agencies.\nNeed access? Contact the provider.'}
-        </AppText>
+        <Column>
+          <ActionButton
+            label="Set up account"
+            variant="text"
+            onPress={() => router.push('/setup')}
+          />
+          <AppText variant="label" color="secondary" align="center">
+            {'For licensed franchise agencies.\nNeed access? Contact the provider.'}
+          </AppText>
+        </Column>
       }
     >
+      <ReturningUserCard />
       <ContentCard gap="lg">
         <SignInError error={logIn.error} />
         <TextField
@@ -54,11 +67,21 @@ export function SignInScreen(): ReactNode {
           onSubmitEditing={() => submitForm()}
         />
         <Column gap="xs">
-          <ActionButton label="Sign in" isPending={logIn.isPending} onPress={submitForm} />
           <ActionButton
-            label="Set up account"
+            label="Sign in"
+            variant={hasQuickSignIn ? 'tonal' : 'primary'}
+            isPending={logIn.isPending}
+            onPress={submitForm}
+          />
+          <ActionButton
+            label="Forgot password?"
             variant="text"
-            onPress={() => router.push('/setup')}
+            onPress={() =>
+              router.push({
+                pathname: '/forgot-password',
+                params: { email: form.getValues('email') },
+              })
+            }
           />
         </Column>
       </ContentCard>

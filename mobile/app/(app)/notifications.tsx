@@ -1,0 +1,1 @@
+export { NotificationListScreen as default } from '../../src/screens/notifications/NotificationListScreen';
