@@ -2,9 +2,11 @@ import { formatTime } from '@hearthline/contracts/format';
 import type { UserContext } from '@hearthline/server/infrastructure/context';
 import type { Dependencies } from '@hearthline/server/infrastructure/dependencies';
 import { generateToken, hashToken } from '@hearthline/server/infrastructure/encryption/tokens';
+import { createJobScope } from '@hearthline/server/infrastructure/jobs/runner';
+import { expiryAlertJob } from '@hearthline/server/modules/credentials/expiry-alerts';
 import { addHours, subDays, subHours } from 'date-fns';
 import { sql } from 'kysely';
-import { TEST_LOGINS } from './logins';
+import { DEMO_AGENCY, TEST_LOGINS } from './logins';
 import { runAsUser } from './users';
 
 const PAST_MISSED_VISIT_COUNT = 4;
@@ -53,4 +55,7 @@ export async function seedNotifications(dependencies: Dependencies): Promise<voi
   await runAsUser(dependencies, TEST_LOGINS.owner, seedOtherDevice);
   await runAsUser(dependencies, TEST_LOGINS.owner, seedPastMissedVisits);
   await runAsUser(dependencies, TEST_LOGINS.admin, seedPastMissedVisits);
+  for (const job of [expiryAlertJob]) {
+    await job.run(createJobScope(dependencies, DEMO_AGENCY, job.name));
+  }
 }
