@@ -18,6 +18,8 @@ create table shifts (
   client_id uuid not null,
   employee_id uuid,
   payer_id uuid,
+  -- Shared by the weeks of a repeating shift that was added in the app.
+  series_id uuid,
   -- The date of start_at in the agency's time zone.
   start_date date not null,
   start_at timestamptz not null,
@@ -53,6 +55,9 @@ create index on shifts (agency_id, client_id, start_date);
 -- Enum comparison is not leakproof, so under row-level security a status filter uses an index only
 -- when the index is partial on that status and the query has the status as a literal.
 create index on shifts (agency_id, start_at) where status = 'filled';
+create index on shifts (agency_id, start_date, start_at, id) where status = 'open';
+create index on shifts (agency_id, end_at) where status = 'in_progress';
+create index on shifts (agency_id, start_date, start_at, id) where status = 'completed';
 call enable_agency_isolation('shifts');
 
 create type exception_type as enum ('missed_visit', 'late_clock_in', 'gps_mismatch', 'overtime');
@@ -65,6 +70,8 @@ create table shift_exceptions (
   -- Minutes late, minutes past the weekly limit, or feet from the client's home.
   magnitude integer,
   created_at timestamptz not null,
+  -- When the admins were told of a missed visit.
+  notified_at timestamptz,
   resolved_at timestamptz,
   -- Null with a resolved_at when the exception closed because its condition stopped holding.
   resolved_by uuid,

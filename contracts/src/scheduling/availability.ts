@@ -9,7 +9,7 @@ export const MAX_BLOCK_COUNT = 84;
 const WEEKDAY_MESSAGE = 'The weekday must be 0 (Sunday) to 6 (Saturday)';
 const MINUTE_MESSAGE = `A time must be a whole number of minutes from 0 to ${MINUTES_PER_DAY}`;
 
-export const weekdaySchema = z.int(WEEKDAY_MESSAGE).min(0, WEEKDAY_MESSAGE).max(6, WEEKDAY_MESSAGE);
+const weekdaySchema = z.int(WEEKDAY_MESSAGE).min(0, WEEKDAY_MESSAGE).max(6, WEEKDAY_MESSAGE);
 const minuteSchema = z
   .int(MINUTE_MESSAGE)
   .min(0, MINUTE_MESSAGE)
@@ -22,6 +22,10 @@ export const availabilityBlockSchema = z
     error: 'The end must be after the start. Split overnight hours at midnight.',
   });
 export type AvailabilityBlock = z.infer<typeof availabilityBlockSchema>;
+
+export function sumBlockMinutes(blocks: AvailabilityBlock[]): number {
+  return blocks.reduce((sum, block) => sum + block.endMin - block.startMin, 0);
+}
 
 /** The reason why `block` cannot join `otherBlocks`, if there is one. */
 export function findOverlapError(

@@ -7,6 +7,9 @@ export const STAFFED_STATUSES: readonly ShiftStatus[] = [
   'processed',
 ];
 
+/** The statuses in which clock times can be corrected. */
+export const CLOCKABLE_STATUSES: readonly ShiftStatus[] = ['filled', 'in_progress', 'completed'];
+
 type FillFigures = Pick<DaySummary, 'shiftCount' | 'staffedShiftCount' | 'fillRate'>;
 
 export function computeFillFigures(statusCounts: Record<ShiftStatus, number>): FillFigures {

@@ -58,6 +58,8 @@ export type Shift = z.infer<typeof shiftSchema>;
 
 export const shiftDetailSchema = shiftSchema.extend({
   employeePhone: z.string().nullable(),
+  employeeUserId: z.string().nullable().describe("The employee's active account, for messages"),
+  seriesId: z.string().nullable().describe('Set on a shift that repeats weekly'),
   payerName: z.string().nullable(),
   clockInAt: z.string().nullable(),
   clockOutAt: z.string().nullable(),

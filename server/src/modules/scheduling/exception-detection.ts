@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../audit/service';
+import { notifyMissedVisits } from './missed-visit-notifications';
 import { lockAgencyShifts } from './shift-lock';
 
 /** An assigned shift without a clock-in is missed if it starts before this instant. */
@@ -11,11 +12,14 @@ const missedVisitCutoff = sql`(
   from clock_watermarks, agencies
 )`;
 
+/** What a shift counts toward overtime: its clocked time, or else its scheduled time. */
+export const workedSeconds = sql`extract(epoch from coalesce(clock_out_at - clock_in_at, end_at - start_at))`;
+
 /** Every shift of the given weeks, with its employee's minutes in that week up to its end. */
 function selectWeekShifts(weekStarts: string[]): RawBuilder<unknown> {
   return sql`
     select id, status, start_at, clock_in_at, clock_in_distance_feet,
-      sum(extract(epoch from coalesce(clock_out_at - clock_in_at, end_at - start_at)))
+      sum(${workedSeconds})
         filter (where not cancelled)
         over (partition by employee_id, week_start order by start_at, id) / 60 as week_minutes
     from unnest(${weekStarts}::date[]) as week_start
@@ -82,6 +86,7 @@ export async function refreshExceptions(
     entity: 'exception',
     details: { raisedCount, closedCount },
   });
+  if (raisedCount > 0) await notifyMissedVisits(context);
   await publishChange(context, 'shifts');
 }
 

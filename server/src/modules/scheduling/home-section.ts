@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { isPermitted, type UserContext } from '../../infrastructure/context';
 import { getDaySummary } from './day-summaries';
 import { queryShifts } from './shift-queries';
+import { getQueueCounts } from './shift-queue';
 
 function getSetupProgress({ database }: UserContext): Promise<SetupProgress> {
   return database
@@ -72,11 +73,13 @@ export async function getSchedulingHomeSection(context: UserContext): Promise<Ho
   if (!isPermitted(context, 'shifts.manage')) return {};
 
   const day = await getDaySummary(context, context.today);
+  const queue = await getQueueCounts(context);
   return {
     shiftCount: day.shiftCount,
     staffedShiftCount: day.staffedShiftCount,
     fillRate: day.fillRate,
     openShiftCount: day.statusCounts.open,
+    queuedShiftCount: queue.exceptions + queue.unclocked + queue.ready,
     setupProgress: await getSetupProgress(context),
     attentionItems: [
       ...(await listExceptionItems(context, 'missed_visit')),

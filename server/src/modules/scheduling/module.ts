@@ -3,6 +3,7 @@ import { schedulingRoutes } from '@hearthline/contracts/scheduling/routes';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import { handleRoute } from '../../infrastructure/http/route-handlers';
 import type { ServerModule } from '../../infrastructure/server-module';
+import { shiftActionRouteHandlers } from './actions/route-handlers';
 import { getAvailability, listAvailability, setAvailability } from './availability/service';
 import { getShiftPattern } from './availability/shift-pattern';
 import { listWeekSummaries } from './day-summaries';
@@ -42,6 +43,7 @@ export const schedulingModule: ServerModule = {
       setAvailability(context, params.id, body.blocks),
     ),
     handleRoute(availabilityRoutes.getShiftPattern, getShiftPattern),
+    ...shiftActionRouteHandlers,
   ],
   scheduledJobs: [
     {

@@ -46,25 +46,32 @@ export async function queryShifts(
   }));
 }
 
+export async function getShift(context: AgencyContext, shiftId: string): Promise<Shift> {
+  const [shift] = await queryShifts(context, [sql`shifts.id = ${shiftId}`], 1);
+  if (!shift) throw new NotFoundError('Shift');
+  return shift;
+}
+
 export async function getShiftDetail(
   context: AgencyContext,
   shiftId: string,
 ): Promise<ShiftDetail> {
-  const [shift] = await queryShifts(context, [sql`shifts.id = ${shiftId}`], 1);
-  if (!shift) throw new NotFoundError('Shift');
-
-  const { employeePhone, payerName, ...times } = await context.database
+  const shift = await getShift(context, shiftId);
+  const { employeePhone, payerName, ...plainFields } = await context.database
     .selectFrom('shifts')
     .leftJoin('employees', 'employees.id', 'shifts.employeeId')
     .leftJoin('payers', 'payers.id', 'shifts.payerId')
-    .select(['clockInAt', 'clockOutAt', 'processedAt'])
+    .leftJoin('users', (join) =>
+      join.onRef('users.employeeId', '=', 'shifts.employeeId').on('users.active', '=', true),
+    )
+    .select(['clockInAt', 'clockOutAt', 'processedAt', 'seriesId', 'users.id as employeeUserId'])
     .select(['employees.phone as employeePhone', 'payers.name as payerName'])
     .where('shifts.id', '=', shiftId)
     .executeTakeFirstOrThrow();
 
   return {
     ...shift,
-    ...times,
+    ...plainFields,
     employeePhone: context.cipher.decryptText(employeePhone),
     payerName: context.cipher.decryptText(payerName),
     exceptions: await listExceptions(context, 'shiftId', shiftId),

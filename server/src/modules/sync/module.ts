@@ -1,15 +1,20 @@
+import { syncHistoryRoutes } from '@hearthline/contracts/sync/history';
 import {
   createImportPreviewRoute,
   createImportRoute,
   createSyncRoute,
 } from '@hearthline/contracts/sync/routes';
+import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import {
   handleRoute,
   handleRouteWithoutTransaction,
   type RouteHandler,
 } from '../../infrastructure/http/route-handlers';
 import type { ServerModule } from '../../infrastructure/server-module';
+import { DUE_CHECK_INTERVAL_MINUTES, pullFhirDirectoryJob } from './fhir/pull';
+import { enqueueDuePull, getFhirStatus, requestFhirPull } from './fhir/source';
 import { importFile, previewFile } from './file-import';
+import { deleteExpiredImportRuns, getImportRun, listImportRuns } from './import-runs';
 import type { Importer } from './importer';
 import { IMPORTERS } from './importers/registry';
 import { statementRouteHandlers } from './statements/route-handlers';
@@ -36,5 +41,31 @@ function createImporterHandlers(importer: Importer<unknown>): RouteHandler[] {
 }
 
 export const syncModule: ServerModule = {
-  routeHandlers: [...IMPORTERS.flatMap(createImporterHandlers), ...statementRouteHandlers],
+  routeHandlers: [
+    ...IMPORTERS.flatMap(createImporterHandlers),
+    ...statementRouteHandlers,
+    handleRoute(syncHistoryRoutes.listImportRuns, (context, { query }) =>
+      listImportRuns(context, query),
+    ),
+    handleRoute(syncHistoryRoutes.getImportRun, (context, { params }) =>
+      getImportRun(context, params.id),
+    ),
+    handleRoute(syncHistoryRoutes.getFhirSource, async (context) => ({
+      source: await getFhirStatus(context),
+    })),
+    handleRoute(syncHistoryRoutes.requestFhirPull, requestFhirPull),
+  ],
+  jobs: [pullFhirDirectoryJob],
+  scheduledJobs: [
+    {
+      name: 'enqueue_due_fhir_pull',
+      schedule: `*/${DUE_CHECK_INTERVAL_MINUTES} * * * *`,
+      run: (scope) => runAgencyTransaction(scope, enqueueDuePull),
+    },
+    {
+      name: 'delete_expired_import_runs',
+      schedule: '23 8 * * *',
+      run: (scope) => runAgencyTransaction(scope, deleteExpiredImportRuns),
+    },
+  ],
 };

@@ -26,7 +26,7 @@ const STATUS_CHOICES: [string, string[]][] = [
 
 const rowSchema = clientRecordSchema.extend({ externalId: externalIdSchema.nullish() });
 
-function toIncomingClient({
+export function toIncomingClient({
   externalId,
   name,
   status,
