@@ -56,7 +56,7 @@ export const cancelBodySchema = z.object({
 });
 export type CancelBody = z.output<typeof cancelBodySchema>;
 
-export const wallClockSchema = z.object({ date: dateSchema, time: timeSchema });
+const wallClockSchema = z.object({ date: dateSchema, time: timeSchema });
 export type WallClock = z.infer<typeof wallClockSchema>;
 
 export const clockTimesBodySchema = reasonBodySchema.extend({

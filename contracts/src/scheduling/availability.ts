@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, idParamsSchema, pageQuerySchema, searchSchema } from '../fields';
+import { formatDuration } from '../format';
 import { defineRoute } from '../routes';
 import { formatMinuteRange, WEEKDAY_NAMES } from './labels';
 
@@ -25,6 +26,10 @@ export type AvailabilityBlock = z.infer<typeof availabilityBlockSchema>;
 
 export function sumBlockMinutes(blocks: AvailabilityBlock[]): number {
   return blocks.reduce((sum, block) => sum + block.endMin - block.startMin, 0);
+}
+
+export function describeWeeklyHours(blocks: AvailabilityBlock[]): string {
+  return blocks.length > 0 ? `${formatDuration(sumBlockMinutes(blocks))} a week` : 'No hours set';
 }
 
 /** The reason why `block` cannot join `otherBlocks`, if there is one. */
@@ -54,7 +59,6 @@ export const availabilityBodySchema = z.object({
       });
     }),
 });
-export type AvailabilityBody = z.infer<typeof availabilityBodySchema>;
 
 const employeeAvailabilitySchema = z.object({
   id: z.string().describe("The employee's id"),

@@ -13,6 +13,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ActionButton } from '../../components/shared/ActionButton';
 import { Hairline, useCardStyle } from '../../components/shared/ContentCard';
 import { FilterChips, type FilterOption } from '../../components/shared/FilterChips';
 import { RecordList } from '../../components/shared/RecordList';
@@ -22,6 +23,7 @@ import { SearchField } from '../../components/shared/SearchField';
 import type { StateMessageProps } from '../../components/shared/StateMessage';
 import { useAgencyNow, useAgencyToday } from '../../context/account';
 import { useAdapters } from '../../context/environment';
+import { useIsNarrow } from '../../design-system/layout';
 import { useApiList, useApiQuery } from '../../hooks/api';
 import { DayFigures } from './DayFigures';
 import { ShiftRow } from './ShiftRow';
@@ -89,6 +91,7 @@ function findCurrentIndex(shifts: Shift[], now: string): number {
 export function ShiftListScreen(): ReactNode {
   const { DateTimePicker } = useAdapters();
   const cardStyle = useCardStyle();
+  const isNarrow = useIsNarrow();
   const today = useAgencyToday();
   const now = useAgencyNow();
   const params = useLocalSearchParams();
@@ -118,7 +121,7 @@ export function ShiftListScreen(): ReactNode {
     <ScreenLayout
       permission="shifts.manage"
       title={date === today ? 'Shifts Today' : 'Shifts'}
-      subtitle={formatDate(date, 'weekdayMonthDay')}
+      subtitle={formatDate(date, isNarrow ? 'monthDay' : 'shortWeekdayMonthDay')}
       headerActions={
         <>
           <RoundButton
@@ -130,6 +133,13 @@ export function ShiftListScreen(): ReactNode {
             icon={isSearching ? 'close' : 'magnify'}
             label={isSearching ? 'Close search' : 'Search shifts'}
             onPress={() => setSearch(isSearching ? undefined : '')}
+          />
+          <RoundButton
+            icon="plus"
+            label="Add shift"
+            variant="primary"
+            requiresConnection
+            onPress={() => router.push(`/shifts/new?date=${date}`)}
           />
         </>
       }
@@ -167,6 +177,13 @@ export function ShiftListScreen(): ReactNode {
               value={status ?? 'all'}
               onChange={(value) => router.setParams({ status: value })}
             />
+            {status === 'open' && (
+              <ActionButton
+                label="All open shifts, next 4 weeks"
+                variant="tonal"
+                onPress={() => router.push('/open-shifts')}
+              />
+            )}
           </>
         }
       />

@@ -1,16 +1,15 @@
-import { formatEmployeeName } from '@hearthline/contracts/format';
+import { describeAssignee } from '@hearthline/contracts/scheduling/labels';
 import type { ShiftDetail } from '@hearthline/contracts/scheduling/schemas';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { RoundButton } from '../../components/shared/RoundButton';
-import { TintedIcon } from '../../components/shared/TintedIcon';
-import { STATUS_HUES } from '../../design-system/status-hues';
 import { usePhoneCall } from '../../hooks/phone-call';
 
 export function ShiftPeopleCard({ shift }: { shift: ShiftDetail }): ReactNode {
-  const { clientName, employeeName, employeeDiscipline, employeePhone } = shift;
+  const { clientName, employeeName, employeePhone } = shift;
   const placeCall = usePhoneCall();
   return (
     <RowGroup>
@@ -18,11 +17,13 @@ export function ShiftPeopleCard({ shift }: { shift: ShiftDetail }): ReactNode {
         leading={<InitialsAvatar name={clientName} />}
         title={clientName}
         subtitle="Client"
+        onPress={() => router.push(`/clients/${shift.clientId}`)}
       />
       {employeeName ? (
         <RecordRow
           leading={<InitialsAvatar name={employeeName} />}
-          title={formatEmployeeName(employeeName, employeeDiscipline)}
+          title={describeAssignee(shift)}
+          onPress={() => router.push(`/employees/${shift.employeeId}`)}
           subtitle={employeePhone ? `Employee · ${employeePhone}` : 'Employee'}
           action={
             employeePhone ? (
@@ -35,13 +36,7 @@ export function ShiftPeopleCard({ shift }: { shift: ShiftDetail }): ReactNode {
             ) : null
           }
         />
-      ) : (
-        <RecordRow
-          leading={<TintedIcon name="account-question-outline" hue={STATUS_HUES[shift.status]} />}
-          title="Unassigned"
-          subtitle="No employee on this shift"
-        />
-      )}
+      ) : null}
     </RowGroup>
   );
 }

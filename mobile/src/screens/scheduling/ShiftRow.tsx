@@ -1,6 +1,10 @@
 import { countMinutesBetween } from '@hearthline/contracts/calendar';
-import { formatDuration, formatEmployeeName, formatTime } from '@hearthline/contracts/format';
-import { describeException, SHIFT_STATUS_LABELS } from '@hearthline/contracts/scheduling/labels';
+import { formatDuration, formatTime } from '@hearthline/contracts/format';
+import {
+  describeAssignee,
+  describeException,
+  SHIFT_STATUS_LABELS,
+} from '@hearthline/contracts/scheduling/labels';
 import type { Shift } from '@hearthline/contracts/scheduling/schemas';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
@@ -11,20 +15,22 @@ import { STATUS_HUES } from '../../design-system/status-hues';
 
 const TIME_COLUMN_WIDTH = 62;
 
-function describeShift({
-  openExceptions: [exception, ...otherExceptions],
-  employeeName,
-  employeeDiscipline,
-}: Shift): string {
+interface ShiftRowProps {
+  shift: Shift;
+  action?: ReactNode;
+}
+
+function describeShift(shift: Shift): string {
+  const [exception, ...otherExceptions] = shift.openExceptions;
   if (exception)
     return (
       describeException(exception) +
       (otherExceptions.length > 0 ? ` +${otherExceptions.length}` : '')
     );
-  return employeeName ? formatEmployeeName(employeeName, employeeDiscipline) : 'Unassigned';
+  return describeAssignee(shift);
 }
 
-export const ShiftRow = memo(function ShiftRow({ shift }: { shift: Shift }): ReactNode {
+export const ShiftRow = memo(function ShiftRow({ shift, action }: ShiftRowProps): ReactNode {
   const [exception] = shift.openExceptions;
   const exceptionHue = exception && STATUS_HUES[exception.type];
   const startTime = formatTime(shift.start);
@@ -47,6 +53,7 @@ export const ShiftRow = memo(function ShiftRow({ shift }: { shift: Shift }): Rea
       accessibilityDetail={`${startTime}, ${duration}`}
       tag={{ label: SHIFT_STATUS_LABELS[shift.status], hue: STATUS_HUES[shift.status] }}
       edgeHue={shift.status === 'open' ? STATUS_HUES.open : exceptionHue}
+      action={action}
       onPress={() => router.push(`/shifts/${shift.id}`)}
     />
   );

@@ -32,7 +32,7 @@ export function ShiftSummaryCard({ shift }: { shift: Shift }): ReactNode {
           {formatTimeRange(shift.start, shift.end)}
         </AppText>
       </Column>
-      {shift.status !== 'cancelled' && (
+      {currentIndex >= 0 && (
         <Row aria-hidden gap="xs" align="flex-start">
           {STAFFED_STATUSES.map((status, index) => (
             <Column key={status} grow gap="sm">

@@ -7,6 +7,7 @@ import { ActionButton } from '../../components/shared/ActionButton';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
+import { RowButton } from '../../components/shared/RowButton';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
@@ -36,7 +37,19 @@ export function UpcomingShiftsCard({ employeeId, clientId }: UpcomingShiftsCardP
 
   return (
     <Column gap="sm" style={{ paddingTop: spacing.sm }}>
-      <SectionHeading title="Upcoming shifts" />
+      <SectionHeading
+        title="Upcoming shifts"
+        accessory={
+          clientId !== undefined && (
+            <RowButton
+              label="Add"
+              accessibilityLabel="Add shift"
+              requiresConnection
+              onPress={() => router.push(`/shifts/new?clientId=${clientId}`)}
+            />
+          )
+        }
+      />
       <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {(shifts) => (
           <RowGroup>

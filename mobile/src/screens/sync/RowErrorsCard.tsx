@@ -1,4 +1,5 @@
 import { formatCount, formatNumber } from '@hearthline/contracts/format';
+import type { ImportSource } from '@hearthline/contracts/sync/history';
 import type { RowError } from '@hearthline/contracts/sync/schemas';
 import { useState, type ReactNode } from 'react';
 import { ActionButton } from '../../components/shared/ActionButton';
@@ -15,18 +16,28 @@ interface RowErrorsCardProps {
   errors: RowError[];
   /** Can exceed `errors.length`. */
   errorCount: number;
+  /** In a sync, `rowNumber` is a record's index. */
+  source?: ImportSource;
 }
 
-export function RowErrorsCard({ errors, errorCount }: RowErrorsCardProps): ReactNode {
+export function RowErrorsCard({
+  errors,
+  errorCount,
+  source = 'file',
+}: RowErrorsCardProps): ReactNode {
   const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
   if (errorCount === 0) return null;
 
+  const isFile = source === 'file';
   const hasHiddenErrors = visibleCount < errors.length;
   return (
     <ContentCard title={formatCount(errorCount, 'row error')}>
       {errors.slice(0, visibleCount).map(({ rowNumber, message }, index) => (
         <Row key={index} accessible gap="sm" align="flex-start">
-          <StatusTag label={`Row ${formatNumber(rowNumber)}`} hue={STATUS_HUES.failed} />
+          <StatusTag
+            label={`Row ${formatNumber(isFile ? rowNumber : rowNumber + 1)}`}
+            hue={STATUS_HUES.failed}
+          />
           <AppText grow>{message}</AppText>
         </Row>
       ))}
@@ -39,7 +50,10 @@ export function RowErrorsCard({ errors, errorCount }: RowErrorsCardProps): React
       )}
       <AppText variant="label" color="secondary">
         {errorCount > errors.length ? `The first ${formatNumber(errors.length)} are listed. ` : ''}
-        Rows with errors are left out. Fix them in the file and import it again.
+        Rows with errors are left out.{' '}
+        {isFile
+          ? 'Fix them in the file and import it again.'
+          : 'Fix them in the system they came from.'}
       </AppText>
     </ContentCard>
   );

@@ -59,5 +59,6 @@ export const IMPORT_KIND_GUIDES: Record<ImportKind, ImportKindGuide> = {
     summary: 'Amounts from your billing system',
     requiredColumns: 'Date and amount',
     optionalColumns: 'Source or payer',
+    removeAbsentVerb: 'Remove',
   },
 };

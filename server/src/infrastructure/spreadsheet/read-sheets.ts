@@ -8,6 +8,7 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { ValidationError } from '../errors';
 import type { SourceRow } from '../imports/rows';
+import { resolveConstantFormulas } from './constant-formulas';
 
 const MAX_UNPACKED_MEGABYTES = 80;
 /** Leaves room for a title, a header and blank rows beside the most data rows allowed. */
@@ -112,7 +113,7 @@ function checkUnpackedSize(bytes: Uint8Array): void {
 async function readWorkbookSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     checkUnpackedSize(bytes);
-    const sheets = await readWorkbook(bytes);
+    const sheets = await readWorkbook(resolveConstantFormulas(bytes));
     return sheets.map(({ data }) => createSheet(data.map((row) => row.map(convertWorkbookCell))));
   } catch (error) {
     if (error instanceof ValidationError) throw error;

@@ -30,10 +30,10 @@ function resolveClockTime(
     (a, b) => getDeviation(a) - getDeviation(b),
   );
   if (timestamp === undefined) {
-    throw new ValidationError('The clocks skip this time that night', `${field}.time`);
+    throw new ValidationError('The clocks skip this time that night', field);
   }
   if (getDeviation(timestamp) > MAX_SCHEDULE_DEVIATION_MS) {
-    throw new ValidationError('This is more than a day from the schedule', `${field}.date`);
+    throw new ValidationError('This is more than a day from the schedule', field);
   }
   return timestamp;
 }
@@ -70,9 +70,9 @@ export async function correctClockTimes(
     }),
   };
   const clockInError = findShiftTimeError({ ...times, clockOutAt: null }, context.now.getTime());
-  if (clockInError) throw new ValidationError(clockInError, 'clockIn.time');
+  if (clockInError) throw new ValidationError(clockInError, 'clockIn');
   const clockOutError = findShiftTimeError(times, context.now.getTime());
-  if (clockOutError) throw new ValidationError(clockOutError, 'clockOut.time');
+  if (clockOutError) throw new ValidationError(clockOutError, 'clockOut');
 
   const clockInAt = toAgencyInstant(context, times.clockInAt);
   const clockOutAt = toAgencyInstant(context, times.clockOutAt);

@@ -1,0 +1,1 @@
+export { ShiftQueueScreen as default } from '../../../src/screens/scheduling/queue/ShiftQueueScreen';

@@ -1,0 +1,1 @@
+export { AvailabilityEditorScreen as default } from '../../../src/screens/scheduling/availability/AvailabilityEditorScreen';

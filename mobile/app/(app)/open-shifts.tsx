@@ -1,0 +1,1 @@
+export { OpenShiftsScreen as default } from '../../src/screens/scheduling/OpenShiftsScreen';

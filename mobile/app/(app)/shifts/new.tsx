@@ -1,0 +1,1 @@
+export { AddShiftScreen as default } from '../../../src/screens/scheduling/actions/AddShiftScreen';

@@ -1,0 +1,85 @@
+import { shiftActionRoutes } from '@hearthline/contracts/scheduling/action-routes';
+import type { Candidate } from '@hearthline/contracts/scheduling/action-schemas';
+import { useState, type ReactNode } from 'react';
+import { ActionButton } from '../../../components/shared/ActionButton';
+import { RowGroup } from '../../../components/shared/ContentCard';
+import { QueryBoundary } from '../../../components/shared/QueryBoundary';
+import { RecordRow } from '../../../components/shared/RecordRow';
+import { RoundButton } from '../../../components/shared/RoundButton';
+import { RowButton } from '../../../components/shared/RowButton';
+import { SearchField } from '../../../components/shared/SearchField';
+import { SectionHeading } from '../../../components/shared/SectionHeading';
+import { SkeletonRows } from '../../../components/shared/Skeleton';
+import { TintedIcon } from '../../../components/shared/TintedIcon';
+import { Column } from '../../../design-system/layout';
+import { useApiList } from '../../../hooks/api';
+import { CandidateRow } from './CandidateRow';
+
+const PAGE_SIZE = 5;
+
+interface CandidatesCardProps {
+  shiftId: string;
+  onSelect(candidate: Candidate): void;
+}
+
+export function CandidatesCard({ shiftId, onSelect }: CandidatesCardProps): ReactNode {
+  // Undefined while the search field is closed.
+  const [search, setSearch] = useState<string>();
+  const isSearching = search !== undefined;
+  const query = useApiList(
+    shiftActionRoutes.listCandidates,
+    { params: { id: shiftId }, query: { search: search || undefined, limit: PAGE_SIZE } },
+    { keepsPreviousData: true },
+  );
+
+  return (
+    <Column gap="sm">
+      <SectionHeading
+        title="Best matches"
+        accessory={
+          <RoundButton
+            icon={isSearching ? 'close' : 'magnify'}
+            label={isSearching ? 'Close search' : 'Search employees'}
+            onPress={() => setSearch(isSearching ? undefined : '')}
+          />
+        }
+      />
+      {isSearching && <SearchField autoFocus placeholder="Employee name" onSearch={setSearch} />}
+      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={PAGE_SIZE} />}>
+        {(candidates) => (
+          <RowGroup>
+            {candidates.length === 0 && (
+              <RecordRow
+                leading={<TintedIcon name="account-search-outline" hue="slate" />}
+                title={search ? 'No one free by that name' : 'No one is free'}
+                subtitle="Only active employees with no other shift at this time are listed."
+              />
+            )}
+            {candidates.map((candidate) => (
+              <CandidateRow
+                key={candidate.id}
+                candidate={candidate}
+                action={
+                  <RowButton
+                    label="Assign"
+                    accessibilityLabel={`Assign ${candidate.name}`}
+                    requiresConnection
+                    onPress={() => onSelect(candidate)}
+                  />
+                }
+              />
+            ))}
+            {query.hasNextPage && (
+              <ActionButton
+                label="Show more employees"
+                variant="text"
+                isPending={query.isFetchingNextPage}
+                onPress={() => void query.fetchNextPage()}
+              />
+            )}
+          </RowGroup>
+        )}
+      </QueryBoundary>
+    </Column>
+  );
+}
