@@ -21,10 +21,17 @@ async function getFirstUnsettledDate({ database, today }: AgencyContext): Promis
     : addCalendarDays(today, -HISTORY_DAY_COUNT);
 }
 
+export function runAsSchedulingSystem<Result>(
+  dependencies: Dependencies,
+  callback: (context: AgencyContext) => Promise<Result>,
+): Promise<Result> {
+  const actor = { type: 'api_key', name: 'Scheduling system' } as const;
+  return runAgencyTransaction({ dependencies, agency: DEMO_AGENCY, actor }, callback);
+}
+
 /** Stands in for the agency's scheduling system: sends its people, schedule and clock times up to now. */
 export function syncDemoSchedule(dependencies: Dependencies): Promise<void> {
-  const actor = { type: 'api_key', name: 'Scheduling system' } as const;
-  return runAgencyTransaction({ dependencies, agency: DEMO_AGENCY, actor }, async (context) => {
+  return runAsSchedulingSystem(dependencies, async (context) => {
     await syncRecords(context, employeeImporter, DEMO_EMPLOYEES);
     await syncRecords(context, clientImporter, DEMO_CLIENTS);
 

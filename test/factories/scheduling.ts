@@ -47,3 +47,16 @@ export function createShiftException(agency, shift, overrides = {}) {
     ...overrides,
   }));
 }
+
+export function createAvailabilityBlock(
+  agency,
+  employee,
+  { weekday = 1, startHour = 8, endHour = 17 } = {},
+) {
+  return insertRow(agency, 'availabilityBlocks', () => ({
+    employeeId: employee.id,
+    weekday,
+    startMin: startHour * 60,
+    endMin: endHour * 60,
+  }));
+}

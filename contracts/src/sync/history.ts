@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../fields';
 import type { Permission } from '../permissions';
-import { defineRoute } from '../routes';
+import { defineRoute, type RouteDefinition } from '../routes';
 import { IMPORT_KIND_DEFINITIONS, IMPORT_KINDS } from './kinds';
 import { importResultSchema, recordCountsSchema } from './schemas';
 
@@ -52,6 +52,28 @@ const fhirStatusSchema = z.object({
 });
 export type FhirStatus = z.infer<typeof fhirStatusSchema>;
 
+interface ImportRunRoute extends Pick<
+  RouteDefinition,
+  'method' | 'path' | 'summary' | 'resources'
+> {
+  permission: Permission;
+  params: typeof idParamsSchema;
+  response: typeof importRunDetailSchema;
+}
+
+/** Each kind has a route of its own, because the permission differs by kind. */
+export function createImportRunRoute(kind: ImportRunKind): ImportRunRoute {
+  return {
+    method: 'GET',
+    path: `/import-runs/${kind}/:id`,
+    summary: `Get an import or a sync of ${kind}, with its row errors`,
+    permission: IMPORT_RUN_DEFINITIONS[kind].permission,
+    resources: [],
+    params: idParamsSchema,
+    response: importRunDetailSchema,
+  };
+}
+
 export const syncHistoryRoutes = {
   listImportRuns: defineRoute({
     method: 'GET',
@@ -61,15 +83,6 @@ export const syncHistoryRoutes = {
     resources: ['imports'],
     query: importRunQuerySchema,
     response: createPageSchema(importRunSchema),
-  }),
-  getImportRun: defineRoute({
-    method: 'GET',
-    path: '/import-runs/:id',
-    summary: 'Get an import or a sync with its row errors',
-    permission: 'imports.use',
-    resources: [],
-    params: idParamsSchema,
-    response: importRunDetailSchema,
   }),
   getFhirSource: defineRoute({
     method: 'GET',

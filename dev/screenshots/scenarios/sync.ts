@@ -1,13 +1,23 @@
 import type { Page } from 'playwright-core';
 import { chooseFile, getSampleFilePath, pressButton, waitForText } from '../../browser/actions';
-import type { Scenario } from '../scenario';
+import { withStates, type Scenario } from '../scenario';
 
 function chooseTextFile(page: Page, name: string, text: string): Promise<void> {
   return chooseFile(page, 'Choose file', { name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'imports', path: '/imports' },
+  ...withStates({ name: 'imports', path: '/imports' }, ['empty']),
+  ...withStates({ name: 'import-history', path: '/imports?view=history' }, [
+    'loading',
+    'error',
+    'empty',
+  ]),
+  {
+    name: 'import-run',
+    path: '/imports?view=history',
+    prepare: (page) => pressButton(page, /^Availability sync/),
+  },
   { name: 'import-start', path: '/imports/shifts' },
   {
     name: 'import-preview',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createAgencyUser,
   pressButton,
@@ -37,8 +37,11 @@ test('check 3: Mark processed is refused while an exception is open', async () =
   const shift = await factories.createShift(agency, { status: 'completed' });
   await factories.createShiftException(agency, shift);
   await renderSignedIn(user, { path: `/shifts/${shift.id}` });
+  expect(await screen.findAllByText('Resolve exceptions first')).toHaveLength(1);
 
   await pressButton('Mark processed');
 
-  expect(await screen.findByText('Resolve exceptions first')).toBeOnTheScreen();
+  // The server's refusal appears in a snackbar, beside the hint above the button.
+  await waitFor(() => expect(screen.getAllByText('Resolve exceptions first')).toHaveLength(2));
+  expect(await factories.listRows(agency, 'shifts')).toMatchObject([{ status: 'completed' }]);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPickedFile } from '../fakes/file-picker';
-import { createAgencyUser, pressButton, renderSignedIn } from '../support/app';
+import { createAgencyUser, pressButton, pressControl, renderSignedIn } from '../support/app';
 
 async function pickClientFile(contents) {
   const { user } = await createAgencyUser();
@@ -32,4 +32,18 @@ test("the app's copy of the file is deleted after the import", async () => {
 
   await screen.findByText('Set up your agency');
   expect(file.discard).toHaveBeenCalled();
+});
+
+test('Sync now adds its result to the history', async () => {
+  const { agency, user } = await createAgencyUser();
+  await factories.createFhirSource(agency, [{ resourceType: 'Patient', id: '7' }]);
+  await renderSignedIn(user, { path: '/imports' });
+
+  await pressButton('Sync now');
+  await screen.findByText('Sync started');
+  await factories.runDueJobs();
+  await pressControl('tab', 'History');
+  await pressButton(/^Directory sync/);
+
+  expect(await screen.findByText('Patient “7”, name: Must not be empty')).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ const ImportRunRow = memo(function ImportRunRow({ run }: { run: ImportRun }): Re
       title={getRunTitle(run)}
       subtitle={`${formatTime(run.finishedAt)} · ${run.failureMessage ? 'Nothing changed' : describeRunChanges(run)}`}
       tag={getRunTag(run)}
-      onPress={() => router.push(`/import-runs/${run.id}`)}
+      onPress={() => router.push(`/import-runs/${run.kind}/${run.id}`)}
     />
   );
 });
@@ -47,7 +47,13 @@ export function ImportHistoryList(): ReactNode {
   return (
     <RecordList
       query={query}
-      header={<FilterChips options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
+      header={
+        <FilterChips
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={(value) => setFilter(value)}
+        />
+      }
       getSection={(run) => ({ title: formatRelativeDate(run.finishedAt, today) })}
       renderRow={(run) => <ImportRunRow run={run} />}
       emptyState={{

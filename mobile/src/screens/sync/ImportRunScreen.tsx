@@ -1,6 +1,11 @@
 import { formatDateTime } from '@hearthline/contracts/format';
-import { syncHistoryRoutes, type ImportRunDetail } from '@hearthline/contracts/sync/history';
-import { useLocalSearchParams } from 'expo-router';
+import {
+  createImportRunRoute,
+  IMPORT_RUN_KINDS,
+  type ImportRunDetail,
+  type ImportRunKind,
+} from '@hearthline/contracts/sync/history';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ContentCard, RowGroup } from '../../components/shared/ContentCard';
 import { DetailRow } from '../../components/shared/DetailRow';
@@ -38,9 +43,8 @@ function ImportRunCards({ run }: { run: ImportRunDetail }): ReactNode {
   );
 }
 
-export function ImportRunScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(syncHistoryRoutes.getImportRun, { params: { id } });
+function ImportRunView({ kind, id }: { kind: ImportRunKind; id: string }): ReactNode {
+  const query = useApiQuery(createImportRunRoute(kind), { params: { id } });
   return (
     <ScreenLayout title={query.data ? getRunTitle(query.data) : 'Import'} permission="imports.use">
       <ScreenScroll onRefresh={query.refetch}>
@@ -58,4 +62,10 @@ export function ImportRunScreen(): ReactNode {
       </ScreenScroll>
     </ScreenLayout>
   );
+}
+
+export function ImportRunScreen(): ReactNode {
+  const params = useLocalSearchParams<{ kind: string; id: string }>();
+  const kind = IMPORT_RUN_KINDS.find((candidate) => candidate === params.kind);
+  return kind ? <ImportRunView kind={kind} id={params.id} /> : <Redirect href="/imports" />;
 }

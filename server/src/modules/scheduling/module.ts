@@ -11,6 +11,7 @@ import { detectMissedVisits } from './exception-detection';
 import { processShift, resolveException } from './processing';
 import { listOpenShifts, listShifts, listUpcomingShifts } from './shift-list';
 import { getShiftDetail } from './shift-queries';
+import { thresholdRouteHandlers } from './thresholds';
 
 export const schedulingModule: ServerModule = {
   routeHandlers: [
@@ -44,6 +45,7 @@ export const schedulingModule: ServerModule = {
     ),
     handleRoute(availabilityRoutes.getShiftPattern, getShiftPattern),
     ...shiftActionRouteHandlers,
+    ...thresholdRouteHandlers,
   ],
   scheduledJobs: [
     {

@@ -16,12 +16,7 @@ import {
 import { subDays } from 'date-fns';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import {
-  isPermitted,
-  requirePermission,
-  type Actor,
-  type AgencyContext,
-} from '../../infrastructure/context';
+import { isPermitted, type Actor, type AgencyContext } from '../../infrastructure/context';
 import { buildPage, decodeCursor } from '../../infrastructure/database/pagination';
 import { NotFoundError } from '../../infrastructure/errors';
 import { publishChange } from '../../infrastructure/realtime/changes';
@@ -125,15 +120,16 @@ export async function listImportRuns(
 
 export async function getImportRun(
   context: AgencyContext,
+  kind: ImportRunKind,
   runId: string,
 ): Promise<ImportRunDetail> {
   const row = await context.database
     .selectFrom('importRuns')
     .select([...SUMMARY_COLUMNS, 'errors'])
     .where('id', '=', runId)
+    .where('kind', '=', kind)
     .executeTakeFirst();
   if (!row) throw new NotFoundError('Import');
-  requirePermission(context, IMPORT_RUN_DEFINITIONS[row.kind].permission);
   return {
     ...row,
     failureMessage: context.cipher.decryptText(row.failureMessage),

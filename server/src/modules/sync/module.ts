@@ -1,4 +1,8 @@
-import { syncHistoryRoutes } from '@hearthline/contracts/sync/history';
+import {
+  createImportRunRoute,
+  IMPORT_RUN_KINDS,
+  syncHistoryRoutes,
+} from '@hearthline/contracts/sync/history';
 import {
   createImportPreviewRoute,
   createImportRoute,
@@ -47,8 +51,10 @@ export const syncModule: ServerModule = {
     handleRoute(syncHistoryRoutes.listImportRuns, (context, { query }) =>
       listImportRuns(context, query),
     ),
-    handleRoute(syncHistoryRoutes.getImportRun, (context, { params }) =>
-      getImportRun(context, params.id),
+    ...IMPORT_RUN_KINDS.map((kind) =>
+      handleRoute(createImportRunRoute(kind), (context, { params }) =>
+        getImportRun(context, kind, params.id),
+      ),
     ),
     handleRoute(syncHistoryRoutes.getFhirSource, async (context) => ({
       source: await getFhirStatus(context),

@@ -1,1 +1,0 @@
-export { ImportRunScreen as default } from '../../../src/screens/sync/ImportRunScreen';

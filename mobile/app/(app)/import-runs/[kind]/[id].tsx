@@ -1,0 +1,1 @@
+export { ImportRunScreen as default } from '../../../../src/screens/sync/ImportRunScreen';
