@@ -56,3 +56,13 @@ test.each([
 ])('rejects %s', (text) => {
   expect(parseDateTime(text)).toBeUndefined();
 });
+
+test.each([
+  ['46391', { date: '2027-01-04' }],
+  ['46391.33', { date: '2027-01-04' }],
+  ['46391.5', { date: '2027-01-04', minuteOfDay: 720 }],
+  ['46391.33333', { date: '2027-01-04', minuteOfDay: 480 }],
+  ['0.375', { minuteOfDay: 540 }],
+])('reads the Excel serial %s as %j', (text, expected) => {
+  expect(parseDateTime(text)).toEqual(expected);
+});

@@ -80,7 +80,7 @@ describe('times', () => {
   test.each([
     ['3/13/2027', 7000],
     ['11/6/2027', 9000],
-  ])('a night from %s at $10 an hour bills %i cents', async (date, expected) => {
+  ])('a night from %s at 10 dollars an hour bills %i cents', async (date, expected) => {
     const { importShifts, ownerClient } = await createAgencyWithDirectory();
 
     await importShifts([
@@ -238,4 +238,20 @@ test("a synced clock-in far from the client's home raises a GPS mismatch", async
   expect((await listShifts())[0].openExceptions).toEqual([
     { type: 'gps_mismatch', magnitude: 3648 },
   ]);
+});
+
+test.each(['9001.0', '９００１'])('reads the shift id %s as 9001', async (id) => {
+  const { importShifts, listShifts } = await createAgencyWithDirectory();
+
+  await importShifts([`Shift ID,${HEADER}`, `${id},${OPEN_ROW}`]);
+
+  expect(await listShifts()).toMatchObject([{ externalId: '9001' }]);
+});
+
+test("a notice names the file's date range", async () => {
+  const { importShifts } = await createAgencyWithDirectory();
+
+  const { notices } = await importShifts([HEADER, OPEN_ROW, '2/4/2027,Marjorie Hollis,,8am,noon']);
+
+  expect(notices).toEqual([expect.stringContaining('from Jan 4, 2027 to Feb 4, 2027')]);
 });

@@ -46,7 +46,7 @@ describe('adding', () => {
   test.each([
     ['2027-03-13', 7000],
     ['2027-11-06', 9000],
-  ])('22:00 to 06:00 from %s at $10 an hour bills %i cents', async (date, expected) => {
+  ])('22:00 to 06:00 from %s at 10 dollars an hour bills %i cents', async (date, expected) => {
     const { body } = await addShift(ownerClient, {
       date,
       startTime: '22:00',
