@@ -6,6 +6,7 @@ import { createNamedDatabase, dropDatabase, hasDatabase, renameDatabase } from '
 import { DEMO_PASSWORD, TEST_LOGINS } from './demo/logins';
 import { syncDemoSchedule } from './demo/scheduling-system';
 import { seedDemoData } from './demo/seed';
+import { connectDemoFhirSource } from './demo/staffing-fhir-source';
 import { spawnExpo } from './expo';
 import { startInboxPage } from './inbox/inbox-page';
 import type { ReceivedMail } from './inbox/smtp-inbox';
@@ -65,6 +66,7 @@ async function startDevelopment(): Promise<void> {
     runsJobs: true,
     onMail: printMail,
   });
+  await connectDemoFhirSource(server.dependencies);
   await startInboxPage(server.inbox, PORTS.inbox);
   await syncDemoSchedule(server.dependencies);
   setInterval(

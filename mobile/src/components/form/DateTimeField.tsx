@@ -1,4 +1,5 @@
 import { formatDate, formatMinuteOfDay } from '@hearthline/contracts/format';
+import { parseTimeOfDay } from '@hearthline/contracts/scheduling/time-of-day';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -19,8 +20,7 @@ const MODES = {
   time: {
     icon: 'clock-outline',
     placeholder: 'Choose time',
-    formatValue: (time: string) =>
-      formatMinuteOfDay(Number(time.slice(0, 2)) * 60 + Number(time.slice(3))),
+    formatValue: (time: string) => formatMinuteOfDay(parseTimeOfDay(time)),
   },
 } as const;
 
