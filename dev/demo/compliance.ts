@@ -1,5 +1,8 @@
 import type { Dependencies } from '@hearthline/server/infrastructure/dependencies';
+import { seedObligations } from './compliance-obligations';
+import { seedPolicies } from './compliance-policies';
 
 export async function seedCompliance(dependencies: Dependencies): Promise<void> {
-  void dependencies;
+  await seedObligations(dependencies);
+  await seedPolicies(dependencies);
 }

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { createPageSchema, emptyResponseSchema, idParamsSchema } from '../fields';
+import { defineRoute } from '../routes';
+import {
+  adoptionBodySchema,
+  licenseTypesBodySchema,
+  requirementBodySchema,
+  requirementListQuerySchema,
+  requirementSchema,
+  requirementSummarySchema,
+} from './requirement-schemas';
+
+export const requirementRoutes = {
+  listRequirements: defineRoute({
+    method: 'GET',
+    path: '/requirements',
+    summary: "List the agency's own requirements and those for its state and license types",
+    permission: 'compliance.manage',
+    resources: ['requirements', 'obligations', 'agency'],
+    query: requirementListQuerySchema,
+    response: createPageSchema(requirementSchema),
+  }),
+  getRequirementSummary: defineRoute({
+    method: 'GET',
+    path: '/requirement-summary',
+    summary: "Get the requirement counts and the agency's license types",
+    permission: 'compliance.manage',
+    resources: ['requirements', 'obligations', 'agency'],
+    response: requirementSummarySchema,
+  }),
+  getRequirement: defineRoute({
+    method: 'GET',
+    path: '/requirements/:id',
+    summary: 'Get a requirement',
+    permission: 'compliance.manage',
+    resources: ['requirements', 'obligations', 'agency'],
+    params: idParamsSchema,
+    response: requirementSchema,
+  }),
+  createRequirement: defineRoute({
+    method: 'POST',
+    path: '/requirements',
+    summary: "Add a requirement of the agency's own",
+    permission: 'compliance.manage',
+    resources: ['requirements'],
+    body: requirementBodySchema,
+    response: requirementSchema,
+  }),
+  updateRequirement: defineRoute({
+    method: 'PUT',
+    path: '/requirements/:id',
+    summary: "Edit a requirement of the agency's own",
+    permission: 'compliance.manage',
+    resources: ['requirements', 'obligations'],
+    params: idParamsSchema,
+    body: requirementBodySchema,
+    response: requirementSchema,
+  }),
+  deleteRequirement: defineRoute({
+    method: 'DELETE',
+    path: '/requirements/:id',
+    summary: "Delete a requirement of the agency's own that has no obligations",
+    permission: 'compliance.manage',
+    resources: ['requirements'],
+    params: idParamsSchema,
+    response: emptyResponseSchema,
+  }),
+  adoptRequirements: defineRoute({
+    method: 'POST',
+    path: '/requirement-adoptions',
+    summary: 'Create the first obligation of each listed requirement that has none',
+    permission: 'compliance.manage',
+    resources: ['obligations'],
+    body: adoptionBodySchema,
+    response: z.object({ createdCount: z.number() }),
+  }),
+  setLicenseTypes: defineRoute({
+    method: 'PUT',
+    path: '/license-types',
+    summary: 'Set the license types that filter the requirement catalog',
+    permission: 'agency.manage',
+    resources: ['requirements'],
+    body: licenseTypesBodySchema,
+    response: requirementSummarySchema,
+  }),
+};

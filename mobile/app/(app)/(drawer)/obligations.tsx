@@ -1,0 +1,1 @@
+export { ObligationListScreen as default } from '../../../src/screens/compliance/obligations/ObligationListScreen';

@@ -1,0 +1,1 @@
+export { PolicyListScreen as default } from '../../../src/screens/compliance/policies/PolicyListScreen';

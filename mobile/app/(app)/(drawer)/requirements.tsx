@@ -1,0 +1,1 @@
+export { RequirementListScreen as default } from '../../../src/screens/compliance/requirements/RequirementListScreen';

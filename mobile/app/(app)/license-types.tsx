@@ -1,0 +1,1 @@
+export { LicenseTypesScreen as default } from '../../src/screens/compliance/requirements/LicenseTypesScreen';

@@ -1,0 +1,1 @@
+export { EditObligationScreen as default } from '../../../../src/screens/compliance/obligations/EditObligationScreen';

@@ -1,0 +1,1 @@
+export { ObligationDetailScreen as default } from '../../../../src/screens/compliance/obligations/ObligationDetailScreen';

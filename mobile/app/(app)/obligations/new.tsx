@@ -1,0 +1,1 @@
+export { NewObligationScreen as default } from '../../../src/screens/compliance/obligations/NewObligationScreen';

@@ -1,0 +1,1 @@
+export { EditPolicyScreen as default } from '../../../../src/screens/compliance/policies/PolicyEditorScreens';

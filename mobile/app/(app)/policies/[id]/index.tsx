@@ -1,0 +1,1 @@
+export { PolicyScreen as default } from '../../../../src/screens/compliance/policies/PolicyScreen';

@@ -1,0 +1,1 @@
+export { PolicyVersionScreen as default } from '../../../../../src/screens/compliance/policies/PolicyVersionScreen';

@@ -1,0 +1,1 @@
+export { PolicyHistoryScreen as default } from '../../../../../src/screens/compliance/policies/PolicyHistoryScreen';

@@ -1,0 +1,1 @@
+export { NewPolicyScreen as default } from '../../../src/screens/compliance/policies/PolicyEditorScreens';

@@ -1,0 +1,1 @@
+export { EditRequirementScreen as default } from '../../../../src/screens/compliance/requirements/RequirementFormScreens';

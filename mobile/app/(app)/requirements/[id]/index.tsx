@@ -1,0 +1,1 @@
+export { RequirementDetailScreen as default } from '../../../../src/screens/compliance/requirements/RequirementDetailScreen';

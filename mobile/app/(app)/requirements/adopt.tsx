@@ -1,0 +1,1 @@
+export { AdoptionScreen as default } from '../../../src/screens/compliance/requirements/AdoptionScreen';

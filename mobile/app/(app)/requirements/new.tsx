@@ -1,0 +1,1 @@
+export { NewRequirementScreen as default } from '../../../src/screens/compliance/requirements/RequirementFormScreens';

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { SkeletonCard, SkeletonRows } from '../../components/shared/Skeleton';
+
+export function DetailSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonCard />
+      <SkeletonRows rowCount={4} />
+    </>
+  );
+}

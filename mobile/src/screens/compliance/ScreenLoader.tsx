@@ -1,0 +1,40 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { getVisibleData, QueryBoundary } from '../../components/shared/QueryBoundary';
+import { ScreenLayout, type ScreenLayoutProps } from '../../components/shared/ScreenLayout';
+import { ScreenScroll } from '../../components/shared/ScreenScroll';
+import { usePermission } from '../../context/account';
+import { DetailSkeleton } from './DetailSkeleton';
+
+interface ScreenLoaderProps<Data> extends Pick<ScreenLayoutProps, 'title' | 'permission'> {
+  query: UseQueryResult<Data>;
+  /** For a form, which reads its values once: waits while cached data is being replaced. */
+  requiresFreshData?: boolean;
+  /** Returns a whole screen, with its own layout. */
+  children(data: Data): ReactNode;
+}
+
+/** Shows a query's other states in place of a screen that cannot mount without its data. */
+export function ScreenLoader<Data>({
+  title,
+  permission = 'compliance.manage',
+  query,
+  requiresFreshData,
+  children,
+}: ScreenLoaderProps<Data>): ReactNode {
+  const isPermitted = usePermission(permission);
+  const [isWaiting, setIsWaiting] = useState(requiresFreshData);
+  if (isWaiting && !query.isFetching) setIsWaiting(false);
+
+  const data = isWaiting ? undefined : getVisibleData(query);
+  if (isPermitted && data !== undefined) return children(data);
+  return (
+    <ScreenLayout title={title} permission={permission}>
+      <ScreenScroll>
+        <QueryBoundary query={{ ...query, data }} skeleton={<DetailSkeleton />}>
+          {() => null}
+        </QueryBoundary>
+      </ScreenScroll>
+    </ScreenLayout>
+  );
+}
