@@ -2,13 +2,23 @@ import { z } from 'zod';
 import { formatThreshold, THRESHOLD_LABELS } from '../agencies/labels';
 import { exceptionThresholdsSchema } from '../agencies/schemas';
 import { dateSchema, instantSchema } from '../fields';
-import { formatCents, formatDate, formatDateTime, formatNumber } from '../format';
+import { formatCents, formatDate, formatDateTime, formatFileSize, formatNumber } from '../format';
 import { ROLE_LABELS } from '../permissions';
 import type { AuditEvent } from './schemas';
 
 const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
-const VALUE_LABELS = new Map(
-  Object.entries({ ...ROLE_LABELS, gps_mismatch: 'GPS mismatch', pnl: 'P&L', stat: 'STAT' }),
+const IDENTIFIER_LABELS = new Map(
+  Object.entries({
+    ...ROLE_LABELS,
+    gps_mismatch: 'GPS mismatch',
+    pnl: 'P&L',
+    stat: 'STAT',
+    ios: 'iOS',
+    quickSignIn: 'Turned on',
+    mimeType: 'File type',
+    userIds: 'People',
+    recordType: 'Attached to',
+  }),
 );
 
 const thresholdChangeSchema = z.object({
@@ -22,7 +32,7 @@ interface AuditDetail {
   value: string;
 }
 
-/** Converts `clockInAt`, `missed_visit` or `clinical-alerts` to words. Other text is unchanged. */
+/** Converts `clockInAt`, `missed_visit` or `clinical-alerts` to words. */
 function humanizeIdentifier(identifier: string): string {
   const words = identifier
     .replace(/[_-]/g, ' ')
@@ -30,7 +40,7 @@ function humanizeIdentifier(identifier: string): string {
       /([a-z])([A-Z])/g,
       (_match, last: string, first: string) => `${last} ${first.toLowerCase()}`,
     );
-  return VALUE_LABELS.get(identifier) ?? words.charAt(0).toUpperCase() + words.slice(1);
+  return IDENTIFIER_LABELS.get(identifier) ?? words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 function formatLabel(key: string): string {
@@ -43,6 +53,8 @@ function formatValue({ details, detailNames }: AuditEvent, key: string): string 
   if (value === null || value === '') return 'None';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (/Ids?$/.test(key)) return detailNames[key];
+  if (key === 'size') return formatFileSize(Number(value));
+  if (key === 'mimeType') return String(value).replace(/^.*\//, '').toUpperCase();
   if (typeof value === 'number')
     return key.endsWith('Cents') ? formatCents(value) : formatNumber(value);
 
@@ -64,7 +76,10 @@ function describeDetail(event: AuditEvent, key: string): AuditDetail | undefined
     return { label: formatLabel(name), value: values.join(' to ') };
   }
   const value = formatValue(event, key);
-  return value === undefined ? undefined : { label: formatLabel(key), value };
+  if (value === undefined) return undefined;
+  const isNamedInSentence = key in event.detailNames && event.recordName?.startsWith(value);
+  if (isNamedInSentence) return undefined;
+  return { label: formatLabel(key), value };
 }
 
 /** The event's `details` in the user's words, without ids and counts of zero. */

@@ -14,7 +14,7 @@ export const ENTITY_TEXTS: Record<AuditEntity, EntityText> = {
   agency: { label: 'Agency', singular: 'the agency', plural: 'the agency' },
   user: { label: 'User', singular: 'a user', plural: 'users', named: '{name}' },
   session: { label: 'Session', singular: 'a session', plural: 'sessions' },
-  device: { label: 'Quick sign-in', singular: 'quick sign-in on a phone', plural: 'quick sign-in' },
+  device: { label: 'Phone', singular: 'a phone', plural: 'phones' },
   api_key: {
     label: 'API key',
     singular: 'an API key',
@@ -75,12 +75,11 @@ export const ENTITY_TEXTS: Record<AuditEntity, EntityText> = {
     plural: 'clinical alerts',
     named: 'an alert about {name}',
   },
-  care_metric: { label: 'Care metric', singular: 'a care metric’s target', plural: 'care metrics' },
+  care_metric: { label: 'Care metric', singular: 'a care metric', plural: 'care metrics' },
   vital_threshold: {
     label: 'Vital sign limits',
     singular: 'the vital sign limits',
     plural: 'the vital sign limits',
-    named: 'the vital sign limits for {name}',
   },
   revenue: { label: 'Revenue', singular: 'revenue', plural: 'revenue' },
   pnl: { label: 'P&L', singular: 'the P&L', plural: 'the P&L' },

@@ -1,14 +1,17 @@
 import { summarizeAuditDetails } from '@hearthline/contracts/audit/details';
 import type { AuditEvent } from '@hearthline/contracts/audit/schemas';
-import { describeAuditEvent } from '@hearthline/contracts/audit/sentences';
+import { describeActor, describeAuditEvent } from '@hearthline/contracts/audit/sentences';
 import type { AuditAction, AuditEntity } from '@hearthline/contracts/audit/vocabulary';
 import { formatTime } from '@hearthline/contracts/format';
 import { memo, type ReactNode } from 'react';
-import { RecordRow } from '../../components/shared/RecordRow';
 import { TintedIcon } from '../../components/shared/TintedIcon';
+import { AppText } from '../../design-system/AppText';
 import type { IconName } from '../../design-system/Icon';
+import { Column, Row } from '../../design-system/layout';
 import type { Hue } from '../../design-system/palette';
 import { STATUS_HUES } from '../../design-system/status-hues';
+import { spacing } from '../../design-system/tokens';
+import { Touchable } from '../../design-system/Touchable';
 
 const ACTION_ICONS: Partial<Record<AuditAction, { name: IconName; hue: Hue }>> = {
   sign_in: { name: 'login', hue: 'slate' },
@@ -25,7 +28,7 @@ const ENTITY_ICONS: Record<AuditEntity, IconName> = {
   agency: 'cog-outline',
   user: 'account-key-outline',
   session: 'cellphone',
-  device: 'fingerprint',
+  device: 'cellphone-key',
   api_key: 'key-outline',
   route: 'cancel',
   audit_log: 'history',
@@ -68,12 +71,29 @@ export const AuditEventRow = memo(function AuditEventRow({
   event,
   onSelect,
 }: AuditEventRowProps): ReactNode {
+  const sentence = describeAuditEvent(event);
+  const actor = describeActor(event);
+  const boldText = sentence.startsWith(actor) ? actor : '';
+  const caption = [formatTime(event.at), summarizeAuditDetails(event)].filter(Boolean).join(' · ');
+  // Not a RecordRow, which would cut a sentence off after two lines.
   return (
-    <RecordRow
-      leading={<AuditEventIcon event={event} />}
-      title={describeAuditEvent(event)}
-      subtitle={[formatTime(event.at), summarizeAuditDetails(event)].filter(Boolean).join(' · ')}
-      onPress={() => onSelect(event)}
-    />
+    <Touchable label={`${sentence}, ${caption}`} onPress={() => onSelect(event)}>
+      <Row
+        gap="md"
+        align="flex-start"
+        style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}
+      >
+        <AuditEventIcon event={event} />
+        <Column grow gap="xxs">
+          <AppText>
+            <AppText variant="bodyStrong">{boldText}</AppText>
+            {sentence.slice(boldText.length)}
+          </AppText>
+          <AppText variant="label" color="secondary" numberOfLines={2}>
+            {caption}
+          </AppText>
+        </Column>
+      </Row>
+    </Touchable>
   );
 });

@@ -21,6 +21,9 @@ const RECORD_PATHS: Partial<Record<AuditEntity, string>> = {
   client: '/clients',
   shift: '/shifts',
   note: '/notes',
+  credential: '/credentials',
+  policy: '/policies',
+  obligation: '/obligations',
 };
 
 export function AuditEventSheet({

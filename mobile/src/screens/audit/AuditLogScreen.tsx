@@ -38,7 +38,7 @@ export function AuditLogScreen(): ReactNode {
   const query = useApiList(
     auditRoutes.listAuditEvents,
     { query: filter },
-    { enabled: isPermitted, refetchInterval: REFETCH_INTERVAL_MS },
+    { enabled: isPermitted, staleTime: 0, refetchInterval: REFETCH_INTERVAL_MS },
   );
   const exportCsv = useFileExport(auditRoutes.exportAuditEvents, {
     fileName: `audit-log-${today}.csv`,

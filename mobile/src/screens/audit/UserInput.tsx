@@ -1,14 +1,15 @@
+import { ROLE_LABELS } from '@hearthline/contracts/permissions';
 import { userRoutes } from '@hearthline/contracts/users/routes';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { FieldFrame, ValueBox } from '../../components/form/FieldFrame';
-import { ActionButton } from '../../components/shared/ActionButton';
 import { BottomSheet } from '../../components/shared/BottomSheet';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { SearchField } from '../../components/shared/SearchField';
+import { ShowMoreButton } from '../../components/shared/ShowMoreButton';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
 import { Column } from '../../design-system/layout';
@@ -59,18 +60,11 @@ function UserPickerSheet({ onSelect, onDismiss }: UserPickerSheetProps): ReactNo
                   key={user.id}
                   leading={<InitialsAvatar name={user.displayName} />}
                   title={user.displayName}
-                  subtitle={user.email}
+                  subtitle={ROLE_LABELS[user.role]}
                   onPress={() => onSelect(user.id)}
                 />
               ))}
-              {query.hasNextPage && (
-                <ActionButton
-                  label="Show more"
-                  variant="text"
-                  isPending={query.isFetchingNextPage}
-                  onPress={() => void query.fetchNextPage()}
-                />
-              )}
+              {query.hasNextPage && <ShowMoreButton query={query} />}
             </RowGroup>
           )}
         </QueryBoundary>

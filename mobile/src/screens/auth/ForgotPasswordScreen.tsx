@@ -2,6 +2,7 @@ import { userRoutes } from '@hearthline/contracts/users/routes';
 import { forgotPasswordBodySchema } from '@hearthline/contracts/users/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { EMAIL_INPUT_PROPS } from '../../components/form/email-input';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
 import { ActionButton } from '../../components/shared/ActionButton';
@@ -60,11 +61,8 @@ export function ForgotPasswordScreen(): ReactNode {
         <TextField
           control={form.control}
           name="email"
-          label="Work email"
-          keyboardType="email-address"
-          autoCapitalize="none"
+          {...EMAIL_INPUT_PROPS}
           autoComplete="username"
-          autoCorrect={false}
           returnKeyType="send"
           onSubmitEditing={() => submitForm()}
         />

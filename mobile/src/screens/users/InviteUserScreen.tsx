@@ -2,6 +2,7 @@ import { userRoutes } from '@hearthline/contracts/users/routes';
 import { newUserSchema } from '@hearthline/contracts/users/schemas';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { EMAIL_INPUT_PROPS } from '../../components/form/email-input';
 import { FormLayout } from '../../components/form/FormLayout';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
@@ -55,12 +56,9 @@ export function InviteUserScreen(): ReactNode {
         <TextField
           control={form.control}
           name="email"
-          label="Work email"
+          {...EMAIL_INPUT_PROPS}
           hint="Their sign-in codes go here, so avoid a shared mailbox."
-          keyboardType="email-address"
-          autoCapitalize="none"
           autoComplete="off"
-          autoCorrect={false}
           returnKeyType="done"
         />
       </ContentCard>

@@ -8,7 +8,11 @@ import { runInAgency } from '../../../../test/factories/agencies';
 import { createAuditEvent } from '../../../../test/factories/audit';
 import { createEmployee } from '../../../../test/factories/directory';
 import { createShift } from '../../../../test/factories/scheduling';
-import { createTestAgency, setUpTestServer } from '../../../../test/server/harness';
+import {
+  createTestAgency,
+  createUserClient,
+  setUpTestServer,
+} from '../../../../test/server/harness';
 
 setUpTestServer();
 
@@ -53,6 +57,20 @@ describe('the list', () => {
       await createAuditEvent(agency, { entity, entityId: crypto.randomUUID() });
 
     expect(await listEvents(ownerClient)).toHaveLength(AUDIT_ENTITIES.length);
+  });
+
+  test('names a group only for an owner who is its member', async () => {
+    const { agency, ownerClient, adminClient, staffClient } = await createTestAgency();
+    const nonMemberClient = await createUserClient(agency, { role: 'owner' });
+
+    await adminClient.post('/conversations', {
+      type: 'group',
+      name: 'Vance care team',
+      memberIds: [ownerClient.user.id, staffClient.user.id],
+    });
+
+    expect(await listEvents(ownerClient)).toMatchObject([{ recordName: 'Vance care team' }]);
+    expect(await listEvents(nonMemberClient)).toMatchObject([{ recordName: null }]);
   });
 
   test('names the ids in details', async () => {

@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import type { AuditEvent, AuditFilter, AuditListQuery } from '@hearthline/contracts/audit/schemas';
-import type { AuditEntity } from '@hearthline/contracts/audit/vocabulary';
+import { AUDIT_ENTITIES, type AuditEntity } from '@hearthline/contracts/audit/vocabulary';
 import { addCalendarDays, toOffsetInstant } from '@hearthline/contracts/calendar';
 import { instantSchema, type Page } from '@hearthline/contracts/fields';
 import { sql, type RawBuilder } from 'kysely';
@@ -21,7 +21,7 @@ const sortKeySchema = z.tuple([instantSchema, z.int()]);
 const DETAIL_ENTITIES: [RegExp, AuditEntity][] = [
   [/clientId$/i, 'client'],
   [/employeeId$/i, 'employee'],
-  [/(user|member|owner)Id$/i, 'user'],
+  [/(user|member|owner)Ids?$/i, 'user'],
 ];
 
 export function matchAuditFilter(context: AgencyContext, filter: AuditFilter): RawBuilder<boolean> {
@@ -43,9 +43,13 @@ function listReferences({
   details,
 }: StoredEvent): (RecordReference & { key: string })[] {
   const references = entityId ? [{ key: 'entityId', entity, id: entityId }] : [];
-  for (const [key, id] of Object.entries(details)) {
-    const detailEntity = DETAIL_ENTITIES.find(([pattern]) => pattern.test(key))?.[1];
-    if (detailEntity && typeof id === 'string') references.push({ key, entity: detailEntity, id });
+  for (const [key, value] of Object.entries(details)) {
+    const detailEntity =
+      key === 'recordId'
+        ? AUDIT_ENTITIES.find((candidate) => candidate === details.recordType)
+        : DETAIL_ENTITIES.find(([pattern]) => pattern.test(key))?.[1];
+    if (!detailEntity || typeof value !== 'string') continue;
+    for (const id of value.split(',')) references.push({ key, entity: detailEntity, id });
   }
   return references;
 }
@@ -64,7 +68,7 @@ function toAuditEvent(
   const names: Record<string, string> = {};
   for (const reference of listReferences(event)) {
     const name = findName(reference);
-    if (name) names[reference.key] = name;
+    if (name) names[reference.key] = [names[reference.key], name].filter(Boolean).join(', ');
   }
   const { entityId: recordName = null, ...detailNames } = names;
   const details = Object.fromEntries(

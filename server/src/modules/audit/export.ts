@@ -69,7 +69,7 @@ export async function exportAuditEvents(
   await recordAuditEvent(context, {
     action: 'export',
     entity: 'audit_log',
-    details: { rowCount: rows.length, ...otherFilters, ...(entity && { recordType: entity }) },
+    details: { rowCount: rows.length, ...otherFilters, ...(entity && { records: entity }) },
   });
   return writeCsv(HEADERS, rows);
 }

@@ -31,7 +31,6 @@ function selectNames(context: UserContext, entity: AuditEntity): RawBuilder<Name
     case 'availability':
       return sql`select id, name from employees`;
     case 'client':
-    case 'vital_threshold':
       return sql`select id, name from clients`;
     case 'shift':
       return sql`select shifts.id, name, start_date as date
@@ -40,6 +39,13 @@ function selectNames(context: UserContext, entity: AuditEntity): RawBuilder<Name
       return sql`select shift_exceptions.id, name, start_date as date
         from shift_exceptions join shifts on shifts.id = shift_id
         join clients on clients.id = client_id`;
+    case 'credential':
+      return sql`select credentials.id, name || ' (' || type || ')' as name
+        from credentials join employees on employees.id = employee_id`;
+    case 'conversation':
+      return sql`select conversations.id, name
+        from conversations join conversation_members on conversation_id = conversations.id
+        where user_id = ${context.user.id}`;
     default:
       return undefined;
   }
