@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 import { goBack } from '../navigation/actions';
 import { ActionButton } from '../shared/ActionButton';
 import { ButtonRow } from '../shared/ButtonRow';
@@ -26,8 +26,10 @@ export function FormLayout({
   onSubmit,
   children,
 }: PropsWithChildren<FormProps>): ReactNode {
-  // A mutation is still pending in its onSuccess, so leaving from there asks nothing.
-  useDiscardPrompt(isDirty && !isPending);
+  // Leaving from a mutation's onSuccess must ask nothing. The router dispatches that navigation in
+  // an effect, so the prompt stays off for one render after the mutation has settled.
+  const wasPending = useDeferredValue(isPending);
+  useDiscardPrompt(isDirty && !isPending && !wasPending);
 
   return (
     <ScreenLayout
