@@ -121,9 +121,11 @@ export const memberListSchema = z.object({
 
 export const groupNameSchema = z.object({ name: createRequiredTextSchema(80, 'Name the group') });
 
+export const newGroupSchema = groupNameSchema.extend(memberListSchema.shape);
+
 export const createConversationBodySchema = z.discriminatedUnion('type', [
   memberListSchema.extend({ type: z.literal('direct') }),
-  memberListSchema.extend({ type: z.literal('group'), ...groupNameSchema.shape }),
+  newGroupSchema.extend({ type: z.literal('group') }),
 ]);
 export type CreateConversationBody = z.output<typeof createConversationBodySchema>;
 

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Dependencies } from '../dependencies';
+import { getServerApplicationName } from '../encryption/key-registry';
 import { EVENT_CHANNEL, type EventEnvelope } from './events';
 
 const RECONNECT_DELAY_MS = 500;
@@ -17,7 +18,7 @@ interface ListenerCallbacks {
 
 /** Keeps one LISTEN connection open, and reconnects when it drops. */
 export async function startEventListener(
-  { pool, logger }: Dependencies,
+  { pool, cipher, logger }: Dependencies,
   callbacks: ListenerCallbacks,
 ): Promise<EventListener> {
   let client: pg.Client;
@@ -26,7 +27,7 @@ export async function startEventListener(
   let isClosed = false;
 
   async function connectClient(): Promise<void> {
-    client = new pg.Client(pool.options);
+    client = new pg.Client({ ...pool.options, application_name: getServerApplicationName(cipher) });
     client.on('error', (error) => logger.warn({ err: error }, 'LISTEN connection lost'));
     client.on('notification', ({ payload = '' }) =>
       callbacks.onEvent(JSON.parse(payload) as EventEnvelope),

@@ -1,4 +1,4 @@
-import { listRecipients } from '@hearthline/contracts/messaging/rules';
+import { buildReceipts } from '@hearthline/contracts/messaging/rules';
 import type {
   Message,
   MessageReceipts,
@@ -94,16 +94,7 @@ export async function getReceipts(
 ): Promise<MessageReceipts> {
   const message = await getMessage(context, messageId);
   if (message.stat) return getStatReceipts(context, message);
-
-  const members = await listMembers(context, message.conversationId);
-  return {
-    recipients: listRecipients(members, message).map((member) => ({
-      ...member,
-      hasRead: message.readBy.includes(member.id),
-      readAt: null,
-    })),
-    isRepeating: false,
-  };
+  return buildReceipts(message, await listMembers(context, message.conversationId));
 }
 
 export async function stopStatRepeats(

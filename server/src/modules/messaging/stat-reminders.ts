@@ -6,6 +6,7 @@ import type { AgencyContext, AgencyScope } from '../../infrastructure/context';
 import { matchAnyId } from '../../infrastructure/database/expressions';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import { enqueueJob, type Job, type ScheduledJob } from '../../infrastructure/jobs/jobs';
+import { publishChange } from '../../infrastructure/realtime/changes';
 import { queryMessages } from './message-queries';
 import { enqueueMessagePush } from './pushes';
 import { sendDueStatEmails, STAT_EMAIL_DELAY_MINUTES } from './stat-emails';
@@ -75,6 +76,8 @@ async function repeatDuePushes(context: AgencyContext): Promise<void> {
   for (const message of messages) {
     const userIds = receiptsByMessageId.get(message.id)?.map(({ userId }) => userId) ?? [];
     await enqueueMessagePush(context, message, userIds);
+    // The sender's receipts show whether this was the last repeat.
+    await publishChange(context, 'conversations', [message.senderId]);
   }
   await enqueueJob(context, statReminderJob, {}, { runAt: nextPushAt });
 }

@@ -1,0 +1,1 @@
+export { NewConversationScreen as default } from '../../../src/screens/messaging/NewConversationScreen';

@@ -1,0 +1,137 @@
+import { homeRoutes } from '@hearthline/contracts/home/routes';
+import {
+  CONVERSATION_NEW_EVENT,
+  MESSAGE_NEW_EVENT,
+  MESSAGE_READ_EVENT,
+  type ReadReceipt,
+} from '@hearthline/contracts/messaging/events';
+import { messagingRoutes } from '@hearthline/contracts/messaging/routes';
+import type { ConversationDetail, Message } from '@hearthline/contracts/messaging/schemas';
+import type { RouteDefinition } from '@hearthline/contracts/routes';
+import {
+  focusManager,
+  type QueryClient,
+  type QueryKey,
+  type QueryObserverOptions,
+} from '@tanstack/react-query';
+import type { Socket } from 'socket.io-client';
+import { findGap, mergeMessages, syncThread, type FetchMessages } from './thread-sync';
+
+const { listConversations, getConversationCounts, getConversation, listMessages, getReceipts } =
+  messagingRoutes;
+
+/** The key under which `useApiQuery` caches a route that takes only an id. */
+function getQueryKey(route: RouteDefinition, id: string): QueryKey {
+  return [route.path, { params: { id } }];
+}
+
+/** Waits for requests in flight first: they may have been answered before the event. */
+async function refetchAfterEvent(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  const queries = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
+  await Promise.allSettled(queries.map(({ promise }) => promise));
+  // In the background a query is only marked stale, since a request would extend the session.
+  const refetchType = focusManager.isFocused() ? 'active' : 'none';
+  await queryClient.invalidateQueries({ queryKey, refetchType }, { cancelRefetch: false });
+}
+
+function refetchUnreadCounts(queryClient: QueryClient): void {
+  for (const { path } of [listConversations, getConversationCounts, homeRoutes.getHome]) {
+    void refetchAfterEvent(queryClient, [path]);
+  }
+}
+
+export function getThreadQueryOptions(
+  queryClient: QueryClient,
+  conversationId: string,
+  fetchMessages: FetchMessages,
+): QueryObserverOptions<Message[]> {
+  const queryKey = getQueryKey(listMessages, conversationId);
+  return {
+    queryKey,
+    queryFn: () => syncThread(fetchMessages, () => queryClient.getQueryData(queryKey) ?? []),
+    meta: { resources: listMessages.resources, isPersisted: true },
+    staleTime: 0,
+    // It compares by index, so it would copy every message when older ones are prepended.
+    structuralSharing: false,
+  };
+}
+
+/** Does nothing for a conversation that has not been opened. */
+export function addToThread(
+  queryClient: QueryClient,
+  conversationId: string,
+  messages: Message[],
+): void {
+  const queryKey = getQueryKey(listMessages, conversationId);
+  const state = queryClient.getQueryState<Message[]>(queryKey);
+  if (!state) return;
+  const thread = mergeMessages(state.data ?? [], messages);
+  queryClient.setQueryData(queryKey, thread);
+  if (!state.data || findGap(thread)) void refetchAfterEvent(queryClient, queryKey);
+}
+
+function applyNewMessage(queryClient: QueryClient, message: Message): void {
+  addToThread(queryClient, message.conversationId, [message]);
+  refetchUnreadCounts(queryClient);
+  if (message.stat)
+    void refetchAfterEvent(queryClient, getQueryKey(getConversation, message.conversationId));
+}
+
+function updateConversation(
+  conversation: ConversationDetail,
+  receipt: ReadReceipt,
+  currentUserId: string,
+): ConversationDetail {
+  const unpinnedId = receipt.userId === currentUserId ? receipt.statMessageId : undefined;
+  return {
+    ...conversation,
+    pinnedMessages: conversation.pinnedMessages.filter(({ id }) => id !== unpinnedId),
+    members: conversation.members.map((member) =>
+      member.id === receipt.userId && member.readSequenceNumber < receipt.sequenceNumber
+        ? { ...member, readSequenceNumber: receipt.sequenceNumber }
+        : member,
+    ),
+  };
+}
+
+function applyReadReceipt(
+  queryClient: QueryClient,
+  receipt: ReadReceipt,
+  currentUserId: string,
+): void {
+  const queryKey = getQueryKey(getConversation, receipt.conversationId);
+  const state = queryClient.getQueryState<ConversationDetail>(queryKey);
+  // Writing to the cache marks a query as fresh, so only a current one is updated without a request.
+  if (state?.data && state.fetchStatus === 'idle' && !state.isInvalidated) {
+    queryClient.setQueryData(queryKey, updateConversation(state.data, receipt, currentUserId));
+  } else {
+    void refetchAfterEvent(queryClient, queryKey);
+  }
+  if (receipt.statMessageId)
+    void refetchAfterEvent(queryClient, getQueryKey(getReceipts, receipt.statMessageId));
+  if (receipt.userId === currentUserId) refetchUnreadCounts(queryClient);
+}
+
+/** Keeps the query cache current from chat events, until the returned function is called. */
+export function subscribeToChatEvents(
+  socket: Socket,
+  queryClient: QueryClient,
+  currentUserId: string,
+): () => void {
+  const listeners = Object.entries({
+    [MESSAGE_NEW_EVENT]: (message: Message) => applyNewMessage(queryClient, message),
+    [MESSAGE_READ_EVENT]: (receipt: ReadReceipt) =>
+      applyReadReceipt(queryClient, receipt, currentUserId),
+    [CONVERSATION_NEW_EVENT]: () => refetchUnreadCounts(queryClient),
+    // A message sent after a fetch began and before the socket connected is in neither.
+    connect(): void {
+      for (const { path } of [listConversations, getConversation, listMessages]) {
+        void refetchAfterEvent(queryClient, [path]);
+      }
+    },
+  });
+  for (const [eventName, listener] of listeners) socket.on(eventName, listener);
+  return () => {
+    for (const [eventName, listener] of listeners) socket.off(eventName, listener);
+  };
+}
