@@ -1,6 +1,7 @@
 // The real server for the phone tests, with an endpoint that calls the functions in test/factories.
 import { readdirSync } from 'node:fs';
 import { fastify } from 'fastify';
+import { fakeNoteScorer } from '../../support/fake-note-scorer';
 import { getTestServer, startTestServer, stopTestServer } from '../../support/test-server';
 
 const FACTORIES_URL = new URL('../../factories/', import.meta.url);
@@ -10,7 +11,7 @@ const factoryFiles = await Promise.all(
 );
 const factories = Object.assign({}, ...factoryFiles);
 
-await startTestServer(undefined, { runsJobs: true });
+await startTestServer(undefined, { runsJobs: true, overrides: { noteScorer: fakeNoteScorer } });
 const factoryServer = fastify().post('/:name', async ({ params, body }) => ({
   result: await factories[params.name](...body),
 }));

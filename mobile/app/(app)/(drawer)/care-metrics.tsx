@@ -1,0 +1,1 @@
+export { CareMetricsScreen as default } from '../../../src/screens/clinical/CareMetricsScreen';

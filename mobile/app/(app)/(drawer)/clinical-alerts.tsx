@@ -1,0 +1,1 @@
+export { AlertListScreen as default } from '../../../src/screens/clinical/AlertListScreen';

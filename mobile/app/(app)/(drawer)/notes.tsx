@@ -1,0 +1,1 @@
+export { NoteListScreen as default } from '../../../src/screens/clinical/NoteListScreen';

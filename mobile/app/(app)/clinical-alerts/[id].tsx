@@ -1,0 +1,1 @@
+export { AlertNotesScreen as default } from '../../../src/screens/clinical/AlertNotesScreen';

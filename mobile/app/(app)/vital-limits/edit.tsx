@@ -1,0 +1,1 @@
+export { EditVitalLimitsScreen as default } from '../../../src/screens/clinical/EditVitalLimitsScreen';

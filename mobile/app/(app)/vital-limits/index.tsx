@@ -1,0 +1,1 @@
+export { VitalLimitsScreen as default } from '../../../src/screens/clinical/VitalLimitsScreen';

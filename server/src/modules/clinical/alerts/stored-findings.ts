@@ -1,0 +1,30 @@
+import type { AgencyContext } from '../../../infrastructure/context';
+import { matchAnyId } from '../../../infrastructure/database/expressions';
+import type { Finding } from '../risks/finding';
+
+export interface NoteFinding {
+  noteId: string;
+  clientId: string;
+  writtenAt: string;
+  finding: Finding;
+}
+
+export interface StoredFinding extends NoteFinding {
+  id: string;
+  alertId: string | null;
+}
+
+/** Oldest note first. */
+export async function loadFindings(
+  { database, cipher }: AgencyContext,
+  column: 'noteId' | 'alertId',
+  ids: string[],
+): Promise<StoredFinding[]> {
+  const rows = await database
+    .selectFrom('noteFindings')
+    .select(['id', 'noteId', 'clientId', 'writtenAt', 'finding', 'alertId'])
+    .where(matchAnyId(column, ids))
+    .orderBy('writtenAt')
+    .execute();
+  return rows.map((row) => ({ ...row, finding: cipher.decryptJson<Finding>(row.finding) }));
+}

@@ -1,0 +1,45 @@
+import type { VitalThresholds } from '@hearthline/contracts/clinical/vitals';
+import { createMentionFinder, type AnalyzedSentence } from '../text/context';
+import { GLUCOSE_OUT_OF_RANGE, VITALS, type VitalName } from '../vocabulary/vitals';
+import type { Detection } from './finding';
+import { findVitalReadings, type VitalReading } from './vital-readings';
+
+type Limits = Partial<Record<`${VitalName}${'Low' | 'High'}`, number>>;
+
+const findOutOfRangeGlucose = createMentionFinder({ phrases: GLUCOSE_OUT_OF_RANGE });
+
+function classifyReading(
+  { vital, value }: VitalReading,
+  limits: Limits,
+): 'low' | 'high' | 'normal' {
+  const lowLimit = limits[`${vital}Low`] ?? -Infinity;
+  const highLimit = limits[`${vital}High`] ?? Infinity;
+  if (vital === 'glucose' && (value === lowLimit || value === highLimit)) return 'normal';
+  if (value <= lowLimit) return 'low';
+  return value >= highLimit ? 'high' : 'normal';
+}
+
+export function detectAbnormalVitals(
+  sentences: AnalyzedSentence[],
+  thresholds: VitalThresholds,
+): Detection {
+  const readings = sentences
+    .flatMap((sentence) =>
+      findVitalReadings(sentence).map((reading) => ({
+        ...reading,
+        sentence,
+        level: classifyReading(reading, thresholds),
+      })),
+    )
+    .filter(({ level }) => level !== 'normal');
+  const descriptions = readings.map(({ level, vital }) => `${level} ${VITALS[vital].displayName}`);
+  const meterWarnings = findOutOfRangeGlucose(sentences);
+  if (meterWarnings.length > 0) descriptions.push('blood sugar beyond the meter’s range');
+  const title = [...new Set(descriptions)].join(', ');
+  return {
+    kind: 'abnormal_vital',
+    severity: 'high',
+    title: title.charAt(0).toUpperCase() + title.slice(1),
+    evidence: [...readings, ...meterWarnings],
+  };
+}

@@ -1,0 +1,49 @@
+import { normalizeText } from '@hearthline/contracts/search';
+import { NAME_FORMS } from '../vocabulary/nicknames';
+import { listMisspellings } from './spelling';
+
+/** Takes one word as it was typed. */
+export type NameMatcher = (word: string) => boolean;
+
+/** A shorter name is often one typo away from an ordinary word. */
+const MIN_MISSPELLED_NAME_LENGTH = 5;
+
+/** Letters that Unicode does not decompose, as a US keyboard types them. */
+const TRANSLITERATIONS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ı: 'i',
+};
+
+function foldName(text: string): string {
+  return normalizeText(text).replace(/[^a-z ]/gu, (letter) => TRANSLITERATIONS[letter] ?? letter);
+}
+
+/** "Ida Mae D'Angelo" gives ida, mae, dangelo, angelo, and adjacent parts joined, such as idamae. */
+function listNameParts(clientName: string): string[] {
+  const parts = foldName(clientName).split(' ');
+  const subparts = foldName(clientName.replace(/['’]|(?<=\p{Ll})(?=\p{Lu})/gu, ' ')).split(' ');
+  const joinedParts = parts.flatMap((_part, index) =>
+    [2, 3].map((partCount) => parts.slice(index, index + partCount).join('')),
+  );
+  // An initial identifies nobody, and T, P and R also label vital signs.
+  return [...parts, ...subparts, ...joinedParts].filter((part) => !/^[a-z]?$/.test(part));
+}
+
+/** Matches each part of the name in any case or accent, as a possessive, a nickname or with one typo. */
+export function createNameMatcher(clientName: string): NameMatcher {
+  const parts = [...new Set(listNameParts(clientName))];
+  const nicknames = NAME_FORMS.filter((forms) => parts.some((part) => forms.includes(part))).flat();
+  const misspellings = parts
+    .filter((part) => part.length >= MIN_MISSPELLED_NAME_LENGTH)
+    .flatMap(listMisspellings);
+  const spellings = new Set([...parts, ...nicknames, ...misspellings]);
+  return (word) => {
+    const foldedWord = foldName(word);
+    return spellings.has(foldedWord) || spellings.has(foldedWord.replace(/s$/, ''));
+  };
+}

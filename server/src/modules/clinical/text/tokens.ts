@@ -1,0 +1,89 @@
+import type { TextSpan } from '@hearthline/contracts/clinical/schemas';
+import { normalizeText } from '@hearthline/contracts/search';
+import {
+  ANSWER_WORDS,
+  CONTINUATION_WORDS,
+  DOTTED_ABBREVIATIONS,
+  STANDARD_FORMS,
+} from '../vocabulary/spelling';
+import type { NameMatcher } from './client-name';
+import { correctSpelling } from './spelling';
+
+export interface Token extends TextSpan {
+  /** Lowercase, without accents or apostrophes, and in its standard spelling. */
+  word: string;
+  /** A second word that the token matches. `#time` includes dates, and `pt` is the client's name. */
+  alias?: '#number' | '#time' | 'pt';
+}
+
+export type Sentence = Token[];
+
+const TIME = /\d{1,2}:\d\d(?!\d)|\d{1,2}\/\d{1,2}\/\d{2,4}/u;
+const NUMBER = /\d+(?:\.\d+)?/u;
+/** Shorthand that contains a digit or a slash: SpO2, O2, c/o, s/sx, w/. */
+const SHORTHAND = /s[ap][o0]2|o2|[a-z]\/(?:sx|[a-z])(?![a-z])|w\//u;
+const WORD = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)?/u;
+const TOKEN_PATTERN = new RegExp(
+  `(${TIME.source})|(${NUMBER.source})|(${SHORTHAND.source})|(${WORD.source})|\\n|\\S`,
+  'giu',
+);
+
+const SENTENCE_END_SYMBOLS = new Set(['.', '!', '?', ';', '|', '•', '\n']);
+const IGNORED_SYMBOLS = new Set(['"', '“', '”', "'", '‘', '’', '*', '~']);
+
+/** The hyphen of "teach-back" and "T-98.0", but not of "112-186" or " - ". */
+function isJoiningHyphen(text: string, index: number): boolean {
+  return /^\p{L}-[\p{L}\d]$|^\d-\p{L}$/u.test(text.slice(index - 1, index + 2));
+}
+
+function listStandardWords(word: string): string[] {
+  return STANDARD_FORMS.get(word) ?? [correctSpelling(word)];
+}
+
+function listTokens(text: string, isClientName: NameMatcher): Token[] {
+  const tokens: Token[] = [];
+  for (const match of text.matchAll(TOKEN_PATTERN)) {
+    const [source, time, number, shorthand, letters] = match;
+    const start = match.index;
+    const end = start + source.length;
+    if (time || number) {
+      tokens.push({ word: source, alias: time ? '#time' : '#number', start, end });
+    } else if (shorthand || letters) {
+      const words = listStandardWords(shorthand ? source.toLowerCase() : normalizeText(source));
+      const alias = isClientName(source) ? 'pt' : undefined;
+      for (const word of words) tokens.push({ word, alias, start, end });
+    } else if (!IGNORED_SYMBOLS.has(source) && !isJoiningHyphen(text, start)) {
+      tokens.push({ word: source, start, end });
+    }
+  }
+  return tokens;
+}
+
+function isSentenceEnd(symbol: string, previousWord: string, nextWord: string): boolean {
+  if (symbol === '.') return !DOTTED_ABBREVIATIONS.has(previousWord);
+  // A form's question stays with its answer: "Falls? No".
+  if (symbol === '?' || previousWord === ':') return !ANSWER_WORDS.has(nextWord);
+  return symbol !== '\n' || !CONTINUATION_WORDS.has(previousWord);
+}
+
+export function splitSentences(text: string, isClientName: NameMatcher): Sentence[] {
+  const tokens = listTokens(text, isClientName);
+  const sentences: Sentence[] = [];
+  let sentence: Sentence = [];
+  for (const [index, token] of tokens.entries()) {
+    if (!SENTENCE_END_SYMBOLS.has(token.word)) {
+      if (sentence.length === 0) sentences.push(sentence);
+      sentence.push(token);
+    } else if (
+      isSentenceEnd(token.word, sentence.at(-1)?.word ?? '', tokens[index + 1]?.word ?? '')
+    ) {
+      sentence = [];
+    }
+  }
+  return sentences;
+}
+
+/** The offsets from the token at `firstIndex` through the token at `lastIndex`. */
+export function getTokenSpan(sentence: Sentence, firstIndex: number, lastIndex: number): TextSpan {
+  return { start: sentence[firstIndex]?.start ?? 0, end: sentence[lastIndex]?.end ?? 0 };
+}

@@ -1,0 +1,108 @@
+import { splitWords } from './word-classes';
+
+/** By standard form: the abbreviations, contractions and lay spellings that stand for it. */
+const VARIANTS = {
+  'are not': 'arent',
+  'can not': 'cant cannot',
+  'could not': 'couldnt coudnt',
+  'did not': 'didnt didint dident',
+  'do not': 'dont',
+  'does not': 'doesnt dosent doesent dosnt',
+  'had not': 'hadnt',
+  'has not': 'hasnt',
+  'have not': 'havent',
+  'is not': 'isnt aint',
+  'was not': 'wasnt',
+  'were not': 'werent',
+  'will not': 'wont',
+  'would not': 'wouldnt',
+  'she is': 'shes',
+  'he is': 'hes',
+  'i am': 'im',
+  'want to': 'wanna',
+  'going to': 'gonna',
+  'follow up': 'f/u followup',
+  'due to': 'd/t r/t',
+  'next visit': 'nv',
+  'pill box': 'pillbox mediset medbox mediplanner',
+  'teach back': 'teachback',
+  again: 'agian agin',
+  because: 'b/c bc cuz becuase becasue',
+  bp: 'b/p',
+  breath: 'breth breaf',
+  breathe: 'breeth breethe',
+  caregiver: 'cg pcg',
+  chest: 'chset',
+  complains: 'c/o',
+  daughter: 'dtr dau',
+  dose: 'doses dosage',
+  dr: 'doctor doctors drs doc physician docter',
+  dressing: 'dsg drsg',
+  fell: 'fel falled felled',
+  floor: 'flor flore flr',
+  found: 'fond foud fnd',
+  himself: 'hisself',
+  history: 'hx h/o pmh pmhx',
+  hospital: 'hosp hospitol hospitle',
+  medication: 'med meds medications medicine medicines medecine medisine rx prescription script',
+  neighbor: 'neighbour nieghbor',
+  no: 'ø',
+  pain: 'pains pian',
+  pill: 'pills pils tablet tablets tab tabs capsule capsules',
+  pt: 'patient client clt resident member consumer veteran',
+  pts: 'patients clients',
+  pus: 'puss',
+  said: 'sed siad',
+  says: 'sez',
+  signs: 's/s s/sx sx symptoms sign',
+  spo2: 'sp02 sao2 sa02',
+  through: 'thru',
+  tomorrow: 'tmrw tmr tmw tomorow tommorow tommorrow',
+  tonight: 'tonite',
+  night: 'nite noc',
+  until: 'til till untill',
+  with: 'w w/',
+  without: 'w/o',
+  wound: 'wond wnd woud',
+  yesterday: 'yest',
+};
+
+export const STANDARD_FORMS = new Map(
+  Object.entries(VARIANTS).flatMap(([standardForm, variants]) =>
+    splitWords(variants).map((variant) => [variant, splitWords(standardForm)]),
+  ),
+);
+
+/** A word that is one typo away from one of these is read as that word. */
+export const CORRECTABLE_WORDS = splitWords(`
+  abdomen admitted agitated ambulance ambulated anymore appetite applied assisted bathroom
+  breakfast breathing bruise bruises bruising catheter cellulitis changed cleansed collapsed
+  complained confused confusion correctly cyanotic daughter delirium demonstrated denied denies
+  difficulty discomfort disoriented double drainage draining dressing drowsy duplicate educated
+  emergency encouraged erythema exercises expired forgot gasping glucose hallucinating
+  hallucinations herself himself hospital hospitalized husband incision infected infection
+  informed instructed insulin labored lethargic medication notified oriented oxygen paramedics
+  patient pharmacy precautions pressure purulent recognize redness refill refused reinforced
+  reminded repositioned reported respirations reviewed saturation shortness shower skipped slipped
+  slurred squeezing stitches struggling suicidal suicide supervisor swelling swollen temperature
+  threatened tightness tolerated transferred tripped trouble unconscious understanding
+  unresponsive verbalized wheezing yellow yesterday`);
+
+/** Real words that are one typo away from a correctable word. */
+export const WORDS_NEAR_CORRECTABLE = splitWords(`
+  applies change cleaned cleanse confuse complaint demonstrate dense denise dined dines doable doubly
+  drowse educate expire forget gaping refile refuse reinforce remained reposted selling
+  shewer shore showier sipped slapped slopped sloped smelling swilling switches tolerate trapped
+  tripe verbalize`);
+
+/** A period after one of these ends no sentence. */
+export const DOTTED_ABBREVIATIONS = new Set(
+  splitWords('mr mrs ms dr sr sra st approx pt appt temp resp'),
+);
+
+/** A line break after one of these is a wrapped line, not a new sentence. */
+export const CONTINUATION_WORDS = new Set(
+  splitWords(', denies not without or and of for if the to on in with any his'),
+);
+
+export const ANSWER_WORDS = new Set(splitWords('yes y no n none denies denied negative n/a'));
