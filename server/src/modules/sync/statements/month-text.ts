@@ -17,10 +17,18 @@ const MONTH_PATTERNS = [
   /^(?<firstDay>\d{1,2}) ?- ?(?<lastDay>\d{1,2}) (?<month>[a-z]{3,})\.?,? (?<year>\d{2}|\d{4})$/i, // 1-15 Oct 2026
 ];
 
+const TITLE_PREFIX_PATTERN =
+  /^(for the (month|period)( ended| ending| of)?|month end(ed|ing)|from|(date range|period):) /i;
+
 export interface MonthPeriod {
   month: string;
   /** The text names days that cover only part of the month. */
   isPartial: boolean;
+}
+
+/** Leaves "31 August 2026" of the title "For the month ended 31 August 2026". */
+export function removePeriodPrefix(title: string): string {
+  return title.replace(TITLE_PREFIX_PATTERN, '');
 }
 
 function createPeriod(month: string, firstDay = '1', lastDay = '31'): MonthPeriod {

@@ -1,5 +1,6 @@
 import { normalizeText } from '@hearthline/contracts/search';
 import type { Sheet } from '../../../infrastructure/spreadsheet/read-sheets';
+import { parseAmountCell } from '../../../infrastructure/spreadsheet/row-reader';
 
 const MAX_TITLE_ROW_COUNT = 10;
 
@@ -14,13 +15,13 @@ const SIGNATURE_ROWS: [RegExp, string][] = [
   [/^net cash (provided|increase|flows?)\b/i, 'Statement of Cash Flows'],
 ];
 
-/** The leading rows that hold a single value. */
+/** The texts of the leading rows. QuickBooks Desktop writes the time of printing beside each title. */
 export function listTitles(sheet: Sheet): string[] {
   const titles = [];
   for (const { values } of sheet.slice(0, MAX_TITLE_ROW_COUNT)) {
-    const [title, secondValue] = values.filter((cell) => cell !== '');
-    if (secondValue !== undefined) break;
-    titles.push(String(title));
+    const cells = values.filter((cell) => cell !== '');
+    if (cells.length > 2 || parseAmountCell(cells[1] ?? '') !== undefined) break;
+    titles.push(...cells.map(String));
   }
   return titles;
 }

@@ -89,7 +89,7 @@ export async function readStatement(request: StatementRequest): Promise<Statemen
     );
   }
   if (statement.amounts.length + statement.errors.length === 0)
-    throw new ValidationError('This file has no amounts below its header');
+    throw new ValidationError('This file has no category with an amount');
   if (
     request.kind === 'pnl' &&
     statement.amounts.length > 0 &&

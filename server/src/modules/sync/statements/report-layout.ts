@@ -4,6 +4,7 @@ import { formatCount, formatNumber } from '@hearthline/contracts/format';
 import { ValidationError } from '../../../infrastructure/errors';
 import { quoteValue } from '../../../infrastructure/imports/rows';
 import { PRIMARY_FIELDS, type Statement } from '../../finance/import/statement';
+import { isAmount } from './header-row';
 import type { AmountColumn, ReportHeader } from './report-header';
 import { readOutline, type ReportAccount } from './report-outline';
 import { readReportRows, type ReportRow } from './report-rows';
@@ -66,7 +67,10 @@ export function readReportLayout(header: ReportHeader, kind: StatementKind): Sta
       `This report has more than ${formatNumber(MAX_REPORT_ROW_COUNT)} rows. Export the summary, without transactions.`,
     );
   }
-  const { accounts, netIncomeRow } = readOutline(readReportRows(header));
+  const rows = readReportRows(header);
+  if (rows.filter((row) => isAmount(row.label)).length > rows.length / 2)
+    throw new ValidationError('This report needs its account names to the left of the months');
+  const { accounts, netIncomeRow } = readOutline(rows);
 
   const errors = [...header.errors];
   const rejectedAccounts: Statement['rejectedAccounts'] = [];

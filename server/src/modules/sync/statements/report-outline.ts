@@ -123,7 +123,7 @@ export function readOutline(rows: ReportRow[]): ReportOutline {
       node.key === 'net revenue' &&
       accounts.some(({ sectionKind }) => sectionKind === 'expense');
 
-    if (node.isTotal) {
+    if (node.isTotal && !isFinalNetRevenue) {
       const totalKind = getSectionKind(getTotalSubject(row.label) ?? '');
       if (!totalKind) continue;
       for (const account of accounts) account.sectionKind ??= totalKind;

@@ -5,17 +5,20 @@ import { normalizeText } from '@hearthline/contracts/search';
 
 const INCOME_SECTION_PATTERN =
   /^((other|trading|operating|non operating|nonoperating|sale) )?(income|revenue|sale|turnover)$/;
+/** Xero lists the costs in this section as negative income. */
+const NET_SECTION_PATTERN = /^other income (and )?expense( net)?$/;
 const EXPENSE_SECTION_PATTERN =
   /^(((other|operating|non operating|nonoperating|direct) )?(expense|expenditure|cost|overhead)|cost of (good sold|sale|service|revenue))$/;
 
 const NET_INCOME_PATTERN =
   /^(total )?((net (income|profit|loss|earning|surplus|deficit)|profit)( (or |and )?(loss|income|profit|deficit))?( after tax(es|ation)?| for the (period|month|year))?|net)$/;
 const INTERMEDIATE_RESULT_PATTERN =
-  /^(total )?((gross|operating|net|net profit|profit|gross profit) margin|(gross|operating) (profit|loss)|operating income|net (operating|ordinary|other) (income|profit|revenue|expense)|(net )?(income|profit|earning)( loss)? (before .*|from operation)|ebit(da)?)( loss| expense)?$/;
+  /^(total )?((gross|operating|net|net profit|profit|gross profit) margin|(gross|operating) (profit|loss)|operating income|net (operating|ordinary|other) (income|profit|revenue|expense)|(net )?(income|profit|earning)( loss)? (.*before .*|from operation)|comprehensive income|ebit(da)?)( loss| expense)?$/;
 
 const TOTAL_PATTERNS = [
   /^(?:grand |sub ?)?total(?: for)?(?: (.*?))?(?: with sub ?account)?$/,
   /^(.*) (?:sub ?)?total$/,
+  /^(net .*(?:revenue|sale))$/,
 ];
 
 /** The same for a heading and its total's subject, as in "Less Expenses" and "Total Expense". */
@@ -29,7 +32,7 @@ export function getLabelKey(label: string): string {
 /** The kind of the accounts under a heading such as "Cost of Goods Sold". */
 export function getSectionKind(label: string): CategoryKind | undefined {
   const key = getLabelKey(label);
-  if (INCOME_SECTION_PATTERN.test(key)) return 'income';
+  if (INCOME_SECTION_PATTERN.test(key) || NET_SECTION_PATTERN.test(key)) return 'income';
   return EXPENSE_SECTION_PATTERN.test(key) ? 'expense' : undefined;
 }
 
