@@ -36,11 +36,16 @@ function getBarPaint(palette: Palette, period: RevenuePeriod, isSelected: boolea
   };
 }
 
-/** Two lines: "Dec" over "28" for a week; for a month its initial, with the year under January. */
-function formatAxisLabel({ from }: RevenuePeriod, periodType: PeriodType): string {
-  const monthDay = formatDate(from, 'monthDay');
-  if (periodType === 'week') return monthDay.replace(' ', '\n');
-  return from.endsWith('-01-01') ? `J\n’${from.slice(2, 4)}` : monthDay.slice(0, 1);
+/** A week's first day, or a month's initial. The month or the year stands below where it changes. */
+function formatAxisLabel(
+  { from }: RevenuePeriod,
+  periodType: PeriodType,
+  isFirst: boolean,
+): string {
+  const [monthName = '', day = ''] = formatDate(from, 'monthDay').split(' ');
+  if (periodType === 'week') return isFirst || Number(day) <= 7 ? `${day}\n${monthName}` : day;
+  const initial = monthName.charAt(0);
+  return isFirst || from.endsWith('-01-01') ? `${initial}\n’${from.slice(2, 4)}` : initial;
 }
 
 export interface RevenueChartProps {
@@ -105,7 +110,7 @@ export function RevenueChart({
             />
           ))}
         </Svg>
-        {periods.map((period) => (
+        {periods.map((period, index) => (
           <Touchable
             key={period.from}
             label={`${formatPeriodTitle(period, periodType)}: ${formatWholeDollars(period.amountCents)}`}
@@ -138,7 +143,7 @@ export function RevenueChart({
               maxFontSizeMultiplier={1}
               style={period === selectedPeriod && styles.selectedText}
             >
-              {formatAxisLabel(period, periodType)}
+              {formatAxisLabel(period, periodType, index === 0)}
             </AppText>
           </Touchable>
         ))}

@@ -41,7 +41,11 @@ export function findOtherReportName(sheet: Sheet): string | undefined {
 /** The title of a sheet that holds a budget and no actuals, such as "Budget Overview". */
 export function findBudgetTitle(sheet: Sheet): string | undefined {
   const titles = listTitles(sheet);
-  if (titles.some((title) => /\b(actuals?|vs|variance|performance)\b/i.test(title)))
+  if (
+    titles.some((title) =>
+      /\b(actuals?|vs|variance|performance)\b|(and|with|&) budget/i.test(title),
+    )
+  )
     return undefined;
   return titles.find((title) =>
     /\bbudget( overview| summary| by month|:| ?\W? ?(fy ?)?\d|$)/i.test(title),
