@@ -14,6 +14,13 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 function createProject(platform, testDirectories) {
+  const babelTransform = [
+    'babel-jest',
+    {
+      configFile: path.join(ROOT_DIRECTORY, 'mobile/babel.config.js'),
+      caller: { name: 'metro', bundler: 'jest', platform },
+    },
+  ];
   return {
     rootDir: ROOT_DIRECTORY,
     roots: ['<rootDir>/mobile', '<rootDir>/test/mobile'],
@@ -22,15 +29,7 @@ function createProject(platform, testDirectories) {
     testEnvironment: '<rootDir>/test/mobile/support/environment.cjs',
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/mobile/support/setup.ts'],
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          configFile: path.join(ROOT_DIRECTORY, 'mobile/babel.config.js'),
-          caller: { name: 'metro', bundler: 'jest', platform },
-        },
-      ],
-    },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
