@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
+import { accountRoutes } from '@hearthline/contracts/auth/account-routes';
 import type { Session } from '@hearthline/contracts/auth/schemas';
 import { chromium, type Browser, type Page } from 'playwright-core';
 import sirv from 'sirv';
@@ -38,14 +39,24 @@ function createFontScript(): string {
   return `document.fonts.add(new FontFace('Roboto', '${source}', { weight: '100 900' }))`;
 }
 
-/** What the app stores at sign-in; see mobile/src/services/session/local-user.ts. */
-function buildSessionStorage({ token, ...account }: Session): { name: string; value: string }[] {
+/** Registers the device, and returns what mobile/src/services/session/ stores at sign-in. */
+async function prepareSessionStorage(
+  apiUrl: string,
+  { token, ...account }: Session,
+): Promise<{ name: string; value: string }[]> {
+  // Derived from the user, so that all of a user's pages are one device.
+  const deviceToken = hash('sha256', account.user.id, 'base64');
+  await fetch(apiUrl + accountRoutes.registerDevice.path, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ deviceToken, name: 'Browser preview' }),
+  });
+
   const profile = {
     account,
     token,
     storeKey: randomBytes(32).toString('base64'),
-    // Derived from the user, so that all of a user's pages are one device.
-    deviceToken: hash('sha256', account.user.id, 'base64'),
+    deviceToken,
     quickSignInExpiresAt: null,
   };
   const activity = { lastActiveAt: Date.now(), lastOnlineAt: Date.now() };
@@ -71,7 +82,7 @@ export async function launchPreviewBrowser(apiUrl: string): Promise<PreviewBrows
     browser,
     async createPage(session): Promise<Page> {
       const localStorage = [{ name: 'apiUrl', value: apiUrl }];
-      if (session) localStorage.push(...buildSessionStorage(session));
+      if (session) localStorage.push(...(await prepareSessionStorage(apiUrl, session)));
       const page = await browser.newPage({
         baseURL: origin,
         viewport: { width: 390, height: 844 },

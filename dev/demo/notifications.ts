@@ -3,13 +3,14 @@ import type { UserContext } from '@hearthline/server/infrastructure/context';
 import type { Dependencies } from '@hearthline/server/infrastructure/dependencies';
 import { generateToken, hashToken } from '@hearthline/server/infrastructure/encryption/tokens';
 import { createJobScope } from '@hearthline/server/infrastructure/jobs/runner';
-import { expiryAlertJob } from '@hearthline/server/modules/credentials/expiry-alerts';
+import { SERVER_MODULES } from '@hearthline/server/modules/registry';
 import { addHours, subDays, subHours } from 'date-fns';
 import { sql } from 'kysely';
 import { DEMO_AGENCY, TEST_LOGINS } from './logins';
 import { runAsUser } from './users';
 
 const PAST_MISSED_VISIT_COUNT = 4;
+const REMINDER_JOB_NAMES = ['send_credential_alerts', 'send_obligation_reminders'];
 
 async function seedPastMissedVisits({ database, cipher, now, user }: UserContext): Promise<void> {
   const shifts = await database
@@ -29,7 +30,7 @@ async function seedPastMissedVisits({ database, cipher, now, user }: UserContext
         userId: user.id,
         kind: 'missed_visit',
         title: cipher.encryptText(`Missed visit: ${cipher.decryptText(name)}`),
-        body: cipher.encryptText(`No clock-in for ${formatTime(startAt)}`),
+        body: cipher.encryptText(`No clock-in for the ${formatTime(startAt)} shift.`),
         path: `/shifts/${id}`,
         createdAt: addHours(startAt, 1),
         readAt: addHours(startAt, 2),
@@ -55,7 +56,8 @@ export async function seedNotifications(dependencies: Dependencies): Promise<voi
   await runAsUser(dependencies, TEST_LOGINS.owner, seedOtherDevice);
   await runAsUser(dependencies, TEST_LOGINS.owner, seedPastMissedVisits);
   await runAsUser(dependencies, TEST_LOGINS.admin, seedPastMissedVisits);
-  for (const job of [expiryAlertJob]) {
+  const scheduledJobs = SERVER_MODULES.flatMap((module) => module.scheduledJobs ?? []);
+  for (const job of scheduledJobs.filter(({ name }) => REMINDER_JOB_NAMES.includes(name))) {
     await job.run(createJobScope(dependencies, DEMO_AGENCY, job.name));
   }
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { TEST_PASSWORD } from '../../support/test-password';
 import { createFakeAdapters } from '../fakes/fake-adapters';
 import {
@@ -148,6 +149,7 @@ describe('background', () => {
 
 test('a link opened while signed out opens its screen after sign-in', async () => {
   const { user, shiftPath } = await createUserWithShift();
+  Linking.getInitialURL.mockResolvedValueOnce(`hearthline:/${shiftPath}`);
   renderApp({ path: shiftPath });
 
   await signIn(user);
@@ -156,6 +158,16 @@ test('a link opened while signed out opens its screen after sign-in', async () =
 });
 
 describe('notifications', () => {
+  test('a tap that starts the app opens a drawer screen', async () => {
+    const { user } = await createUserWithShift();
+    const adapters = createFakeAdapters();
+    adapters.pushNotifications.tapNotification('/shifts');
+
+    await renderSignedIn(user, { adapters });
+
+    expect(await screen.findByText(CLIENT_NAME)).toBeOnTheScreen();
+  });
+
   test("the system's permission prompt follows an explanation", async () => {
     const { agency, user } = await createAgencyUser();
     const adapters = createFakeAdapters();

@@ -8,6 +8,7 @@ import { useAdapters } from '../../context/environment';
 import { FeedbackProvider } from '../../context/feedback';
 import { SessionProvider, useSession } from '../../context/session';
 import { AppThemeProvider } from '../../design-system/AppThemeProvider';
+import { usePendingLink } from '../../hooks/pending-link';
 import { createQueryClient } from '../../services/query-client';
 
 function RootStack(): ReactNode {
@@ -15,10 +16,10 @@ function RootStack(): ReactNode {
   const { protectAppSwitcher } = useAdapters();
   useEffect(hideSplashScreen, []);
   useEffect(() => void protectAppSwitcher(), [protectAppSwitcher]);
+  usePendingLink();
 
-  // "lastUnhandled" opens a link that arrived without a session once the user has signed in.
   return (
-    <Stack UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
       </Stack.Protected>

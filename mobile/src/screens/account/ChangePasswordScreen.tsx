@@ -2,6 +2,7 @@ import { accountRoutes } from '@hearthline/contracts/auth/account-routes';
 import { passwordChangeSchema } from '@hearthline/contracts/auth/account-schemas';
 import type { ReactNode } from 'react';
 import { FormLayout } from '../../components/form/FormLayout';
+import { NEW_PASSWORD_INPUT_PROPS } from '../../components/form/new-password-input';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
 import { goBack } from '../../components/navigation/actions';
@@ -44,11 +45,7 @@ export function ChangePasswordScreen(): ReactNode {
         <TextField
           control={form.control}
           name="password"
-          label="New password"
-          hint="At least 12 characters. A few unrelated words work well."
-          isPassword
-          autoComplete="new-password"
-          returnKeyType="go"
+          {...NEW_PASSWORD_INPUT_PROPS}
           onSubmitEditing={() => submitForm()}
         />
       </ContentCard>

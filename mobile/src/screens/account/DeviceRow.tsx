@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { RowButton } from '../../components/shared/RowButton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
+import { useAdapters } from '../../context/environment';
 import { useFeedback } from '../../context/feedback';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { useApiMutation } from '../../hooks/api';
 
 export function DeviceRow({ device }: { device: Device }): ReactNode {
   const name = device.name ?? 'Unknown device';
+  const { deviceName } = useAdapters();
   const { confirmAction } = useFeedback();
   const revoke = useApiMutation(accountRoutes.revokeDevice, {
     successMessage: `${name} signed out`,
@@ -32,7 +34,7 @@ export function DeviceRow({ device }: { device: Device }): ReactNode {
     return (
       <RecordRow
         leading={<TintedIcon name="cellphone-check" hue={STATUS_HUES.valid} />}
-        title={name}
+        title={deviceName}
         subtitle="This phone"
       />
     );

@@ -2,6 +2,7 @@ import { authRoutes } from '@hearthline/contracts/auth/routes';
 import { setupBodySchema } from '@hearthline/contracts/auth/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { NEW_PASSWORD_INPUT_PROPS } from '../../components/form/new-password-input';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
 import { ActionButton } from '../../components/shared/ActionButton';
@@ -48,11 +49,7 @@ function SetupForm({ token }: { token: string }): ReactNode {
       <TextField
         control={form.control}
         name="password"
-        label="New password"
-        hint="At least 12 characters. A few unrelated words work well."
-        isPassword
-        autoComplete="new-password"
-        returnKeyType="go"
+        {...NEW_PASSWORD_INPUT_PROPS}
         onSubmitEditing={() => submitForm()}
       />
       <ActionButton

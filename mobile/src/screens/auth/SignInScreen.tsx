@@ -1,6 +1,7 @@
 import { loginBodySchema } from '@hearthline/contracts/auth/schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { EMAIL_INPUT_PROPS } from '../../components/form/email-input';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
 import { ActionButton } from '../../components/shared/ActionButton';
@@ -48,11 +49,8 @@ export function SignInScreen(): ReactNode {
         <TextField
           control={form.control}
           name="email"
-          label="Work email"
-          keyboardType="email-address"
-          autoCapitalize="none"
+          {...EMAIL_INPUT_PROPS}
           autoComplete="username"
-          autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}

@@ -15,19 +15,19 @@ const REASONS = [
     icon: 'alarm-light-outline',
     hue: STATUS_HUES.stat,
     title: 'STAT messages and alerts',
-    detail: 'They reach you with the app closed.',
+    detail: 'Even when the app is closed.',
   },
   {
     icon: 'calendar-clock-outline',
     hue: STATUS_HUES.expiring,
     title: 'Reminders at 8 AM',
-    detail: 'Before anything expires or comes due.',
+    detail: 'For what’s expiring or coming due.',
   },
   {
     icon: 'shield-lock-outline',
     hue: STATUS_HUES.valid,
     title: 'Private on your lock screen',
-    detail: 'Never a client’s name or message text.',
+    detail: 'No client names or message text.',
   },
 ] as const;
 
