@@ -26,6 +26,9 @@ create table shifts (
   end_at timestamptz not null check (end_at > start_at),
   clock_in_at timestamptz,
   clock_out_at timestamptz,
+  -- The clock-in that completing as scheduled filled in. While clock_in_at equals it, it is no
+  -- evidence of when the visit began.
+  assumed_clock_in_at timestamptz,
   -- From the client's home; null unless both locations are known.
   clock_in_distance_feet integer,
   bill_rate_cents integer,

@@ -3,12 +3,12 @@ import { describeAssignee, SHIFT_STATUS_LABELS } from '@hearthline/contracts/sch
 import { schedulingRoutes } from '@hearthline/contracts/scheduling/routes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ActionButton } from '../../components/shared/ActionButton';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { RowButton } from '../../components/shared/RowButton';
 import { SectionHeading } from '../../components/shared/SectionHeading';
+import { ShowMoreButton } from '../../components/shared/ShowMoreButton';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
 import { useAgencyToday, usePermission } from '../../context/account';
@@ -70,14 +70,7 @@ export function UpcomingShiftsCard({ employeeId, clientId }: UpcomingShiftsCardP
                 onPress={() => router.push(`/shifts/${shift.id}`)}
               />
             ))}
-            {query.hasNextPage && (
-              <ActionButton
-                label="Show more shifts"
-                variant="text"
-                isPending={query.isFetchingNextPage}
-                onPress={() => void query.fetchNextPage()}
-              />
-            )}
+            {query.hasNextPage && <ShowMoreButton query={query} />}
           </RowGroup>
         )}
       </QueryBoundary>

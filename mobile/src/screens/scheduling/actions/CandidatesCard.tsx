@@ -1,7 +1,6 @@
 import { shiftActionRoutes } from '@hearthline/contracts/scheduling/action-routes';
 import type { Candidate } from '@hearthline/contracts/scheduling/action-schemas';
 import { useState, type ReactNode } from 'react';
-import { ActionButton } from '../../../components/shared/ActionButton';
 import { RowGroup } from '../../../components/shared/ContentCard';
 import { QueryBoundary } from '../../../components/shared/QueryBoundary';
 import { RecordRow } from '../../../components/shared/RecordRow';
@@ -9,6 +8,7 @@ import { RoundButton } from '../../../components/shared/RoundButton';
 import { RowButton } from '../../../components/shared/RowButton';
 import { SearchField } from '../../../components/shared/SearchField';
 import { SectionHeading } from '../../../components/shared/SectionHeading';
+import { ShowMoreButton } from '../../../components/shared/ShowMoreButton';
 import { SkeletonRows } from '../../../components/shared/Skeleton';
 import { TintedIcon } from '../../../components/shared/TintedIcon';
 import { Column } from '../../../design-system/layout';
@@ -69,14 +69,7 @@ export function CandidatesCard({ shiftId, onSelect }: CandidatesCardProps): Reac
                 }
               />
             ))}
-            {query.hasNextPage && (
-              <ActionButton
-                label="Show more employees"
-                variant="text"
-                isPending={query.isFetchingNextPage}
-                onPress={() => void query.fetchNextPage()}
-              />
-            )}
+            {query.hasNextPage && <ShowMoreButton query={query} />}
           </RowGroup>
         )}
       </QueryBoundary>

@@ -82,6 +82,7 @@ export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
     if (isConfirmed) unassign.submit({ params });
   }
 
+  if (status === 'processed' && !hasFinanceAccess) return null;
   return (
     <>
       <RowGroup>
