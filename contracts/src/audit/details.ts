@@ -1,18 +1,19 @@
 import { z } from 'zod';
 import { formatThreshold, THRESHOLD_LABELS } from '../agencies/labels';
 import { exceptionThresholdsSchema } from '../agencies/schemas';
-import { dateSchema, instantSchema } from '../fields';
 import { formatCents, formatDate, formatDateTime, formatFileSize, formatNumber } from '../format';
 import { ROLE_LABELS } from '../permissions';
 import type { AuditEvent } from './schemas';
 
 const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
+const INSTANT_PATTERN = z.regexes.datetime({ offset: true });
 const IDENTIFIER_LABELS = new Map(
   Object.entries({
     ...ROLE_LABELS,
     gps_mismatch: 'GPS mismatch',
     pnl: 'P&L',
     stat: 'STAT',
+    pull_fhir_directory: 'FHIR sync',
     ios: 'iOS',
     quickSignIn: 'Turned on',
     mimeType: 'File type',
@@ -60,8 +61,8 @@ function formatValue({ details, detailNames }: AuditEvent, key: string): string 
 
   const text = String(value);
   if (MONTH_PATTERN.test(text)) return formatDate(`${text}-01`, 'monthYear');
-  if (dateSchema.safeParse(text).success) return formatDate(text);
-  if (instantSchema.safeParse(text).success) return formatDateTime(text);
+  if (z.regexes.date.test(text)) return formatDate(text);
+  if (INSTANT_PATTERN.test(text)) return formatDateTime(text);
   return humanizeIdentifier(text);
 }
 
@@ -97,6 +98,7 @@ export function listAuditDetails(event: AuditEvent): AuditDetail[] {
   }
 
   const details = Object.keys(event.details)
+    .sort()
     .filter((key) => !(key.endsWith('Count') && event.details[key] === 0))
     .flatMap((key) => describeDetail(event, key) ?? []);
   if (event.actorType === 'job')

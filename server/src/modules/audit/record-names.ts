@@ -46,6 +46,13 @@ function selectNames(context: UserContext, entity: AuditEntity): RawBuilder<Name
       return sql`select conversations.id, name
         from conversations join conversation_members on conversation_id = conversations.id
         where user_id = ${context.user.id}`;
+    case 'policy':
+      return sql`select policies.id, title as name
+        from policies join policy_versions on policy_id = policies.id and version = current_version`;
+    case 'obligation':
+      return sql`select id, title as name from obligations`;
+    case 'requirement':
+      return sql`select id, title as name from agency_requirements`;
     default:
       return undefined;
   }
