@@ -46,6 +46,11 @@ function selectNames(context: UserContext, entity: AuditEntity): RawBuilder<Name
       return sql`select conversations.id, name
         from conversations join conversation_members on conversation_id = conversations.id
         where user_id = ${context.user.id}`;
+    case 'note':
+      return sql`select notes.id, clients.name from notes join clients on clients.id = client_id`;
+    case 'clinical_alert':
+      return sql`select clinical_alerts.id, clients.name
+        from clinical_alerts join clients on clients.id = client_id`;
     case 'policy':
       return sql`select policies.id, title as name
         from policies join policy_versions on policy_id = policies.id and version = current_version`;
