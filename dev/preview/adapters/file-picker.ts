@@ -1,5 +1,4 @@
 import type { FilePicker, PickedFile } from '@hearthline/mobile/src/device/file-picker';
-import { fileUploader } from '@hearthline/mobile/src/device/file-uploader';
 
 function chooseFile(): Promise<PickedFile | undefined> {
   return new Promise((resolve) => {
@@ -15,7 +14,6 @@ function chooseFile(): Promise<PickedFile | undefined> {
 }
 
 export const filePicker: FilePicker = {
-  uploader: fileUploader,
   pickDocument: chooseFile,
   pickPhoto: chooseFile,
   // The preview has no camera, so it shows the prompt for a denied permission.

@@ -9,7 +9,6 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { Linking } from 'react-native';
-import { fileUploader, type FileUploader } from './file-uploader';
 
 const PHOTO_OPTIONS: ImagePickerOptions = {
   mediaTypes: 'images',
@@ -36,7 +35,6 @@ export interface FilePicker {
   requestCameraPermission(): Promise<boolean>;
   takePhoto(): Promise<PickedFile | undefined>;
   openPermissionSettings(): Promise<void>;
-  uploader: FileUploader;
 }
 
 function toPickedFile(uri: string, name: string): PickedFile {
@@ -58,7 +56,6 @@ function toPickedPhoto({ assets }: ImagePickerResult): PickedFile | undefined {
 }
 
 export const filePicker: FilePicker = {
-  uploader: fileUploader,
   pickPhoto: async () => toPickedPhoto(await launchImageLibraryAsync(PHOTO_OPTIONS)),
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
   takePhoto: async () => toPickedPhoto(await launchCameraAsync(PHOTO_OPTIONS)),

@@ -1,5 +1,3 @@
-import { createFakeFileUploader } from './file-uploader';
-
 export function createPickedFile(contents, name) {
   const blob = new File([contents], name);
   return { name, size: blob.size, blob, discard: jest.fn() };
@@ -8,7 +6,6 @@ export function createPickedFile(contents, name) {
 /** A test sets what the user picks with `pickDocument.mockResolvedValue(createPickedFile(…))`. */
 export function createFakeFilePicker() {
   return {
-    uploader: createFakeFileUploader(),
     pickDocument: jest.fn(async () => undefined),
     pickPhoto: jest.fn(async () => undefined),
     requestCameraPermission: jest.fn(async () => true),

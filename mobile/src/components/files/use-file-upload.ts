@@ -39,7 +39,7 @@ export function useFileUpload(): UploadFile {
   return useCallback(
     async (file, options) => {
       const boundary = `hearthline-${Math.random().toString(36).slice(2)}`;
-      const response = await adapters.filePicker.uploader
+      const response = await adapters.fileUploader
         .postBytes({
           ...options,
           url: apiUrl + fileRoutes.uploadFile.path,

@@ -1,0 +1,1 @@
+export { CredentialListScreen as default } from '../../../src/screens/credentials/CredentialListScreen';

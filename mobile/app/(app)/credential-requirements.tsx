@@ -1,0 +1,1 @@
+export { RequirementsScreen as default } from '../../src/screens/credentials/RequirementsScreen';

@@ -1,0 +1,1 @@
+export { CredentialScreen as default } from '../../../src/screens/credentials/CredentialScreen';

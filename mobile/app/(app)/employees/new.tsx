@@ -1,0 +1,1 @@
+export { NewEmployeeScreen as default } from '../../../src/screens/directory/EmployeeFormScreen';

@@ -1,0 +1,97 @@
+import type { CredentialDetail } from '@hearthline/contracts/credentials/schemas';
+import {
+  formatDate,
+  formatEmployeeName,
+  formatNumber,
+  formatRelativeDate,
+  formatTimeRange,
+} from '@hearthline/contracts/format';
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { AttachmentView } from '../../components/files/AttachmentView';
+import { ContentCard, RowGroup } from '../../components/shared/ContentCard';
+import { DetailRow } from '../../components/shared/DetailRow';
+import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
+import { RecordRow } from '../../components/shared/RecordRow';
+import { SectionHeading, type SectionHeadingProps } from '../../components/shared/SectionHeading';
+import { TintedIcon } from '../../components/shared/TintedIcon';
+import { useAgencyToday, usePermission } from '../../context/account';
+import { Column } from '../../design-system/layout';
+import { STATUS_HUES } from '../../design-system/status-hues';
+import { spacing } from '../../design-system/tokens';
+import { CredentialRow } from './CredentialRow';
+
+function Section({ children, ...heading }: PropsWithChildren<SectionHeadingProps>): ReactNode {
+  return (
+    <Column gap="sm" style={{ paddingTop: spacing.sm }}>
+      <SectionHeading {...heading} />
+      <RowGroup>{children}</RowGroup>
+    </Column>
+  );
+}
+
+/** Everything on a credential's page below its summary. */
+export function CredentialSections({ credential }: { credential: CredentialDetail }): ReactNode {
+  const today = useAgencyToday();
+  const canManage = usePermission('credentials.manage');
+  const {
+    employeeName,
+    number,
+    issuedOn,
+    document,
+    affectedShifts,
+    affectedShiftCount = 0,
+    history,
+  } = credential;
+  return (
+    <>
+      <RowGroup>
+        {canManage && (
+          <RecordRow
+            leading={<InitialsAvatar name={employeeName} hue="indigo" />}
+            title={formatEmployeeName(employeeName, credential.employeeDiscipline)}
+            onPress={() => router.push(`/employees/${credential.employeeId}`)}
+          />
+        )}
+        {number ? <DetailRow label="Number" value={number} /> : null}
+        {issuedOn ? <DetailRow label="Issue date" value={formatDate(issuedOn)} /> : null}
+        <DetailRow label="Expiry date" value={formatDate(credential.expiresOn)} />
+        {!document && <DetailRow label="Document" value="None attached" valueColor="secondary" />}
+      </RowGroup>
+      {document && (
+        <ContentCard title="Document">
+          <AttachmentView file={document} />
+        </ContentCard>
+      )}
+      {affectedShifts.length > 0 && (
+        <Section
+          title="Affected shifts"
+          accessory={
+            affectedShiftCount > affectedShifts.length
+              ? `Next ${affectedShifts.length} of ${formatNumber(affectedShiftCount)}`
+              : 'After the expiry date'
+          }
+        >
+          {affectedShifts.map(({ id, clientName, start, end }) => (
+            <RecordRow
+              key={id}
+              leading={
+                <TintedIcon name="calendar-alert-outline" hue={STATUS_HUES[credential.status]} />
+              }
+              title={clientName}
+              subtitle={`${formatRelativeDate(start, today)} · ${formatTimeRange(start, end)}`}
+              onPress={() => router.push(`/shifts/${id}`)}
+            />
+          ))}
+        </Section>
+      )}
+      {history.length > 0 && (
+        <Section title="Renewal history">
+          {history.map((other) => (
+            <CredentialRow key={other.id} credential={other} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
