@@ -1,4 +1,5 @@
 import type { AuditAction, AuditEntity } from '@hearthline/contracts/audit/vocabulary';
+import { iterateBatches } from '../../infrastructure/batches';
 import type { AgencyContext } from '../../infrastructure/context';
 
 export interface AuditEntry {
@@ -11,12 +12,14 @@ export interface AuditEntry {
   reason?: string;
 }
 
-/** Writes the event in the caller's transaction, so it exists exactly when the change does. */
-export async function recordAuditEvent(context: AgencyContext, entry: AuditEntry): Promise<void> {
+/** Writes the events in the caller's transaction, so they exist exactly when the change does. */
+export async function recordAuditEvents(
+  context: AgencyContext,
+  entries: readonly AuditEntry[],
+): Promise<void> {
   const { actor } = context;
-  await context.database
-    .insertInto('auditEvents')
-    .values({
+  for await (const batch of iterateBatches(entries)) {
+    const rows = batch.map((entry) => ({
       actorType: actor.type,
       userId: actor.type === 'user' ? actor.user.id : null,
       actorName: 'name' in actor ? actor.name : null,
@@ -26,6 +29,11 @@ export async function recordAuditEvent(context: AgencyContext, entry: AuditEntry
       details: entry.details ?? null,
       reason: context.cipher.encryptText(entry.reason),
       at: context.now,
-    })
-    .execute();
+    }));
+    await context.database.insertInto('auditEvents').values(rows).execute();
+  }
+}
+
+export function recordAuditEvent(context: AgencyContext, entry: AuditEntry): Promise<void> {
+  return recordAuditEvents(context, [entry]);
 }
