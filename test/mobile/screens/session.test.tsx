@@ -13,6 +13,7 @@ import {
   submitEmailedCode,
   submitPassword,
 } from '../support/app';
+import { createConversationFixture } from '../support/conversations';
 import {
   disconnectNetwork,
   restoreNetwork,
@@ -41,6 +42,11 @@ function restartApp(adapters, path = '/') {
 async function signIn({ email }) {
   await submitPassword(email);
   await submitEmailedCode(email);
+}
+
+async function enableQuickSignIn() {
+  fireEvent(await screen.findByLabelText('Quick sign-in'), 'valueChange', true);
+  await screen.findByText('Quick sign-in is on');
 }
 
 function waitForPushTokenCount(agency, expectedCount) {
@@ -113,6 +119,45 @@ describe('offline', () => {
     restartApp(adapters);
 
     await waitForPushTokenCount(agency, 0);
+  });
+});
+
+describe('a message written after an offline quick sign-in', () => {
+  async function queueMessage() {
+    const { agency, staff, conversation, path } = await createConversationFixture();
+    const { adapters } = await renderSignedIn(staff, { path: '/account' });
+    await enableQuickSignIn();
+    act(() => adapters.pushNotifications.tapNotification(path));
+    await screen.findByText('No messages yet');
+    setClockOffset(15);
+    disconnectNetwork();
+    act(() => adapters.pushNotifications.tapNotification(path));
+    await pressButton('Quick sign-in');
+    await fillField('Message', 'On my way');
+    await pressButton('Send');
+    await screen.findByText(/^Queued/);
+    return { agency, conversation };
+  }
+
+  test('is sent on reconnect', async () => {
+    const { agency, conversation } = await queueMessage();
+
+    restoreNetwork();
+
+    await waitFor(async () =>
+      expect(await factories.listStoredMessages(agency, conversation)).toMatchObject([
+        { body: 'On my way' },
+      ]),
+    );
+  });
+
+  test('makes sign-out ask first', async () => {
+    await queueMessage();
+    await pressButton('Back');
+
+    await openFromDrawer('Sign out');
+
+    expect(await screen.findByText('1 message not sent')).toBeOnTheScreen();
   });
 });
 
@@ -202,8 +247,7 @@ describe('My Account', () => {
   test('quick sign-in starts a session without a code after a timeout', async () => {
     const { user } = await createAgencyUser();
     await renderSignedIn(user, { path: '/account' });
-    fireEvent(await screen.findByLabelText('Quick sign-in'), 'valueChange', true);
-    await screen.findByText('Quick sign-in is on');
+    await enableQuickSignIn();
     setAppState('background');
     setClockOffset(15);
     setAppState('active');
