@@ -30,7 +30,11 @@ export function ReceiptsSheet({ message, receipts, onDismiss }: ReceiptsSheetPro
 
   return (
     <BottomSheet
-      title={`Read by ${readers.length} of ${receipts.recipients.length}`}
+      title={
+        readers.length > 0
+          ? `Read by ${readers.length} of ${receipts.recipients.length}`
+          : 'Not read yet'
+      }
       subtitle={`Sent ${formatDateTime(message.sentAt)}`}
       onDismiss={onDismiss}
       actions={

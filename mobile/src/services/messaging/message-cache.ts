@@ -77,15 +77,12 @@ function applyNewMessage(queryClient: QueryClient, message: Message): void {
     void refetchAfterEvent(queryClient, getQueryKey(getConversation, message.conversationId));
 }
 
-function updateConversation(
+function updateReadPosition(
   conversation: ConversationDetail,
   receipt: ReadReceipt,
-  currentUserId: string,
 ): ConversationDetail {
-  const unpinnedId = receipt.userId === currentUserId ? receipt.statMessageId : undefined;
   return {
     ...conversation,
-    pinnedMessages: conversation.pinnedMessages.filter(({ id }) => id !== unpinnedId),
     members: conversation.members.map((member) =>
       member.id === receipt.userId && member.readSequenceNumber < receipt.sequenceNumber
         ? { ...member, readSequenceNumber: receipt.sequenceNumber }
@@ -101,15 +98,17 @@ function applyReadReceipt(
 ): void {
   const queryKey = getQueryKey(getConversation, receipt.conversationId);
   const state = queryClient.getQueryState<ConversationDetail>(queryKey);
+  const isOwnReceipt = receipt.userId === currentUserId;
+  const hasUnpinned = isOwnReceipt && receipt.statMessageId !== undefined;
   // Writing to the cache marks a query as fresh, so only a current one is updated without a request.
-  if (state?.data && state.fetchStatus === 'idle' && !state.isInvalidated) {
-    queryClient.setQueryData(queryKey, updateConversation(state.data, receipt, currentUserId));
+  if (state?.data && state.fetchStatus === 'idle' && !state.isInvalidated && !hasUnpinned) {
+    queryClient.setQueryData(queryKey, updateReadPosition(state.data, receipt));
   } else {
     void refetchAfterEvent(queryClient, queryKey);
   }
   if (receipt.statMessageId)
     void refetchAfterEvent(queryClient, getQueryKey(getReceipts, receipt.statMessageId));
-  if (receipt.userId === currentUserId) refetchUnreadCounts(queryClient);
+  if (isOwnReceipt) refetchUnreadCounts(queryClient);
 }
 
 /** Keeps the query cache current from chat events, until the returned function is called. */

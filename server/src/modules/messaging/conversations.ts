@@ -11,7 +11,7 @@ import { recordAuditEvent } from '../audit/service';
 import { requireActiveUsers } from './contacts';
 import { getConversation } from './conversation-queries';
 import { publishNewConversation } from './events';
-import { listMemberIds, lockConversation, type LockedConversation } from './membership';
+import { listMemberIds, lockConversation, type ConversationState } from './membership';
 
 function requireMemberCountWithinLimit(memberCount: number): void {
   if (memberCount > MAX_GROUP_MEMBER_COUNT) {
@@ -22,7 +22,7 @@ function requireMemberCountWithinLimit(memberCount: number): void {
 /** New members can read earlier messages, which do not count as unread. */
 async function insertMembers(
   context: UserContext,
-  { id, lastSequenceNumber }: LockedConversation,
+  { id, lastSequenceNumber }: ConversationState,
   userIds: string[],
 ): Promise<void> {
   await requireActiveUsers(context, userIds);
@@ -89,7 +89,7 @@ export async function createConversation(
 async function lockGroup(
   context: UserContext,
   conversationId: string,
-): Promise<LockedConversation & { memberIds: string[] }> {
+): Promise<ConversationState & { memberIds: string[] }> {
   const conversation = await lockConversation(context, conversationId);
   if (conversation.type !== 'group') {
     throw new ConflictError('not_a_group', 'Only a group’s name and members can be changed');

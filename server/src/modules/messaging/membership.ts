@@ -1,11 +1,12 @@
 import type { ConversationType, Member } from '@hearthline/contracts/messaging/schemas';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { AgencyContext, UserContext } from '../../infrastructure/context';
+import type { DB } from '../../infrastructure/database/schema.generated';
 import { NotFoundError } from '../../infrastructure/errors';
 
 // To anyone but its members, owners included, a conversation does not exist.
 
-export interface LockedConversation {
+export interface ConversationState {
   id: string;
   type: ConversationType;
   lastSequenceNumber: number;
@@ -18,21 +19,24 @@ export function selectMemberIds(conversationIdColumn: string): RawBuilder<string
   )`;
 }
 
-export async function isMember(context: UserContext, conversationId: string): Promise<boolean> {
-  const member = await context.database
-    .selectFrom('conversationMembers')
-    .select('userId')
-    .where('conversationId', '=', conversationId)
-    .where('userId', '=', context.user.id)
-    .executeTakeFirst();
-  return member !== undefined;
-}
-
-export async function requireMembership(
+function selectOwnConversation(
   context: UserContext,
   conversationId: string,
-): Promise<void> {
-  if (!(await isMember(context, conversationId))) throw new NotFoundError('Conversation');
+): SelectQueryBuilder<DB, 'conversations' | 'conversationMembers', ConversationState> {
+  return context.database
+    .selectFrom('conversations')
+    .innerJoin('conversationMembers', 'conversationId', 'id')
+    .select(['id', 'type', 'lastSequenceNumber'])
+    .where('id', '=', conversationId)
+    .where('userId', '=', context.user.id);
+}
+
+/** Undefined unless the caller is a member. */
+export function findOwnConversation(
+  context: UserContext,
+  conversationId: string,
+): Promise<ConversationState | undefined> {
+  return selectOwnConversation(context, conversationId).executeTakeFirst();
 }
 
 /**
@@ -42,13 +46,8 @@ export async function requireMembership(
 export function lockConversation(
   context: UserContext,
   conversationId: string,
-): Promise<LockedConversation> {
-  return context.database
-    .selectFrom('conversations')
-    .innerJoin('conversationMembers', 'conversationId', 'id')
-    .select(['id', 'type', 'lastSequenceNumber'])
-    .where('id', '=', conversationId)
-    .where('userId', '=', context.user.id)
+): Promise<ConversationState> {
+  return selectOwnConversation(context, conversationId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new NotFoundError('Conversation'));
 }

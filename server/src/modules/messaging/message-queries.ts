@@ -9,9 +9,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext, UserContext } from '../../infrastructure/context';
 import { buildPage, decodeCursor } from '../../infrastructure/database/pagination';
 import { NotFoundError } from '../../infrastructure/errors';
-import { isMember, requireMembership } from './membership';
+import { findOwnConversation } from './membership';
 
-const MAX_SEQUENCE_NUMBER = 2 ** 31 - 1;
 const MAX_PINNED_MESSAGE_COUNT = 20;
 
 export interface MessageRow extends Omit<Message, 'body' | 'attachmentUrl' | 'attachmentName'> {
@@ -66,7 +65,7 @@ export async function queryMessages(
 
 export async function getMessage(context: UserContext, messageId: string): Promise<Message> {
   const [message] = await queryMessages(context, sql`where messages.id = ${messageId}`);
-  if (!message || !(await isMember(context, message.conversationId))) {
+  if (!message || !(await findOwnConversation(context, message.conversationId))) {
     throw new NotFoundError('Message');
   }
   return message;
@@ -77,19 +76,32 @@ export async function listMessages(
   conversationId: string,
   query: MessageListQuery,
 ): Promise<Page<Message>> {
-  await requireMembership(context, conversationId);
+  const conversation = await findOwnConversation(context, conversationId);
+  if (!conversation) throw new NotFoundError('Conversation');
   const isOldestFirst = query.afterSequenceNumber !== undefined;
   const cursor = decodeCursor(query.cursor, sequenceNumberSchema);
-  const { afterSequenceNumber = 0, beforeSequenceNumber = MAX_SEQUENCE_NUMBER } = query;
-  const lowerBound = isOldestFirst ? (cursor ?? afterSequenceNumber) : afterSequenceNumber;
-  const upperBound = isOldestFirst ? beforeSequenceNumber : (cursor ?? beforeSequenceNumber);
+
+  // Sequence numbers have no gaps, so a page is a short range of them. Unlike LIMIT, a range
+  // keeps the cost independent of the conversation's length under any query plan.
+  let lowerBound = query.afterSequenceNumber ?? 0;
+  let upperBound = Math.min(
+    query.beforeSequenceNumber ?? Infinity,
+    conversation.lastSequenceNumber + 1,
+  );
+  const rowCount = query.limit + 1;
+  if (isOldestFirst) {
+    lowerBound = cursor ?? lowerBound;
+    upperBound = Math.min(upperBound, lowerBound + rowCount + 1);
+  } else {
+    upperBound = cursor ?? upperBound;
+    lowerBound = upperBound - rowCount - 1;
+  }
 
   const messages = await queryMessages(
     context,
     sql`where messages.conversation_id = ${conversationId}
       and sequence_number > ${lowerBound} and sequence_number < ${upperBound}
-      order by sequence_number ${isOldestFirst ? sql`asc` : sql`desc`}
-      limit ${query.limit + 1}`,
+      order by sequence_number ${isOldestFirst ? sql`asc` : sql`desc`}`,
   );
   return buildPage(messages, query.limit, (message) => message.sequenceNumber);
 }

@@ -6,7 +6,7 @@ import { publishEvent } from '../../infrastructure/realtime/events';
 import { recordAuditEvent } from '../audit/service';
 import { attachFile } from '../files/attachments';
 import { messageNewEvent } from './events';
-import { lockConversation, type LockedConversation } from './membership';
+import { lockConversation, type ConversationState } from './membership';
 import {
   MESSAGE_COLUMNS,
   MESSAGE_JOINS,
@@ -29,7 +29,7 @@ interface NewMessage {
  */
 async function insertMessage(
   context: UserContext,
-  conversation: LockedConversation,
+  conversation: ConversationState,
   request: SendRequest,
 ): Promise<NewMessage | undefined> {
   const attachment = request.attachmentUrl
