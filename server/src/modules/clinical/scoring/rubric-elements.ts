@@ -90,7 +90,7 @@ const countCareActions = createEvidenceCounter(CARE, ['negated']);
 const countResponses = createEvidenceCounter(RESPONSE);
 const countTeaching = createEvidenceCounter(TEACHING);
 const countSafetyMeasures = createEvidenceCounter(SAFETY_MEASURE);
-const countEscalations = createEvidenceCounter(ESCALATION, ['negated']);
+const countEscalations = createEvidenceCounter(ESCALATION);
 const countDatedPlans = createEvidenceCounter(DATED_PLAN);
 const countUndatedPlans = createEvidenceCounter(UNDATED_PLAN);
 

@@ -8,7 +8,8 @@ import type { Sentence, Token } from './tokens';
  *   #number       any number                  ...    up to 8 tokens
  *   #time         a clock time or a date      $      the end of a clause
  *
- * A phrase starts with a required word slot. Gaps are bounded, so matching takes linear time.
+ * A phrase starts with a required word slot, and a prefix has three letters or more. Gaps are
+ * bounded, so matching takes linear time.
  */
 
 interface WordSlot {
@@ -33,7 +34,7 @@ export interface PhraseMatch {
   lastIndex: number;
 }
 
-const INDEX_KEY_LENGTH = 3;
+const NO_MATCHES: readonly PhraseMatch[] = [];
 const CLAUSE_END_SYMBOLS = new Set([',', ')', ']', '-', '–', '—']);
 const SPECIAL_SLOTS = new Map<string, Slot>([
   ['..', { type: 'gap', maxLength: 3, allowsComma: false }],
@@ -90,13 +91,14 @@ function matchSlots(
   return slot.isOptional ? matchSlots(slots, nextSlotIndex, sentence, tokenIndex) : undefined;
 }
 
-function getIndexKey(word: string): string {
-  return word.slice(0, INDEX_KEY_LENGTH);
+/** A hash of the first three characters. This runs per token and phrase set, so it allocates nothing. */
+function getIndexKey(word: string): number {
+  return (word.charCodeAt(0) << 14) ^ (word.charCodeAt(1) << 7) ^ word.charCodeAt(2);
 }
 
 /** Phrases, indexed by the first letters of the words that can start them. */
 export class PhraseSet {
-  readonly #entriesByKey = new Map<string, ParsedPhrase[]>();
+  readonly #entriesByKey = new Map<number, ParsedPhrase[]>();
 
   constructor(phrases: readonly string[]) {
     for (const phrase of phrases) {
@@ -111,9 +113,12 @@ export class PhraseSet {
     }
   }
 
-  findMatchesAt(sentence: Sentence, firstIndex: number): PhraseMatch[] {
+  findMatchesAt(sentence: Sentence, firstIndex: number): readonly PhraseMatch[] {
+    const candidates = this.#findCandidates(sentence[firstIndex]);
+    if (!candidates) return NO_MATCHES;
+
     const matches: PhraseMatch[] = [];
-    for (const { phrase, slots } of this.#listCandidates(sentence[firstIndex])) {
+    for (const { phrase, slots } of candidates) {
       const indexes = matchSlots(slots, 0, sentence, firstIndex);
       if (indexes) matches.push({ phrase, indexes, firstIndex, lastIndex: Math.max(...indexes) });
     }
@@ -123,7 +128,9 @@ export class PhraseSet {
   /** In order of position. A match that shares a token with a match of `exceptions` is dropped. */
   findMatches(sentence: Sentence, exceptions?: PhraseSet): PhraseMatch[] {
     const matches: PhraseMatch[] = [];
-    for (const index of sentence.keys()) matches.push(...this.findMatchesAt(sentence, index));
+    for (let index = 0; index < sentence.length; index += 1) {
+      for (const match of this.findMatchesAt(sentence, index)) matches.push(match);
+    }
     if (!exceptions || matches.length === 0) return matches;
 
     const exceptedIndexes = new Set(
@@ -132,10 +139,11 @@ export class PhraseSet {
     return matches.filter(({ indexes }) => !indexes.some((index) => exceptedIndexes.has(index)));
   }
 
-  #listCandidates(token: Token | undefined): ParsedPhrase[] {
-    if (!token) return [];
-    const entries = this.#entriesByKey.get(getIndexKey(token.word)) ?? [];
-    if (!token.alias) return entries;
-    return entries.concat(this.#entriesByKey.get(getIndexKey(token.alias)) ?? []);
+  #findCandidates(token: Token | undefined): ParsedPhrase[] | undefined {
+    const wordEntries = token && this.#entriesByKey.get(getIndexKey(token.word));
+    const aliasEntries = token?.alias && this.#entriesByKey.get(getIndexKey(token.alias));
+    return wordEntries && aliasEntries
+      ? [...wordEntries, ...aliasEntries]
+      : (wordEntries ?? aliasEntries);
   }
 }

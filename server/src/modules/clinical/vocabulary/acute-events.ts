@@ -51,7 +51,7 @@ export const FALL: Concept = {
     'went down in|by .. hall|hallway|bathroom|kitchen|shower|tub|yard|bedroom|bed',
     'slip|trip and|& fall',
     'fall on? #number / #number',
-    'falls|fall ... had another',
+
     `landed|landing .. on .. ${BODY_PART}|${FLOOR}`,
     `slid|slide|slipped|rolled|tipped off|out|from|over the? edge|side|end? .. bed|chair|wheelchair|w/c|recliner|couch|sofa|toilet|commode|bench`,
     'slipped|slip in|on .. tub|shower|bathroom|ice|stairs|steps|floor',

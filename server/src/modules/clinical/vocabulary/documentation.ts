@@ -169,7 +169,11 @@ export const ESCALATION: Concept = {
     'per dr|md|np|pcp',
     'sent|taken|transported to the? er|ed|hospital|emergency',
   ],
-  exceptions: ['to|will|should|can call|tell', 'call button|light|bell'],
+  exceptions: [
+    'to|will|should|can call|tell',
+    'call button|light|bell',
+    `not|never|no|nobody|without been|need|reason|yet? to? ${NOTIFIED}`,
+  ],
 };
 
 const FUTURE_TIME = `tomorrow|tonight|${WEEKDAY}|sat|sun|morning|am|daily|weekly|week|wk|wks|weeks|days|hrs|hours|month|#number|#time`;

@@ -101,7 +101,7 @@ export const UNNAMED_MEDICATION_ISSUE: Concept = {
     'ran|run out',
     'been out for|since|x',
     'none left',
-    'not|never been? take|taking|taken|started|filled|picked it|them|any',
+    'not|never been? take|taking|taken|started|filled|picked it|them',
     'stopped|quit|skips|skipped|skipping|doubled taking? it|them',
     `${TOOK} it|them twice|again`,
     `${TOOK} both`,

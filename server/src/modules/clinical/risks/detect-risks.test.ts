@@ -1,0 +1,89 @@
+import { DEFAULT_VITAL_THRESHOLDS } from '@hearthline/contracts/clinical/vitals';
+import { expect, test } from 'vitest';
+import { evaluateNoteFiles } from '../../../../../dev/note-evaluation';
+import { detectRisks } from './detect-risks';
+
+function listFindings(text) {
+  return detectRisks(text, 'Harold Jennings', DEFAULT_VITAL_THRESHOLDS);
+}
+
+test.each([
+  ['negated', 'Denies chest pain, SOB or falls'],
+  ['negated after the concept', 'Falls since last visit? No\nChest pain: denies'],
+  ['negated across a wrapped line', 'Denies\nchest pain'],
+  ['historical', 'He fell in 2019'],
+  ['hypothetical', 'Call 911 if short of breath'],
+  ['teaching', 'Taught to report temp 101 or BP 180/100'],
+  ['a near miss', 'He almost fell'],
+  ['usual for the client', 'Pleasantly confused at baseline'],
+  ['about another person', 'His wife fell and went to the ER'],
+  ['an idiom', 'He fell asleep'],
+  ['not a reading', 'Pain 8/10 on 12/25. Novolin 70/30. O2 2L. R 5th toe.'],
+  ['a dosing schedule', 'Takes metformin twice daily'],
+])('skips what is %s', (_reason, text) => {
+  expect(listFindings(text)).toEqual([]);
+});
+
+test.each([
+  ['after a negation ends', 'Denies SOB but has chest pain', 'chest_pain'],
+  ['after a negation without punctuation', 'no pain no dizziness he fell twice', 'fall'],
+  ['after a history', 'Hx of falls, fell again today', 'fall'],
+  ['that another person reports', 'Daughter says he fell', 'fall'],
+  ['that names the client as its object', 'Son drove Harold to the ER', 'hospitalization'],
+  ['whose wording contains a negation', 'He doesnt want to live anymore', 'suicidal_ideation'],
+  ['with typos', 'INCISON RED AND SWOLEN', 'wound_infection'],
+  ['with another person as its subject', 'His nephew slapped him', 'abuse_neglect'],
+])('finds a risk %s', (_situation, text, kind) => {
+  expect(listFindings(text)).toMatchObject([{ kind }]);
+});
+
+test.each([
+  ['BP 90/60', 'BP 91/60'],
+  ['180 over 80', '179 over 80'],
+  ['b/p 150/110', 'b/p 150/109'],
+  ['apical pulse is 50', 'apical pulse is 51'],
+  ['HR120', 'HR119'],
+  ['R 8', 'R 9'],
+  ['138/74, 92, 25', '138/74, 92, 24'],
+  ['sat 95%, dropped to 90%', 'sat 95%, dropped to 91%'],
+  ['T-100.4', 'T-100.3'],
+  ['38.0°C', '37.9°C'],
+  ['temp 95', 'temp 95.1'],
+  ['FSBS 69', 'FSBS 70'],
+  ['sugar was 301', 'sugar was 300'],
+])('treats "%s" as abnormal and "%s" as normal', (abnormalText, normalText) => {
+  expect(listFindings(abnormalText)).toMatchObject([{ kind: 'abnormal_vital' }]);
+  expect(listFindings(normalText)).toEqual([]);
+});
+
+test('reports the riskiest of several medications', () => {
+  expect(listFindings('Out of lisinopril and Eliquis')).toMatchObject([
+    { severity: 'high', medication: { rxcui: '1364430' } },
+  ]);
+});
+
+test('gives offsets into the text as it was typed', () => {
+  const text = 'Señor 😀 didn’t eat.\r\nHis CHEST HURTS.';
+
+  const [{ start, end }] = listFindings(text)[0].spans;
+
+  expect(text.slice(start, end)).toBe('CHEST HURTS');
+});
+
+test('finds a fall at the end of a 50,000-character sentence, and quotes only its surroundings', () => {
+  const [{ detail }] = listFindings(`${'no pain '.repeat(6248)}he fell`);
+
+  expect(detail).toMatch(/^….{1,70} fell$/);
+});
+
+test.each(['development-1', 'development-2'])(
+  'agrees with the labels of %s.jsonl',
+  async (name) => {
+    const checks = await evaluateNoteFiles([
+      new URL(`../../../../../test/clinical-notes/${name}.jsonl`, import.meta.url),
+    ]);
+
+    expect(checks.length).toBeGreaterThan(100);
+    expect(checks.filter(({ isCorrect }) => !isCorrect)).toEqual([]);
+  },
+);
