@@ -83,6 +83,14 @@ test('counts a clock-in within the agency’s late limit as on time', async () =
   expect((await getMetric(donClient, 'on_time_starts')).value).toBe(66.7);
 });
 
+test('leaves an assumed clock-in out of on-time starts', async () => {
+  const { agency, donClient } = await createTestAgency();
+  const { id, startAt } = await createShift(agency);
+  await updateRow('shifts', id, { clockInAt: startAt, assumedClockInAt: startAt });
+
+  expect((await getMetric(donClient, 'on_time_starts')).value).toBeNull();
+});
+
 test('does not count a missed visit that closed by itself', async () => {
   const { agency, donClient } = await createTestAgency();
   await createShiftException(agency, await createShift(agency), { type: 'missed_visit' });

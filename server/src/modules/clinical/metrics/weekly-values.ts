@@ -19,6 +19,9 @@ interface Incident {
 const SAME_INCIDENT_DAYS = 3;
 const SAME_INCIDENT_MS = SAME_INCIDENT_DAYS * 86_400_000;
 
+/** A shift that was completed as scheduled has an assumed clock-in, which says nothing about lateness. */
+const hasRealClockIn = sql<SqlBool>`clock_in_at is not null and clock_in_at is distinct from assumed_clock_in_at`;
+
 /** The transaction's time zone is the agency's, and PostgreSQL's weeks start on Monday. */
 function getSqlWeekStart(column: string): RawBuilder<string> {
   return sql`date_trunc('week', ${sql.ref(column)})::date`;
@@ -50,7 +53,7 @@ function listOnTimePercents(
       sql<number>`100 * avg((${isOnTime})::int)::float`.as('value'),
     ])
     .where(sql<SqlBool>`start_date between ${fromDate} and ${today}`)
-    .where('clockInAt', 'is not', null)
+    .where(hasRealClockIn)
     .where('cancelled', '=', false)
     .groupBy('weekStart')
     .execute();

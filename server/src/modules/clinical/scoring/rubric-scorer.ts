@@ -6,7 +6,7 @@ import {
   JUDGMENTAL_PHRASE,
   TEMPLATE_PLACEHOLDER,
   VAGUE_PHRASE,
-} from '../vocabulary/documentation';
+} from '../vocabulary/deductions';
 import { computeCredits, RUBRIC } from './rubric-elements';
 
 interface Deduction {
