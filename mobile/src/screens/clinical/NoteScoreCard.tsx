@@ -18,7 +18,7 @@ const SCORE_RING_SIZE = 112;
 
 /** A model may return other keys. */
 const ELEMENT_LABELS = new Map<string, string>([
-  ['measurements', 'Measurements'],
+  ['measurements', 'Readings'],
   ['assessment', 'Assessment'],
   ['care', 'Care given'],
   ['response', 'Response'],

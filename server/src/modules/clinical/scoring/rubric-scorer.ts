@@ -44,7 +44,7 @@ const WORDING_RULES = [
     findMentions: createMentionFinder(VAGUE_PHRASE, []),
     points: 4,
     maxCount: 5,
-    advice: 'Replace with what you saw or measured',
+    advice: 'Say exactly what you saw',
   },
 ];
 

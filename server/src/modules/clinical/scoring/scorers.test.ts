@@ -27,7 +27,7 @@ describe('rubric', () => {
   });
 
   test.each([
-    ['Tolerated well.', 96, 'Replace with what you saw or measured: “Tolerated well”'],
+    ['Tolerated well.', 96, 'Say exactly what you saw: “Tolerated well”'],
     ['Lantus 10u at night.', 97, 'Write out units: “10u”'],
     ['Lorazepam .5 mg.', 97, 'Add a zero before the decimal point: “.5 mg”'],
   ])('deducts for and quotes "%s"', async (sentence, score, finding) => {
