@@ -11,7 +11,7 @@ test('check 4: a note that scores 55 shows 55 and raises a medium alert', async 
   await pressButton('Save note');
 
   expect(await screen.findByText('55')).toBeOnTheScreen();
-  await pressButton(/^(Go )?back$/i);
+  await pressButton('Back');
   await openFromDrawer('Clinical Alerts');
   expect(await screen.findByText('Medium')).toBeOnTheScreen();
   expect(screen.getByText('Note scored 55 of 100')).toBeOnTheScreen();

@@ -41,6 +41,7 @@ export function CareMetricsScreen(): ReactNode {
             <>
               {items.every(({ value }) => value === null) && (
                 <NoticeBanner
+                  hue="indigo"
                   icon="chart-line"
                   title="No data yet"
                   message="These fill in as you import visit notes and a schedule with clock times. You can set targets now."

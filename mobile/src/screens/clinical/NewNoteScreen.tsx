@@ -70,6 +70,7 @@ function NewNoteForm({ draft, saveDraft, clearDraft }: Draft<FormValues>): React
     >
       {draft && (
         <NoticeBanner
+          hue="indigo"
           icon="file-restore-outline"
           message="Your unsaved note was restored."
           action={<RowButton label="Discard" onPress={confirmDiscard} />}

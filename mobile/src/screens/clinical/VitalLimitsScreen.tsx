@@ -3,7 +3,7 @@ import type { ThresholdSettings, VitalThresholds } from '@hearthline/contracts/c
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { PersonPickerSheet } from '../../components/people/PersonPickerSheet';
-import { ContentCard, RowGroup } from '../../components/shared/ContentCard';
+import { RowGroup } from '../../components/shared/ContentCard';
 import { DetailRow } from '../../components/shared/DetailRow';
 import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
@@ -33,7 +33,7 @@ function LimitSettings({ settings }: { settings: ThresholdSettings }): ReactNode
 
   return (
     <>
-      <ContentCard
+      <SectionHeading
         title="All clients"
         accessory={
           <RowButton
@@ -43,7 +43,8 @@ function LimitSettings({ settings }: { settings: ThresholdSettings }): ReactNode
             onPress={() => router.push('/vital-limits/edit')}
           />
         }
-      >
+      />
+      <RowGroup>
         {LIMIT_GROUPS.map((group) => (
           <DetailRow
             key={group.name}
@@ -51,7 +52,7 @@ function LimitSettings({ settings }: { settings: ThresholdSettings }): ReactNode
             value={describeLimits(group, settings.agency)}
           />
         ))}
-      </ContentCard>
+      </RowGroup>
       <SectionHeading title="Clients with their own limits" />
       <RowGroup>
         {settings.clients.map(({ clientId, clientName, overrides }) => (

@@ -122,7 +122,13 @@ export const CONTEXT_RULES: ContextRule[] = [
     modifier: 'hypothetical',
     direction: 'forward',
     maxLength: 18,
-    triggers: ['if|unless|whether|should', 'in case|event', 'in the event', 'when|how to'],
+    triggers: [
+      'if|unless|whether|should',
+      'in case|event',
+      'in the event',
+      'when|how to',
+      'taught|instruct*|educated|reminded|told|knows .. to report|call|notify',
+    ],
     pseudoTriggers: ['as if', 'sure|know|unclear|unknown if|whether'],
     terminators: [
       CONTRAST_WORD,
