@@ -9,6 +9,8 @@ setUpBrowser();
 
 // pell reports its selection and its text 50 ms after the last key.
 const EDITOR_DEBOUNCE_MS = 250;
+// The first PDF waits for a worker thread to start.
+const PDF_TIMEOUT_MS = 90_000;
 const LINK_URL = 'https://agency.example/gloves';
 
 function findEditor(page) {
@@ -45,7 +47,7 @@ async function typePolicy(page) {
 async function downloadPdf(page) {
   await pressButton(page, 'More actions');
   const [download] = await Promise.all([
-    page.waitForEvent('download'),
+    page.waitForEvent('download', { timeout: PDF_TIMEOUT_MS }),
     pressButton(page, 'Share or print PDF'),
   ]);
   await pressButton(page, 'Close');

@@ -1,5 +1,4 @@
 import { createRequire } from 'node:module';
-import pdfmake from 'pdfmake';
 import type { TDocumentDefinitions } from 'pdfmake/interfaces';
 import { PAGE_MARGIN, PDF_COLORS, PDF_STYLES } from './theme';
 
@@ -12,18 +11,20 @@ const FONT_PATHS = {
   bolditalics: resolveModulePath('pdfmake/fonts/Roboto/Roboto-MediumItalic.ttf'),
 };
 
-pdfmake.setFonts({ Roboto: FONT_PATHS });
-// A document can load its fonts, and no other file or URL.
-pdfmake.setLocalAccessPolicy((path) => Object.values(FONT_PATHS).includes(path));
-pdfmake.setUrlAccessPolicy(() => false);
-
 interface PdfDocument extends Pick<TDocumentDefinitions, 'content' | 'files'> {
   title: string;
   author: string;
 }
 
 /** CPU-bound: call it from a worker task. */
-export function renderPdf({ title, author, ...document }: PdfDocument): Promise<Uint8Array> {
+export async function renderPdf({ title, author, ...document }: PdfDocument): Promise<Uint8Array> {
+  // Loaded on first use: it is large, and most threads never render.
+  const { default: pdfmake } = await import('pdfmake');
+  pdfmake.setFonts({ Roboto: FONT_PATHS });
+  // A document can load its fonts, and no other file or URL.
+  pdfmake.setLocalAccessPolicy((path) => Object.values(FONT_PATHS).includes(path));
+  pdfmake.setUrlAccessPolicy(() => false);
+
   return pdfmake
     .createPdf({
       ...document,

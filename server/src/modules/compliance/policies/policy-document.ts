@@ -10,6 +10,8 @@ import { PDF_COLORS } from '../../../infrastructure/pdf/theme';
 import type { WorkerTask } from '../../../infrastructure/worker-pool';
 
 const LIST_INDENT = 22;
+// pdfmake wraps an overlong word in quadratic time, so such a word gets zero-width break points.
+const LONG_WORD_PART_PATTERN = /[^ \n]{200}(?=[^ \n])/gu;
 
 export type PrintedPolicy = Pick<
   PolicyVersionDetail,
@@ -21,7 +23,7 @@ function buildSpan({ text, marks, href }: TextSpan): ContentText {
   if (href || marks.includes('underline')) decoration.push('underline');
   if (marks.includes('strike')) decoration.push('lineThrough');
   return {
-    text,
+    text: text.replace(LONG_WORD_PART_PATTERN, '$&\u200B'),
     decoration,
     italics: marks.includes('italic'),
     ...(marks.includes('bold') && { bold: true }),

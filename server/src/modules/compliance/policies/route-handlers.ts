@@ -25,11 +25,18 @@ import {
 } from './service';
 import { exportPolicy, sendPolicy } from './sharing';
 
+// Up to this length, sanitizing takes far less time than starting a worker thread.
+const MAX_INLINE_HTML_LENGTH = 50_000;
+
 async function sanitizeBody(
   { dependencies }: UserScope,
   { title, html }: PolicyBody,
 ): Promise<PolicyText> {
-  return { title, ...(await dependencies.workerPool.runTask(sanitizePolicyTask, html)) };
+  const content =
+    html.length <= MAX_INLINE_HTML_LENGTH
+      ? await sanitizePolicyTask.run(html)
+      : await dependencies.workerPool.runTask(sanitizePolicyTask, html);
+  return { title, ...content };
 }
 
 export const policyRouteHandlers = [
