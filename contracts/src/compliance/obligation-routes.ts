@@ -15,7 +15,7 @@ export const obligationRoutes = {
   listObligations: defineRoute({
     method: 'GET',
     path: '/obligations',
-    summary: 'List obligations by due date; the done and void lists start with the latest',
+    summary: 'List obligations by due date; latest first for done, void or one requirement',
     permission: 'compliance.manage',
     resources: ['obligations', 'requirements'],
     query: obligationListQuerySchema,

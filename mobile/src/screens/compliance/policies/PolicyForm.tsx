@@ -8,8 +8,8 @@ import {
 } from '@hearthline/contracts/compliance/policy-schemas';
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
@@ -48,6 +48,7 @@ interface PolicyFormProps {
 export function PolicyForm({ policy, draft, saveDraft, clearDraft }: PolicyFormProps): ReactNode {
   const navigation = useNavigation();
   const { confirmAction } = useFeedback();
+  const colorScheme = useColorScheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [isTextFocused, setIsTextFocused] = useState(false);
@@ -86,7 +87,10 @@ export function PolicyForm({ policy, draft, saveDraft, clearDraft }: PolicyFormP
   const isPending = create.isPending || save.isPending;
   const isOutdated = save.error instanceof ApiError && save.error.code === OUTDATED_VERSION_CODE;
 
-  usePreventRemove((formState.isDirty || draft !== undefined) && !isPending, async ({ data }) => {
+  // The router leaves one render after a save has settled, and that must ask nothing.
+  const wasPending = useDeferredValue(isPending);
+  const hasUnsavedEdit = formState.isDirty || draft !== undefined;
+  usePreventRemove(hasUnsavedEdit && !isPending && !wasPending, async ({ data }) => {
     if (!(await confirmAction(DISCARD_PROMPT))) return;
     clearDraft();
     navigation.dispatch(data.action);
@@ -149,9 +153,11 @@ export function PolicyForm({ policy, draft, saveDraft, clearDraft }: PolicyFormP
           />
         </View>
         <RichTextEditor
+          // The editor's page reads its colors once, so a change of theme mounts it again.
+          key={colorScheme}
           label="Policy text"
           placeholder="Write or paste the policy"
-          initialHtml={initialValues.html}
+          initialHtml={form.getValues('html')}
           onFocusChange={setIsTextFocused}
           onChange={(html) =>
             form.setValue('html', html, {

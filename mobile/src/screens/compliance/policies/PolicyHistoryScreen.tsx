@@ -10,7 +10,7 @@ import { ScreenLayout } from '../../../components/shared/ScreenLayout';
 import { AppText } from '../../../design-system/AppText';
 import { useApiList, useApiQuery } from '../../../hooks/api';
 import { ScreenLoader } from '../ScreenLoader';
-import { describeEdit, getVersionTag } from './version-labels';
+import { formatEditTime, getVersionTag } from './version-labels';
 
 const VersionRow = memo(function VersionRow({
   policy,
@@ -21,26 +21,25 @@ const VersionRow = memo(function VersionRow({
 }): ReactNode {
   const { restoredFromVersion, publishedAt } = version;
   const isLive = [policy.currentVersion, policy.publishedVersion].includes(version.version);
-  const note = [
+  const details = [
+    formatEditTime(version.editedAt),
     restoredFromVersion && `Restored from version ${restoredFromVersion}`,
     publishedAt && `Published ${formatDate(publishedAt)}`,
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
   return (
     <RecordRow
       leading={<InitialsAvatar name={version.editedByName} />}
       title={`Version ${version.version}`}
-      subtitle={describeEdit(version)}
-      accessibilityDetail={note}
+      subtitle={version.editedByName}
+      accessibilityDetail={details}
       tag={isLive ? getVersionTag(version.version, policy) : undefined}
       onPress={() => router.push(`/policies/${policy.id}/versions/${version.version}`)}
     >
-      {note ? (
-        <AppText variant="caption" color="secondary">
-          {note}
-        </AppText>
-      ) : null}
+      <AppText variant="caption" color="secondary">
+        {details}
+      </AppText>
     </RecordRow>
   );
 });

@@ -10,7 +10,7 @@ import { AppText } from '../../../design-system/AppText';
 import { Column, Row } from '../../../design-system/layout';
 import { spacing } from '../../../design-system/tokens';
 import { PolicyBlock } from './PolicyBlock';
-import { describeEdit } from './version-labels';
+import { formatEditTime } from './version-labels';
 
 interface PolicyReaderProps {
   document: Pick<PolicyDetail, 'title' | 'blocks' | 'editedByName' | 'editedAt'>;
@@ -51,7 +51,7 @@ export function PolicyReader({ document, tag, notice, onRefresh }: PolicyReaderP
                 {document.title}
               </AppText>
               <AppText variant="label" color="secondary">
-                {describeEdit(document)}
+                {`${document.editedByName} · ${formatEditTime(document.editedAt)}`}
               </AppText>
             </Column>
             <Hairline />

@@ -5,14 +5,13 @@ import { messagingRoutes } from '@hearthline/contracts/messaging/routes';
 import type { Conversation } from '@hearthline/contracts/messaging/schemas';
 import { useState, type ReactNode } from 'react';
 import { BottomSheet } from '../../../components/shared/BottomSheet';
-import { InitialsAvatar } from '../../../components/shared/InitialsAvatar';
 import { RecordRow } from '../../../components/shared/RecordRow';
 import { RowButton } from '../../../components/shared/RowButton';
 import { SearchField } from '../../../components/shared/SearchField';
 import { StatusTag } from '../../../components/shared/StatusTag';
-import { TintedIcon } from '../../../components/shared/TintedIcon';
 import { STATUS_HUES } from '../../../design-system/status-hues';
 import { useApiList, useApiMutation } from '../../../hooks/api';
+import { ConversationAvatar } from '../../messaging/ConversationAvatar';
 import { PagedRows } from '../PagedRows';
 
 function RecipientRow({
@@ -32,13 +31,7 @@ function RecipientRow({
   const isGroup = conversation.type === 'group';
   return (
     <RecordRow
-      leading={
-        isGroup ? (
-          <TintedIcon name="account-multiple-outline" />
-        ) : (
-          <InitialsAvatar name={conversation.title} />
-        )
-      }
+      leading={<ConversationAvatar conversation={conversation} />}
       title={conversation.title}
       subtitle={isGroup ? formatCount(conversation.memberIds.length, 'member') : undefined}
       action={

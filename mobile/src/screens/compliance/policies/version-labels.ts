@@ -1,14 +1,11 @@
-import type { Policy, PolicyVersion } from '@hearthline/contracts/compliance/policy-schemas';
+import type { Policy } from '@hearthline/contracts/compliance/policy-schemas';
 import { POLICY_STATUS_LABELS } from '@hearthline/contracts/compliance/vocabulary';
 import { formatDate, formatTime } from '@hearthline/contracts/format';
 import type { StatusTagProps } from '../../../components/shared/StatusTag';
 import { STATUS_HUES } from '../../../design-system/status-hues';
 
-export function describeEdit({
-  editedByName,
-  editedAt,
-}: Pick<PolicyVersion, 'editedByName' | 'editedAt'>): string {
-  return `${editedByName} · ${formatDate(editedAt)}, ${formatTime(editedAt)}`;
+export function formatEditTime(editedAt: string): string {
+  return `${formatDate(editedAt)}, ${formatTime(editedAt)}`;
 }
 
 export function getVersionTag(version: number, policy: Policy | undefined): StatusTagProps {

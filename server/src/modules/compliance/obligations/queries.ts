@@ -117,7 +117,8 @@ export async function listObligations(
   context: AgencyContext,
   { status, requirementId, cursor, limit }: ObligationListQuery,
 ): Promise<Page<Obligation>> {
-  const direction = status === 'done' || status === 'void' ? 'desc' : 'asc';
+  const isHistory = status === 'done' || status === 'void' || requirementId !== undefined;
+  const direction = isHistory ? 'desc' : 'asc';
   const conditions = [status ? matchStatus(status, context.today) : IS_NOT_VOID];
   if (requirementId) conditions.push(sql`${REQUIREMENT_ID} = ${requirementId}`);
 
