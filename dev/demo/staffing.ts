@@ -24,10 +24,11 @@ const UNKNOWN_EMPLOYEE_RECORD = {
 /** Hours that cover the employee's standing visits, with some to spare. */
 function createBlocks(employee: EmployeeRecord): AvailabilityBlock[] {
   const visits = WEEKLY_VISITS.filter((visit) => visit.employee === employee);
+  const spareDayProbability = visits.length > 0 ? 0.15 : 0.65;
   const weekdays = WEEKDAYS_FROM_MONDAY.filter(
     (weekday) =>
       visits.some((visit) => visit.weekday === weekday) ||
-      getSeededFraction(`${employee.name} ${weekday}`) < 0.6,
+      getSeededFraction(`${employee.name} ${weekday}`) < spareDayProbability,
   );
   if (visits.some(({ endHour }) => endHour > 24)) {
     return weekdays.flatMap((weekday) => [

@@ -121,7 +121,11 @@ export function ShiftListScreen(): ReactNode {
     <ScreenLayout
       permission="shifts.manage"
       title={date === today ? 'Shifts Today' : 'Shifts'}
-      subtitle={formatDate(date, isNarrow ? 'monthDay' : 'shortWeekdayMonthDay')}
+      subtitle={
+        isNarrow && date === today
+          ? undefined
+          : formatDate(date, isNarrow ? 'monthDay' : 'shortWeekdayMonthDay')
+      }
       headerActions={
         <>
           <RoundButton

@@ -6,10 +6,12 @@ import { RowGroup } from '../../components/shared/ContentCard';
 import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { RoundButton } from '../../components/shared/RoundButton';
+import { useIsNarrow } from '../../design-system/layout';
 import { usePhoneCall } from '../../hooks/phone-call';
 
 export function ShiftPeopleCard({ shift }: { shift: ShiftDetail }): ReactNode {
   const { clientName, employeeName, employeePhone } = shift;
+  const isNarrow = useIsNarrow();
   const placeCall = usePhoneCall();
   return (
     <RowGroup>
@@ -24,7 +26,7 @@ export function ShiftPeopleCard({ shift }: { shift: ShiftDetail }): ReactNode {
           leading={<InitialsAvatar name={employeeName} />}
           title={describeAssignee(shift)}
           onPress={() => router.push(`/employees/${shift.employeeId}`)}
-          subtitle={employeePhone ? `Employee · ${employeePhone}` : 'Employee'}
+          subtitle={employeePhone && !isNarrow ? `Employee · ${employeePhone}` : 'Employee'}
           action={
             employeePhone ? (
               <RoundButton

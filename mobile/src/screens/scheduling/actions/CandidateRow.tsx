@@ -43,7 +43,7 @@ function getOvertimeReason(minutesLeft: number): Reason {
   const roundedMinutes = minutesLeft < 60 ? minutesLeft : minutesLeft - (minutesLeft % 30);
   return {
     icon: 'timer-outline',
-    text: `${formatDuration(roundedMinutes)} under overtime`,
+    text: `${formatDuration(roundedMinutes)} to overtime`,
     color: 'secondary',
   };
 }
@@ -51,9 +51,7 @@ function getOvertimeReason(minutesLeft: number): Reason {
 function listReasons(candidate: Candidate): Reason[] {
   const { availability, credentialProblems, minutesBeforeOvertime, pastVisitCount } = candidate;
   const visits =
-    pastVisitCount > 0
-      ? `${formatCount(pastVisitCount, 'visit')} with this client`
-      : 'New to this client';
+    pastVisitCount > 0 ? formatCount(pastVisitCount, 'past visit') : 'New to this client';
   return [
     AVAILABILITY_REASONS[availability],
     getCredentialReason(credentialProblems),

@@ -6,7 +6,7 @@ export interface ShiftSheetProps {
   onDismiss(): void;
 }
 
-/** "Ruth Castillo · Mon, Jan 4, 8:00 – 9:30 AM". */
+/** Two lines: the client, then "Mon, Jan 4 · 8:00 – 9:30 AM". */
 export function describeVisit({ clientName, start, end }: Shift): string {
-  return `${clientName} · ${formatDate(start, 'shortWeekdayMonthDay')}, ${formatTimeRange(start, end)}`;
+  return `${clientName}\n${formatDate(start, 'shortWeekdayMonthDay')} · ${formatTimeRange(start, end)}`;
 }

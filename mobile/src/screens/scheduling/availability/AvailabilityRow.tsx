@@ -39,18 +39,15 @@ export const AvailabilityRow = memo(function AvailabilityRow({
         return (
           <View
             key={weekday}
-            style={[
-              styles.mark,
-              { backgroundColor: isAvailable ? palette.primary : palette.recessed },
-            ]}
+            style={[styles.mark, isAvailable && { backgroundColor: palette.hues.indigo.tint }]}
           >
             <AppText
               variant="caption"
               align="center"
-              color={isAvailable ? 'onPrimary' : 'secondary'}
+              color={isAvailable ? 'indigo' : 'secondary'}
               allowFontScaling={false}
             >
-              {formatShortWeekday(weekday)[0]}
+              {isAvailable ? formatShortWeekday(weekday)[0] : '–'}
             </AppText>
           </View>
         );

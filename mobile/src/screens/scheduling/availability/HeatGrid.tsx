@@ -36,6 +36,12 @@ export function formatHours(hours: number): string {
   return formatNumber(hours < 10 ? Math.round(hours * 10) / 10 : Math.round(hours));
 }
 
+/** The hours per opacity level, rounded up to a whole number or, below 1, a tenth. Never 0. */
+function getLevelSize(maxValue: number): number {
+  const evenShare = maxValue / LEVEL_OPACITIES.length;
+  return evenShare >= 1 ? Math.ceil(evenShare) : (Math.floor(evenShare * 10) + 1) / 10;
+}
+
 function clampIndex(index: number, count: number): number {
   return Math.max(0, Math.min(count - 1, Math.floor(index)));
 }
@@ -69,9 +75,9 @@ export function HeatGrid({
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const columnWidth = width / COLUMN_COUNT;
-  const maxValue = Math.max(...values);
+  const levelSize = getLevelSize(Math.max(...values));
   const getOpacity = (value: number): number =>
-    LEVEL_OPACITIES[Math.ceil((value / maxValue) * LEVEL_OPACITIES.length) - 1] ?? EMPTY_OPACITY;
+    LEVEL_OPACITIES[Math.ceil(value / levelSize) - 1] ?? EMPTY_OPACITY;
   const getLeft = (index: number): number => Math.floor(index / ROW_COUNT) * columnWidth;
   const getTop = (index: number): number => (index % ROW_COUNT) * ROW_HEIGHT;
 
@@ -166,7 +172,7 @@ export function HeatGrid({
         {LEVEL_OPACITIES.map((opacity, level) => (
           <Column key={opacity} grow gap="xxs" align="center">
             <View style={[styles.swatch, { backgroundColor: color, opacity }]} />
-            <AxisLabel text={formatHours((maxValue * (level + 1)) / LEVEL_OPACITIES.length)} />
+            <AxisLabel text={formatHours(levelSize * (level + 1))} />
           </Column>
         ))}
       </Row>
