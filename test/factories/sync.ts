@@ -1,7 +1,8 @@
+import { pullFhirDirectoryJob } from '@hearthline/server/modules/sync/fhir/pull';
 import { setFhirSource } from '@hearthline/server/modules/sync/fhir/source';
 import { recordImportRun } from '@hearthline/server/modules/sync/import-runs';
 import { startFhirServerMock } from '../../dev/fhir-server-mock';
-import { listRows, runInAgency } from './agencies';
+import { createAgencyScope, listRows, runInAgency } from './agencies';
 
 /** Starts a loopback FHIR server with `resources` and makes it the agency's source. */
 export async function createFhirSource(agency, resources = [], mockOptions = {}) {
@@ -11,6 +12,10 @@ export async function createFhirSource(agency, resources = [], mockOptions = {})
     setFhirSource(context, { baseUrl: fhirServer.baseUrl, authorization }),
   );
   return fhirServer;
+}
+
+export function runFhirPull(agency) {
+  return pullFhirDirectoryJob.run(createAgencyScope(agency), null);
 }
 
 export async function createImportRun(agency, overrides = {}) {

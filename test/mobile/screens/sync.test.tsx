@@ -41,7 +41,7 @@ test('Sync now adds its result to the history', async () => {
 
   await pressButton('Sync now');
   await screen.findByText('Sync started');
-  await factories.runDueJobs();
+  await factories.runFhirPull(agency);
   await pressControl('tab', 'History');
   await pressButton(/^Directory sync/);
 
