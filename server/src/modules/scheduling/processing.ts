@@ -2,7 +2,7 @@ import type { ShiftDetail, ShiftException } from '@hearthline/contracts/scheduli
 import type { UserContext } from '../../infrastructure/context';
 import { ConflictError } from '../../infrastructure/errors';
 import { publishChange } from '../../infrastructure/realtime/changes';
-import { recordAuditEvent } from '../audit/service';
+import { recordAuditEvent, recordAuditEvents } from '../audit/service';
 import { getException } from './exception-queries';
 import { lockAgencyShifts } from './shift-lock';
 import { getShiftDetail } from './shift-queries';
@@ -31,22 +31,18 @@ export async function processShift(context: UserContext, shiftId: string): Promi
 
 export async function processReadyShifts(context: UserContext): Promise<{ shiftCount: number }> {
   await lockAgencyShifts(context);
-  const { numUpdatedRows } = await context.database
+  const shifts = await context.database
     .updateTable('shifts')
     .set({ processedAt: context.now })
     .where(isReadyToProcess)
-    .executeTakeFirstOrThrow();
-
-  const shiftCount = Number(numUpdatedRows);
-  if (shiftCount > 0) {
-    await recordAuditEvent(context, {
-      action: 'process',
-      entity: 'shift',
-      details: { shiftCount },
-    });
-    await publishChange(context, 'shifts');
-  }
-  return { shiftCount };
+    .returning('id')
+    .execute();
+  await recordAuditEvents(
+    context,
+    shifts.map(({ id }) => ({ action: 'process', entity: 'shift', entityId: id })),
+  );
+  await publishChange(context, 'shifts');
+  return { shiftCount: shifts.length };
 }
 
 export async function resolveException(

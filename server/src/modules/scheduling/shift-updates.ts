@@ -4,7 +4,7 @@ import type { Updateable } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import type { Shifts } from '../../infrastructure/database/schema.generated';
 import { publishChange } from '../../infrastructure/realtime/changes';
-import { recordAuditEvent, type AuditEntry } from '../audit/service';
+import { recordAuditEvents, type AuditEntry } from '../audit/service';
 import { refreshExceptions } from './exception-detection';
 import { lockAgencyShifts } from './shift-lock';
 import { getShiftDetail } from './shift-queries';
@@ -15,14 +15,20 @@ export async function lockShift(context: AgencyContext, shiftId: string): Promis
   return getShiftDetail(context, shiftId);
 }
 
-/** Follows a write to shifts on `startDates`: audits it, refreshes exceptions and tells the phones. */
+/** Follows a write to `shifts`: audits each, refreshes exceptions and tells the phones. */
 export async function recordShiftChange(
   context: AgencyContext,
-  startDates: string[],
-  auditEntry: Omit<AuditEntry, 'entity'>,
+  shifts: { id: string; startDate: string }[],
+  auditEntry: Omit<AuditEntry, 'entity' | 'entityId'>,
 ): Promise<void> {
-  await recordAuditEvent(context, { ...auditEntry, entity: 'shift' });
-  await refreshExceptions(context, startDates);
+  await recordAuditEvents(
+    context,
+    shifts.map(({ id }) => ({ ...auditEntry, entity: 'shift', entityId: id })),
+  );
+  await refreshExceptions(
+    context,
+    shifts.map(({ startDate }) => startDate),
+  );
   await publishChange(context, 'shifts');
 }
 
@@ -34,9 +40,10 @@ export async function updateShift(
   auditEntry: Omit<AuditEntry, 'entity' | 'entityId'>,
 ): Promise<ShiftDetail> {
   await context.database.updateTable('shifts').set(changes).where('id', '=', shift.id).execute();
-  await recordShiftChange(context, [getInstantDate(shift.start)], {
-    ...auditEntry,
-    entityId: shift.id,
-  });
+  await recordShiftChange(
+    context,
+    [{ id: shift.id, startDate: getInstantDate(shift.start) }],
+    auditEntry,
+  );
   return getShiftDetail(context, shift.id);
 }

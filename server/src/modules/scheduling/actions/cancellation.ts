@@ -26,13 +26,10 @@ export async function cancelShift(
     .updateTable('shifts')
     .set({ cancelled: true })
     .where(includesLaterWeeks && shift.seriesId ? isLaterInSeries : sql<boolean>`id = ${shiftId}`)
-    .returning('startDate')
+    .returning(['id', 'startDate'])
     .execute();
-  const startDates = cancelledShifts.map(({ startDate }) => startDate);
-  await recordShiftChange(context, startDates, {
+  await recordShiftChange(context, cancelledShifts, {
     action: 'cancel',
-    entityId: shiftId,
-    details: { shiftCount: startDates.length },
     reason: reason || undefined,
   });
   return getShiftDetail(context, shiftId);

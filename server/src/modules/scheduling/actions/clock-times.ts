@@ -110,11 +110,6 @@ export async function completeShifts(
     );
   }
 
-  const startDates = rows.map(({ startDate }) => startDate);
-  await recordShiftChange(context, startDates, {
-    action: 'complete',
-    entityId: rows.length === 1 ? rows[0]?.id : undefined,
-    details: { shiftCount: rows.length },
-  });
+  await recordShiftChange(context, rows, { action: 'complete' });
   return { shiftCount: rows.length };
 }

@@ -80,11 +80,9 @@ export async function createShift(
   }));
   await context.database.insertInto('shifts').values(rows).execute();
 
-  const startDates = intervals.map(({ startDate }) => startDate);
-  await recordShiftChange(context, startDates, {
+  await recordShiftChange(context, rows, {
     action: 'create',
-    entityId: firstShiftId,
-    details: { shiftCount: weekCount, employeeId, ...eligibility },
+    details: { employeeId, ...eligibility },
     reason: reason || undefined,
   });
   return { ...(await getShiftDetail(context, firstShiftId)), shiftCount: weekCount };

@@ -247,6 +247,14 @@ describe('the queue', () => {
     ]);
   });
 
+  test('Process all audits each shift', async () => {
+    for (const startHour of [7, 8]) await createShift(agency, { status: 'completed', startHour });
+
+    await adminClient.post('/shifts/process');
+
+    expect(await listRows(agency, 'auditEvents')).toHaveLength(2);
+  });
+
   test('Home counts each queued shift once', async () => {
     for (const status of ['completed', 'filled', 'processed'])
       await createShift(agency, { status });
