@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createAgencyUser,
   fillField,
+  openFromDrawer,
   pressButton,
   renderSignedIn,
   submitEmailedCode,
@@ -93,8 +93,9 @@ test('an unsaved policy edit survives a session timeout', async () => {
   setAppState('active');
   await submitPassword(user.email);
   await submitEmailedCode(user.email);
-  await screen.findByRole('button', { name: /^(Open menu|Back)$/ });
-  act(() => router.navigate('/policies/new'));
+  await screen.findByText('Needs attention');
+  await openFromDrawer('Policies');
+  await pressButton('Add policy');
 
   expect(await screen.findByLabelText('Policy text')).toHaveDisplayValue('<p>Unsaved wording</p>');
 });
