@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createPickedFile } from '../fakes/file-picker';
 import { createAgencyUser, pressButton, pressControl, renderSignedIn } from '../support/app';
+import { factories } from '../support/factories';
 
 async function pickClientFile(contents) {
   const { user } = await createAgencyUser();
