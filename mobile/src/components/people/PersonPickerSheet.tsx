@@ -3,13 +3,13 @@ import { useWindowDimensions } from 'react-native';
 import { Icon } from '../../design-system/Icon';
 import { Column } from '../../design-system/layout';
 import { getDiscipline, usePersonList, type Person, type PersonType } from '../../hooks/people';
-import { ActionButton } from '../shared/ActionButton';
 import { BottomSheet } from '../shared/BottomSheet';
 import { RowGroup } from '../shared/ContentCard';
 import { InitialsAvatar } from '../shared/InitialsAvatar';
 import { QueryBoundary } from '../shared/QueryBoundary';
 import { RecordRow } from '../shared/RecordRow';
 import { SearchField } from '../shared/SearchField';
+import { ShowMoreButton } from '../shared/ShowMoreButton';
 import { SkeletonRows } from '../shared/Skeleton';
 import { TintedIcon } from '../shared/TintedIcon';
 
@@ -94,14 +94,7 @@ export function PersonPickerSheet({
                     }
                   />
                 )}
-                {query.hasNextPage && (
-                  <ActionButton
-                    label="Show more"
-                    variant="text"
-                    isPending={query.isFetchingNextPage}
-                    onPress={() => void query.fetchNextPage()}
-                  />
-                )}
+                {query.hasNextPage && <ShowMoreButton query={query} />}
               </RowGroup>
             )}
           </QueryBoundary>

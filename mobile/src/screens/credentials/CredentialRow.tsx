@@ -31,9 +31,7 @@ export const CredentialRow = memo(function CredentialRow({
   const tag = getCredentialTag(credential);
   const needsAction = !credential.superseded && getCredentialGroup(credential) !== 'valid';
   const expiry = expiresOn ? formatExpiry(expiresOn, today) : 'Required, not on file';
-  const impact = affectedShiftCount
-    ? `Affects ${formatCount(affectedShiftCount, 'shift')}`
-    : undefined;
+  const shiftCountText = affectedShiftCount ? formatCount(affectedShiftCount, 'shift') : undefined;
 
   return (
     <RecordRow
@@ -46,19 +44,17 @@ export const CredentialRow = memo(function CredentialRow({
       }
       title={showsEmployee ? formatEmployeeName(employeeName, credential.employeeDiscipline) : type}
       subtitle={showsEmployee ? type : undefined}
-      accessibilityDetail={[expiry, impact].filter(Boolean).join(', ')}
+      accessibilityDetail={shiftCountText ? `${expiry}, affects ${shiftCountText}` : expiry}
       tag={tag}
       edgeHue={needsAction ? tag.hue : undefined}
       onPress={() => openCredential(credential)}
     >
       <AppText variant="label" color="secondary">
         {expiry}
+        {shiftCountText ? (
+          <AppText variant="label" color={tag.hue}>{` · ${shiftCountText}`}</AppText>
+        ) : null}
       </AppText>
-      {impact ? (
-        <AppText variant="caption" color={tag.hue}>
-          {impact}
-        </AppText>
-      ) : null}
     </RecordRow>
   );
 });
