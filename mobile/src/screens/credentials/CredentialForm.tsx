@@ -110,7 +110,7 @@ export function CredentialForm({
           name="expiresOn"
           mode="date"
           label="Expiry date"
-          hint="Alerts go out 30 days before, 7 days before and on the day."
+          hint="Alerts go out at 30 days, 7 days and on the day."
         />
       </ContentCard>
       <ContentCard>
