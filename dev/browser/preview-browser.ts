@@ -86,7 +86,6 @@ export async function launchPreviewBrowser(apiUrl: string): Promise<PreviewBrows
       const page = await browser.newPage({
         baseURL: origin,
         viewport: { width: 390, height: 844 },
-        deviceScaleFactor: 2,
         reducedMotion: 'reduce',
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
       });

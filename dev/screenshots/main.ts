@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { launchPreviewBrowser } from '../browser/preview-browser';
 import { buildPreview } from '../browser/preview-build';
@@ -6,6 +6,7 @@ import { createTemporaryDatabase, dropDatabase } from '../databases';
 import { seedDemoData } from '../demo/seed';
 import { startLocalServer } from '../local-server';
 import { captureScenario } from './capture';
+import { joinImages } from './join-images';
 import type { Scenario } from './scenario';
 
 // Usage: npm run screenshots -- [name pattern] [--skip-build]
@@ -27,28 +28,16 @@ const { values, positionals } = parseArgs({
 const pendingScenarios = (await loadScenarios(new RegExp(positionals[0] ?? ''))).values();
 if (!values['skip-build']) await buildPreview();
 
+mkdirSync('screenshots', { recursive: true });
 const databaseName = await createTemporaryDatabase();
 const server = await startLocalServer({ databaseName, runsJobs: false });
 const previewBrowser = await launchPreviewBrowser(server.url);
-
-async function saveSideBySide(images: Buffer[], path: string): Promise<void> {
-  const page = await previewBrowser.browser.newPage();
-  const imageTags = images.map(
-    (image) =>
-      `<img style="zoom:.5;border-radius:56px" src="data:image/png;base64,${image.toString('base64')}">`,
-  );
-  await page.setContent(
-    `<main style="display:flex;width:max-content;align-items:start;gap:12px;padding:12px;background:#C9CEDD">${imageTags.join('')}</main>`,
-  );
-  await page.locator('main').screenshot({ path });
-  await page.close();
-}
 
 async function capturePendingScenarios(): Promise<void> {
   for (const scenario of pendingScenarios) {
     const path = `screenshots/${scenario.name}.png`;
     try {
-      await saveSideBySide(await captureScenario(previewBrowser, server, scenario), path);
+      writeFileSync(path, joinImages(await captureScenario(previewBrowser, server, scenario)));
       console.log(path);
     } catch (error) {
       console.error(`${scenario.name} failed:`, error);
