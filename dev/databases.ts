@@ -25,7 +25,8 @@ export function getFileStorageDirectory(databaseName: string): string {
   return fileURLToPath(new URL(`../.cache/files/${databaseName}`, import.meta.url));
 }
 
-async function queryServer(text: string, values: string[] = []): Promise<pg.QueryResult> {
+/** Runs a statement that cannot run in the database that it names. */
+export async function queryServer(text: string, values: string[] = []): Promise<pg.QueryResult> {
   const url = getServerUrl();
   const client = new pg.Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {

@@ -33,6 +33,8 @@ export function createProductionEnvironment(
     PUSH_GATEWAY_URL: urls.pushGatewayUrl,
     FILE_STORAGE_DIRECTORY: getFileStorageDirectory(databaseName),
     PORT: '0',
+    // A benchmark sends a whole agency's requests as one user.
+    MAX_REQUESTS_PER_MINUTE: '100000000',
   };
 }
 

@@ -27,6 +27,7 @@ export async function openProductionDependencies(
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     workerScriptUrl: new URL('./worker.js', import.meta.url),
+    maxRequestsPerMinute: settings.MAX_REQUESTS_PER_MINUTE,
     noteScorer: createNoteScorer(settings),
     pushSender: createGatewayPushSender(settings.PUSH_GATEWAY_URL),
     fileStorageDirectory: settings.FILE_STORAGE_DIRECTORY,

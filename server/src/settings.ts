@@ -36,6 +36,7 @@ const settingsSchema = z
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     TRUSTED_PROXY: z.string().optional(),
+    MAX_REQUESTS_PER_MINUTE: z.coerce.number('must be a positive integer').int().min(1).optional(),
     NOTE_MODEL_URL: secureUrlSchema.optional(),
     NOTE_MODEL_NAME: z.string().optional(),
     NOTE_MODEL_API_KEY: z.string().optional(),

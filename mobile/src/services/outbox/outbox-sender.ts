@@ -7,7 +7,13 @@ import type { OutboxEntry, OutboxStorage } from './outbox-storage';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
-const TEMPORARY_ERROR_CODES = ['internal_error', 'busy', 'unauthenticated'];
+const TEMPORARY_ERROR_CODES = [
+  'internal_error',
+  'database_unavailable',
+  'too_many_requests',
+  'busy',
+  'unauthenticated',
+];
 
 interface OutboxSenderOptions {
   outbox: Outbox;

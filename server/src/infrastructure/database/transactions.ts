@@ -28,7 +28,7 @@ export function runAgencyTransaction<Scope extends AgencyScope, Result>(
      set local time zone ${pg.escapeLiteral(timezone)}`,
   );
 
-  return dependencies.database.connection().execute(async (database) => {
+  async function runTransaction(database: Database): Promise<Result> {
     try {
       await database.executeQuery(beginQuery);
       const now = new Date();
@@ -41,7 +41,11 @@ export function runAgencyTransaction<Scope extends AgencyScope, Result>(
       await database.executeQuery(CompiledQuery.raw('rollback'));
       throw error;
     }
-  });
+  }
+
+  return dependencies.transactionLimiter.runCallback(id, () =>
+    dependencies.database.connection().execute(runTransaction),
+  );
 }
 
 /** Bypasses row-level security. Only for authentication, operator commands and the job runner. */

@@ -7,6 +7,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Dependencies } from '../dependencies';
 import { NotFoundError, RequestError } from '../errors';
 import { sendErrorResponse } from './error-responses';
+import { registerJsonBodyParser } from './json-body';
 import { registerOpenApi } from './openapi';
 
 const DEFAULT_MAX_BODY_BYTES = 1024 * 1024;
@@ -16,18 +17,6 @@ export interface HttpOptions {
   tls?: SecureContextOptions;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxy?: string;
-}
-
-/** Many HTTP clients send `Content-Type: application/json` on a POST that has no body. */
-function acceptEmptyJsonBody(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => {
-      void parseJson(request, body || '{}', done);
-    },
-  );
 }
 
 /** A Fastify instance with everything except the modules' routes. */
@@ -55,7 +44,7 @@ export async function createHttpApp(
   app.setNotFoundHandler((request, reply) =>
     sendErrorResponse(new NotFoundError('Route'), request, reply),
   );
-  acceptEmptyJsonBody(app);
+  registerJsonBodyParser(app);
 
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');

@@ -3,6 +3,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import pg from 'pg';
 import { ConflictError, NotFoundError, RequestError, ValidationError } from '../errors';
+import { TooManyRequestsError } from '../request-limiter';
+import { convertOutageError } from './outage-errors';
 
 const SQLSTATE_LOCK_NOT_AVAILABLE = '55P03';
 const SQLSTATE_DEADLOCK = '40P01';
@@ -43,6 +45,7 @@ export function toRequestError(error: unknown): RequestError {
   let knownError: RequestError | undefined;
   if (error instanceof pg.DatabaseError) knownError = convertDatabaseError(error);
   else if (error instanceof Error) knownError = convertFastifyError(error);
+  if (error instanceof Error) knownError ??= convertOutageError(error);
   return (
     knownError ??
     new RequestError(500, 'internal_error', 'Something went wrong on our side. Try again.')
@@ -55,7 +58,8 @@ export function sendErrorResponse(
   reply: FastifyReply,
 ): void {
   const { statusCode, code, message, field } = toRequestError(error);
-  if (statusCode === 500)
+  if (statusCode >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  if (error instanceof TooManyRequestsError) reply.header('retry-after', error.retryAfterSeconds);
   void reply.code(statusCode).type('application/json').send({ code, message, field });
 }

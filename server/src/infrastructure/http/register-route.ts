@@ -38,10 +38,12 @@ export function registerRoute(
 
   /** Runs before the body is read, so a refused caller cannot make the server parse one. */
   async function authorizeRequest(request: FastifyRequest): Promise<void> {
-    if (route.permission === 'public') return;
+    const { requestLimiter } = dependencies;
+    if (route.permission === 'public') return requestLimiter.countRequest(request.ip);
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const principal =
       token && (await authenticator.authenticateRequest(dependencies, token, route));
+    await requestLimiter.countRequest(principal || request.ip);
     if (!principal) throw new UnauthenticatedError();
     request.principal = principal;
     requirePermission(principal, route.permission);

@@ -63,6 +63,18 @@ export function handleRouteWithoutTransaction<Route extends ProtectedRoute>(
   };
 }
 
+/** For a route that holds a whole file in memory. An agency's requests wait with their uploads unread. */
+export function handleBulkRoute<Route extends ProtectedRoute>(
+  route: Route,
+  callback: Callback<Route, RouteScope<Route>>,
+): RouteHandler {
+  return handleRouteWithoutTransaction(route, (scope, input) =>
+    scope.dependencies.bulkRouteLimiter.runCallback(scope.agency.id, async () =>
+      callback(scope, input),
+    ),
+  );
+}
+
 export function handlePublicRoute<Route extends PublicRoute>(
   route: Route,
   callback: Callback<Route, Dependencies>,

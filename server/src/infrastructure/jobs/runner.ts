@@ -1,25 +1,15 @@
 import type { Agency } from '@hearthline/contracts/agencies/schemas';
-import {
-  parseCronItems,
-  run,
-  type Runner,
-  type RunnerOptions,
-  type Task,
-  type TaskList,
-} from 'graphile-worker';
+import { parseCronItems, type RunnerOptions, type Task, type TaskList } from 'graphile-worker';
 import type { AgencyScope } from '../context';
 import { runSystemTransaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { deleteExpiredRateLimits } from '../rate-limits';
 import { RUNNER_NAMES, type Job, type ScheduledJob } from './jobs';
 import { createQueueLogger } from './queue-logger';
+import { startSupervisedRunner, type JobRunner } from './supervised-runner';
 
 const WORKERS_PER_RUNNER = 4;
 const CONNECTIONS_PER_RUNNER = 2;
-
-export interface JobRunner {
-  stop(): Promise<void>;
-}
 
 export function createJobScope(
   dependencies: Dependencies,
@@ -45,7 +35,14 @@ export function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskLis
     async (envelope) => {
       const { agencyId, payload } = envelope as { agencyId: string; payload: never };
       const [agency] = await listActiveAgencies(dependencies, agencyId);
-      if (agency) await job.run(createJobScope(dependencies, agency, job.name), payload);
+      if (!agency) return;
+      await job
+        .run(createJobScope(dependencies, agency, job.name), payload)
+        .catch((error: unknown) => {
+          dependencies.logger.error({ err: error, job: job.name, agencyId }, 'job failed');
+          // The queue stores the message unencrypted, and the original can quote a stored value.
+          throw new Error(`Job ${job.name} failed`);
+        });
     };
   return Object.fromEntries(jobs.map((job) => [job.name, createTask(job)]));
 }
@@ -89,18 +86,23 @@ export async function startJobRunner(
   jobs: Job[],
   scheduledJobs: ScheduledJob[],
 ): Promise<JobRunner> {
-  const startRunner = (options: RunnerOptions): Promise<Runner> =>
-    run({
-      // A runner opens its own pool: it holds a LISTEN connection and needs pg's default parsers.
-      connectionString: dependencies.pool.options.connectionString,
-      maxPoolSize: CONNECTIONS_PER_RUNNER,
-      concurrency: WORKERS_PER_RUNNER,
-      logger: createQueueLogger(dependencies.logger),
-      noHandleSignals: true,
-      useNodeTime: true,
-      parsedCronItems: [],
-      ...options,
-    });
+  const startRunner = (options: RunnerOptions): Promise<JobRunner> =>
+    startSupervisedRunner(
+      {
+        // A runner opens its own pool: it holds a LISTEN connection and needs pg's default parsers.
+        connectionString: dependencies.pool.options.connectionString,
+        maxPoolSize: CONNECTIONS_PER_RUNNER,
+        concurrency: WORKERS_PER_RUNNER,
+        logger: createQueueLogger(dependencies.logger),
+        noHandleSignals: true,
+        useNodeTime: true,
+        // Without batching, a job that ends during a database outage causes an unhandled rejection.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+        parsedCronItems: [],
+        ...options,
+      },
+      dependencies.logger,
+    );
 
   const jobGroups = RUNNER_NAMES.map((name) => jobs.filter((job) => job.runner === name));
   const runners = await Promise.all([

@@ -108,6 +108,7 @@ export async function startSocketServer({
     const principal =
       typeof token === 'string' && (await authenticator.authenticateSession(dependencies, token));
     if (!principal) return new Error('unauthenticated');
+    await dependencies.requestLimiter.countRequest(principal);
     if (!listener.isConnected()) return new Error('unavailable');
     socket.data = principal;
     return undefined;

@@ -1,6 +1,5 @@
 import { formatNumber } from '@hearthline/contracts/format';
 import { MAX_IMPORT_ROW_COUNT } from '@hearthline/contracts/sync/schemas';
-import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
@@ -8,9 +7,8 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { ValidationError } from '../errors';
 import type { SourceRow } from '../imports/rows';
-import { resolveConstantFormulas } from './constant-formulas';
+import { prepareWorkbook } from './workbook-archive';
 
-const MAX_UNPACKED_MEGABYTES = 80;
 /** Leaves room for a title, a header and blank rows beside the most data rows allowed. */
 const MAX_LINE_COUNT = 2 * MAX_IMPORT_ROW_COUNT + 100;
 const DELIMITERS = [',', '\t', ';', '|'];
@@ -95,25 +93,9 @@ function convertWorkbookCell(value: unknown): Cell {
   return value instanceof Date ? formatWorkbookDate(value) : normalizeCellText(String(value ?? ''));
 }
 
-function checkUnpackedSize(bytes: Uint8Array): void {
-  let unpackedByteCount = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      unpackedByteCount += originalSize;
-      return false;
-    },
-  });
-  if (unpackedByteCount > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
-    throw new ValidationError(
-      `This workbook is over ${MAX_UNPACKED_MEGABYTES} MB when opened. Save the sheet as CSV.`,
-    );
-  }
-}
-
 async function readWorkbookSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    checkUnpackedSize(bytes);
-    const sheets = await readWorkbook(resolveConstantFormulas(bytes));
+    const sheets = await readWorkbook(prepareWorkbook(bytes));
     return sheets.map(({ data }) => createSheet(data.map((row) => row.map(convertWorkbookCell))));
   } catch (error) {
     if (error instanceof ValidationError) throw error;

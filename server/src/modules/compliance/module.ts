@@ -1,8 +1,5 @@
 import { dashboardRoutes } from '@hearthline/contracts/compliance/dashboard-routes';
-import {
-  handleRoute,
-  handleRouteWithoutTransaction,
-} from '../../infrastructure/http/route-handlers';
+import { handleRoute, handleBulkRoute } from '../../infrastructure/http/route-handlers';
 import { toPdfResponse } from '../../infrastructure/pdf/pdf-response';
 import type { ServerModule } from '../../infrastructure/server-module';
 import { exportSurveyBinder } from './binder/export-binder';
@@ -18,9 +15,8 @@ export const complianceModule: ServerModule = {
     ...requirementRouteHandlers,
     ...policyRouteHandlers,
     handleRoute(dashboardRoutes.getDashboard, getDashboard),
-    handleRouteWithoutTransaction(
-      dashboardRoutes.exportSurveyBinder,
-      async (scope, { body, reply }) => toPdfResponse(reply, await exportSurveyBinder(scope, body)),
+    handleBulkRoute(dashboardRoutes.exportSurveyBinder, async (scope, { body, reply }) =>
+      toPdfResponse(reply, await exportSurveyBinder(scope, body)),
     ),
   ],
   scheduledJobs: obligationJobs,

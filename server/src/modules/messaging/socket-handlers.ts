@@ -66,6 +66,15 @@ export function registerSocketHandlers(socket: UserSocket, dependencies: Depende
     }
   }
 
+  // A socket's events run one at a time, so messages keep their order without a wait for each
+  // acknowledgement, and one socket holds at most one database connection.
+  let lastEvent: Promise<unknown> = Promise.resolve();
+  function enqueueEvent(handler: SocketHandler, payload: unknown): Promise<object> {
+    const result = lastEvent.then(() => runHandler(handler, payload));
+    lastEvent = Promise.allSettled([result]);
+    return result;
+  }
+
   /** Acknowledges after the commit, and never rejects. */
   async function handleEvent(
     handler: SocketHandler,
@@ -76,10 +85,11 @@ export function registerSocketHandlers(socket: UserSocket, dependencies: Depende
       if (typeof callback === 'function') callback(acknowledgement);
     }
     try {
-      acknowledge(await runHandler(handler, payload));
+      await dependencies.requestLimiter.countRequest(socket.data);
+      acknowledge(await enqueueEvent(handler, payload));
     } catch (error) {
       const { statusCode, code, message, field } = toRequestError(error);
-      if (statusCode === 500) {
+      if (statusCode >= 500) {
         dependencies.logger.error({ err: error, event: handler.eventName }, 'socket event failed');
       }
       acknowledge({ error: { code, message, field } });
@@ -87,12 +97,9 @@ export function registerSocketHandlers(socket: UserSocket, dependencies: Depende
     }
   }
 
-  // A socket's events run one at a time, so messages keep their order without a wait for each
-  // acknowledgement, and one socket holds at most one database connection.
-  let lastEvent = Promise.resolve();
   for (const handler of SOCKET_HANDLERS) {
     socket.on(handler.eventName, (...args: unknown[]) => {
-      lastEvent = lastEvent.then(() => handleEvent(handler, args[0], args.at(-1)));
+      void handleEvent(handler, args[0], args.at(-1));
     });
   }
 }

@@ -31,15 +31,19 @@ async function parseUpload(
   const { bytes, fields } = await readUpload(request, importOptionsSchema);
   const { columnMapping: columnMappingJson, ...options } = fields;
   const columnMapping = parseColumnMapping(columnMappingJson);
-  const table = await scope.dependencies.workerPool.runTask(importer.parseFileTask, {
-    bytes,
-    columnMapping,
-    savedMappings: await runAgencyTransaction(scope, (context) =>
-      loadColumnMappings(context, importer.kind),
-    ),
-    timezone: scope.agency.timezone,
-    canWriteAmounts: isPermitted(scope, 'revenue.read'),
-  });
+  const table = await scope.dependencies.workerPool.runTask(
+    scope.agency.id,
+    importer.parseFileTask,
+    {
+      bytes,
+      columnMapping,
+      savedMappings: await runAgencyTransaction(scope, (context) =>
+        loadColumnMappings(context, importer.kind),
+      ),
+      timezone: scope.agency.timezone,
+      canWriteAmounts: isPermitted(scope, 'revenue.read'),
+    },
+  );
   return { table, columnMapping, options };
 }
 

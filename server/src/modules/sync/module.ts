@@ -11,7 +11,7 @@ import {
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import {
   handleRoute,
-  handleRouteWithoutTransaction,
+  handleBulkRoute,
   type RouteHandler,
 } from '../../infrastructure/http/route-handlers';
 import type { ServerModule } from '../../infrastructure/server-module';
@@ -27,10 +27,10 @@ import { syncRecords } from './sync-records';
 function createImporterHandlers(importer: Importer<unknown>): RouteHandler[] {
   const { kind, syncRecordSchema } = importer;
   const handlers = [
-    handleRouteWithoutTransaction(createImportPreviewRoute(kind), (scope, { request }) =>
+    handleBulkRoute(createImportPreviewRoute(kind), (scope, { request }) =>
       previewFile(scope, importer, request),
     ),
-    handleRouteWithoutTransaction(createImportRoute(kind), (scope, { request }) =>
+    handleBulkRoute(createImportRoute(kind), (scope, { request }) =>
       importFile(scope, importer, request),
     ),
   ];

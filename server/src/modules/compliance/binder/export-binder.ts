@@ -36,5 +36,8 @@ export async function exportSurveyBinder(scope: UserScope, range: DateRange): Pr
     return loadBinderData(context, range);
   });
   const exhibits = await loadExhibits(scope, data.obligations);
-  return scope.dependencies.workerPool.runTask(renderBinderTask, { data, exhibits });
+  return scope.dependencies.workerPool.runTask(scope.agency.id, renderBinderTask, {
+    data,
+    exhibits,
+  });
 }

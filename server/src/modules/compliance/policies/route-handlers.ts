@@ -29,13 +29,13 @@ import { exportPolicy, sendPolicy } from './sharing';
 const MAX_INLINE_HTML_LENGTH = 50_000;
 
 async function sanitizeBody(
-  { dependencies }: UserScope,
+  { dependencies, agency }: UserScope,
   { title, html }: PolicyBody,
 ): Promise<PolicyText> {
   const content =
     html.length <= MAX_INLINE_HTML_LENGTH
       ? await sanitizePolicyTask.run(html)
-      : await dependencies.workerPool.runTask(sanitizePolicyTask, html);
+      : await dependencies.workerPool.runTask(agency.id, sanitizePolicyTask, html);
   return { title, ...content };
 }
 

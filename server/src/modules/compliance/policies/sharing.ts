@@ -28,7 +28,7 @@ export async function exportPolicy(
   id: string,
 ): Promise<{ policy: PrintedPolicy; bytes: Uint8Array }> {
   const policy = await runAgencyTransaction(scope, (context) => recordPolicyExport(context, id));
-  const bytes = await scope.dependencies.workerPool.runTask(renderPolicyTask, {
+  const bytes = await scope.dependencies.workerPool.runTask(scope.agency.id, renderPolicyTask, {
     agencyName: scope.agency.name,
     policy,
   });

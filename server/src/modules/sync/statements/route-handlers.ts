@@ -10,10 +10,7 @@ import { statementRoutes } from '@hearthline/contracts/finance/routes';
 import type { FastifyRequest } from 'fastify';
 import type { UserScope } from '../../../infrastructure/context';
 import { runAgencyTransaction } from '../../../infrastructure/database/transactions';
-import {
-  handleRouteWithoutTransaction,
-  type RouteHandler,
-} from '../../../infrastructure/http/route-handlers';
+import { handleBulkRoute, type RouteHandler } from '../../../infrastructure/http/route-handlers';
 import { readUpload } from '../../../infrastructure/http/uploads';
 import { recordAuditEvent } from '../../audit/service';
 import { planStatementImport } from '../../finance/import/plan-statement-import';
@@ -32,11 +29,15 @@ async function readStatementUpload(
   request: FastifyRequest,
 ): Promise<StatementUpload> {
   const { bytes, fields: options } = await readUpload(request, statementOptionsSchema);
-  const statement = await scope.dependencies.workerPool.runTask(readStatementTask, {
-    bytes,
-    kind,
-    timezone: scope.agency.timezone,
-  });
+  const statement = await scope.dependencies.workerPool.runTask(
+    scope.agency.id,
+    readStatementTask,
+    {
+      bytes,
+      kind,
+      timezone: scope.agency.timezone,
+    },
+  );
   return { statement, options };
 }
 
@@ -78,10 +79,10 @@ async function importStatement(
 }
 
 export const statementRouteHandlers: RouteHandler[] = STATEMENT_KINDS.flatMap((kind) => [
-  handleRouteWithoutTransaction(statementRoutes[kind].previewFile, (scope, { request }) =>
+  handleBulkRoute(statementRoutes[kind].previewFile, (scope, { request }) =>
     previewStatement(scope, kind, request),
   ),
-  handleRouteWithoutTransaction(statementRoutes[kind].importFile, (scope, { request }) =>
+  handleBulkRoute(statementRoutes[kind].importFile, (scope, { request }) =>
     importStatement(scope, kind, request),
   ),
 ]);
