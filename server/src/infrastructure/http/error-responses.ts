@@ -1,5 +1,5 @@
 import { FILE_TOO_LARGE_MESSAGE } from '@hearthline/contracts/fields';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import pg from 'pg';
 import { ConflictError, NotFoundError, RequestError, ValidationError } from '../errors';
@@ -52,14 +52,24 @@ export function toRequestError(error: unknown): RequestError {
   );
 }
 
+function createBodyTooLargeError({ routeOptions }: FastifyRequest): RequestError {
+  const maxMegabytes = routeOptions.bodyLimit / (1024 * 1024);
+  return new RequestError(413, 'body_too_large', `Request too large (max ${maxMegabytes} MB)`);
+}
+
 export function sendErrorResponse(
   error: unknown,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message, field } = toRequestError(error);
+  const { statusCode, code, message, field } =
+    error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE
+      ? createBodyTooLargeError(request)
+      : toRequestError(error);
   if (statusCode >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   if (error instanceof TooManyRequestsError) reply.header('retry-after', error.retryAfterSeconds);
+  // Fastify would close the connection, and a client that is still sending would miss the refusal.
+  if (code === 'body_too_large') reply.removeHeader('connection');
   void reply.code(statusCode).type('application/json').send({ code, message, field });
 }

@@ -7,7 +7,7 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { ValidationError } from '../errors';
 import type { SourceRow } from '../imports/rows';
-import { prepareWorkbook } from './workbook-archive';
+import { MAX_CELL_COUNT, prepareWorkbook } from './workbook-archive';
 
 /** Leaves room for a title, a header and blank rows beside the most data rows allowed. */
 const MAX_LINE_COUNT = 2 * MAX_IMPORT_ROW_COUNT + 100;
@@ -52,6 +52,18 @@ function chooseDelimiter(text: string): string {
   return candidates.toSorted((a, b) => getCellCount(b) - getCellCount(a))[0]?.delimiter ?? ',';
 }
 
+/** Counts every candidate delimiter, because each is tried before one is chosen. */
+function checkCellCount(text: string): void {
+  if (text.length <= MAX_CELL_COUNT) return;
+  let delimiterCount = 0;
+  for (const character of text) if (DELIMITERS.includes(character)) delimiterCount += 1;
+  if (delimiterCount > MAX_CELL_COUNT) {
+    throw new ValidationError(
+      `This file has more than ${formatNumber(MAX_CELL_COUNT)} cells. Delete its empty columns, or split it.`,
+    );
+  }
+}
+
 function readDelimitedText(bytes: Uint8Array): Sheet {
   const { encoding } = detect(bytes, {
     detectEncodings: ['utf-8', 'utf-16', 'windows-1252'],
@@ -62,6 +74,7 @@ function readDelimitedText(bytes: Uint8Array): Sheet {
     throw new ValidationError(
       'This file isn’t readable text. Save it as CSV (UTF-8) or Excel (.xlsx).',
     );
+  checkCellCount(text);
 
   const { data, errors, meta } = Papa.parse<string[]>(text, {
     delimiter: chooseDelimiter(text),

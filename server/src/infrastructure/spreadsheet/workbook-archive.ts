@@ -4,11 +4,12 @@ import { ValidationError } from '../errors';
 import { resolveConstantFormulas } from './constant-formulas';
 
 const MAX_UNPACKED_MEGABYTES = 80;
-const MAX_CELL_COUNT = 10_000_000;
+export const MAX_CELL_COUNT = 10_000_000;
 /** A row without cells takes about as much memory as this many cells. */
 const MIN_CELLS_PER_ROW = 4;
 
 const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
+const WORKSHEET_END_PATTERN = /<\/(?:\w+:)?worksheet\s*>/;
 const ROW_TAG_PATTERN = /<(?:\w+:)?row\s(?:[^<>]*\s)?r=["'](\d+)/g;
 /** A self-closing cell has a style but no value. */
 const FILLED_CELL_TAG_PATTERN =
@@ -55,6 +56,7 @@ export function prepareWorkbook(bytes: Uint8Array): Uint8Array {
   for (const [path, contents] of Object.entries(entries)) {
     if (!WORKSHEET_PATH_PATTERN.test(path)) continue;
     const xml = strFromU8(contents);
+    if (!WORKSHEET_END_PATTERN.test(xml)) throw new Error(`Worksheet ${path} is truncated`);
     cellCount += countAllocatedCells(xml);
     if (cellCount > MAX_CELL_COUNT) {
       throw new ValidationError(
