@@ -1,26 +1,37 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DateTimePicker } from './DateTimePicker';
 
 let mockPickerProps;
-jest.mock('@react-native-community/datetimepicker', () => (props) => {
-  mockPickerProps = props;
-  return null;
+jest.mock('@react-native-community/datetimepicker', () => {
+  function showPicker(props) {
+    mockPickerProps = props;
+    return null;
+  }
+  return {
+    __esModule: true,
+    default: showPicker,
+    DateTimePickerAndroid: { open: jest.fn(showPicker), dismiss: jest.fn() },
+  };
 });
 
-function renderDatePicker(value) {
-  const onSelect = jest.fn();
-  render(
+function createDatePicker(value, onSelect) {
+  return (
     <DateTimePicker
       mode="date"
       title="Due date"
       value={value}
       onSelect={onSelect}
       onDismiss={jest.fn()}
-    />,
-    { wrapper: PaperProvider },
+    />
   );
+}
+
+function renderDatePicker(value) {
+  const onSelect = jest.fn();
+  render(createDatePicker(value, onSelect), { wrapper: PaperProvider });
   return onSelect;
 }
 
@@ -37,4 +48,13 @@ test('the picker opens on the given day', () => {
   renderDatePicker('2027-02-21');
 
   expect(mockPickerProps.value.toDateString()).toBe('Sun Feb 21 2027');
+});
+
+test("a re-render does not reopen Android's dialog", () => {
+  DateTimePickerAndroid.open.mockClear();
+  renderDatePicker('2027-02-21');
+
+  screen.rerender(createDatePicker('2027-02-21', jest.fn()));
+
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

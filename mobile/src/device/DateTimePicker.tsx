@@ -1,6 +1,9 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { lightFormat, parseISO } from 'date-fns';
-import { useState, type ReactNode } from 'react';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ActionButton } from '../components/shared/ActionButton';
 import { BottomSheet } from '../components/shared/BottomSheet';
@@ -16,7 +19,37 @@ export interface DateTimePickerProps {
   onDismiss(): void;
 }
 
-export function DateTimePicker({
+type PickerMode = DateTimePickerProps['mode'];
+
+/** The native picker works in the phone's zone. No clock changes at noon, or on 2000-01-03. */
+function parsePickerValue(mode: PickerMode, value: string): Date {
+  return parseISO(mode === 'date' ? `${value}T12:00` : `2000-01-03T${value}`);
+}
+
+function formatPickerValue(mode: PickerMode, date: Date): string {
+  return lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+}
+
+/** Opens the dialog once. The library's component resets the user's choice when it re-renders. */
+function AndroidPickerDialog({ mode, value, onSelect, onDismiss }: DateTimePickerProps): ReactNode {
+  const reportDate = useEffectEvent((date: Date) => onSelect(formatPickerValue(mode, date)));
+  const reportDismissal = useEffectEvent(onDismiss);
+  const [initialValue] = useState(value);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: parsePickerValue(mode, initialValue),
+      onValueChange: (_event, date) => reportDate(date),
+      onDismiss: () => reportDismissal(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, initialValue]);
+
+  return null;
+}
+
+function IosPickerSheet({
   mode,
   title,
   value,
@@ -24,28 +57,14 @@ export function DateTimePicker({
   onDismiss,
 }: DateTimePickerProps): ReactNode {
   const palette = usePalette();
-  // The native picker works in the phone's zone. No clock changes at noon, or on this date.
-  const [date, setDate] = useState(() =>
-    parseISO(mode === 'date' ? `${value}T12:00` : `2000-01-03T${value}`),
-  );
-  const selectDate = (selected: Date): void =>
-    onSelect(lightFormat(selected, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
-
-  if (Platform.OS === 'android') {
-    return (
-      <NativeDateTimePicker
-        mode={mode}
-        value={date}
-        onValueChange={(_event, selected) => selectDate(selected)}
-        onDismiss={onDismiss}
-      />
-    );
-  }
+  const [date, setDate] = useState(() => parsePickerValue(mode, value));
   return (
     <BottomSheet
       title={title}
       onDismiss={onDismiss}
-      actions={<ActionButton label="Done" onPress={() => selectDate(date)} />}
+      actions={
+        <ActionButton label="Done" onPress={() => onSelect(formatPickerValue(mode, date))} />
+      }
     >
       <Column align="center">
         <NativeDateTimePicker
@@ -59,3 +78,5 @@ export function DateTimePicker({
     </BottomSheet>
   );
 }
+
+export const DateTimePicker = Platform.OS === 'android' ? AndroidPickerDialog : IosPickerSheet;

@@ -1,12 +1,13 @@
 import type { StoredFile } from '@hearthline/contracts/files/schemas';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../design-system/AppText';
 import { Row } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { spacing } from '../../design-system/tokens';
+import { ModalPortal } from '../shared/ModalPortal';
 import { RoundButton } from '../shared/RoundButton';
 import { StoredImage } from './StoredImage';
 import { ZoomView } from './ZoomView';
@@ -23,13 +24,14 @@ export function ImageViewer({ file, onDismiss }: ImageViewerProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <ModalPortal>
       <Modal
         visible
         onDismiss={onDismiss}
         style={{ marginTop: 0, marginBottom: 0 }}
         contentContainerStyle={{
-          flex: 1,
+          // On iOS, Paper stretches its inner view for `height` but not for `flex`.
+          height: '100%',
           backgroundColor: palette.page,
           paddingTop: insets.top,
           paddingBottom: insets.bottom,
@@ -45,6 +47,6 @@ export function ImageViewer({ file, onDismiss }: ImageViewerProps): ReactNode {
           <StoredImage file={file} contentFit="contain" hasRetryButton />
         </ZoomView>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }

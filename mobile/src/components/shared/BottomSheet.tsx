@@ -1,13 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../design-system/AppText';
 import { Column, Gutter, Row } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { radii, spacing } from '../../design-system/tokens';
+import { ModalPortal } from './ModalPortal';
 import { RoundButton } from './RoundButton';
 
 const SLIDE_IN_STYLE = {
@@ -39,7 +40,7 @@ export function BottomSheet({
   const paddingBottom = Math.max(insets.bottom, keyboardHeight + spacing.lg);
 
   return (
-    <Portal>
+    <ModalPortal>
       <Modal
         visible
         onDismiss={onDismiss}
@@ -79,13 +80,14 @@ export function BottomSheet({
           {actions ? <Gutter gap="sm">{actions}</Gutter> : null}
         </Animated.View>
       </Modal>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { flexShrink: 1, shadowOpacity: 0 },
+  // On iOS, Paper splits this style over two nested views, and only the outer one gets flexShrink.
+  container: { flexShrink: 1, maxHeight: '100%', shadowOpacity: 0 },
   sheet: {
     flexShrink: 1,
     gap: spacing.lg,

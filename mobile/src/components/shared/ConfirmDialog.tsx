@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { AppText } from '../../design-system/AppText';
 import { Column } from '../../design-system/layout';
-import { radii } from '../../design-system/tokens';
+import { COMPACT_MAX_FONT_SCALE, radii } from '../../design-system/tokens';
 import { ActionButton } from './ActionButton';
 import { ButtonRow } from './ButtonRow';
+import { ModalPortal } from './ModalPortal';
 
 export interface ConfirmRequest {
   title: string;
@@ -21,13 +23,20 @@ interface ConfirmDialogProps {
 
 /** Screens open it with `useFeedback().confirmAction`. */
 export function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps): ReactNode {
+  // With large text the message scrolls, so that the buttons stay on the screen.
+  const maxMessageHeight = useWindowDimensions().height / 3;
   return (
-    <Portal>
+    <ModalPortal>
       <Dialog visible onDismiss={() => onAnswer(false)} style={{ borderRadius: radii.sheet }}>
-        <Dialog.Title>{request.title}</Dialog.Title>
+        <Dialog.Title maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>{request.title}</Dialog.Title>
         <Dialog.Content>
           <Column gap="xl">
-            <AppText color="secondary">{request.message}</AppText>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={{ flexGrow: 0, maxHeight: maxMessageHeight }}
+            >
+              <AppText color="secondary">{request.message}</AppText>
+            </ScrollView>
             <ButtonRow>
               <ActionButton
                 label={request.cancelLabel ?? 'Cancel'}
@@ -43,6 +52,6 @@ export function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps): ReactN
           </Column>
         </Dialog.Content>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 }

@@ -125,7 +125,8 @@ export function HeatGrid({
             grow
             accessible
             collapsable={false}
-            role="slider"
+            // iOS maps role="slider" to no trait, so VoiceOver could not adjust it.
+            accessibilityRole="adjustable"
             aria-label="Hours by weekday and hour"
             aria-valuetext={selectionText}
             accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
