@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, getInstantDate, getMinuteOfDay } from './calendar';
 
 // Instants are formatted in their own offset, which is the agency's, never in the runtime's zone.

@@ -1,4 +1,7 @@
-import { addMonths, getDaysInMonth, parseISO, setDate } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
 import { toCalendarDate } from '../calendar';
 import { formatCount } from '../format';
 import type { Obligation } from './obligation-schemas';

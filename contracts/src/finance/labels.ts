@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { formatCents, formatDate, formatNumber } from '../format';
 import { addMonths, getDateMonth, type MonthRange } from './months';
 import type { CategoryKind } from './pnl-schemas';
