@@ -1,6 +1,7 @@
+import { publishChange } from '@hearthline/server/infrastructure/realtime/changes';
 import { getZonedInstant } from '@hearthline/server/infrastructure/time-zones';
 import { addMinutes } from 'date-fns';
-import { getAgencyToday, insertRow } from './agencies';
+import { getAgencyToday, insertRow, runInAgency, updateRow } from './agencies';
 import { createClient, createEmployee } from './directory';
 
 /** Stores the facts that give `status`. Runs no exception detection. */
@@ -36,6 +37,19 @@ export async function createShift(
     billRateCents: 13_600,
     ...overrides,
   }));
+}
+
+/** Inserts `copyCount` more shifts with the people and times of `shift`. */
+export async function copyShift(agency, shift, copyCount) {
+  const { clientId, employeeId, startDate, startAt, endAt, billRateCents } = shift;
+  const values = { clientId, employeeId, startDate, startAt, endAt, billRateCents };
+  await insertRow(agency, 'shifts', () => Array(copyCount).fill(values));
+}
+
+/** Also sends the change event to the agency's phones. */
+export async function updateAndPublishShift(agency, shift, values) {
+  await updateRow('shifts', shift.id, values);
+  await runInAgency(agency, (context) => publishChange(context, 'shifts'));
 }
 
 export function createShiftException(agency, shift, overrides = {}) {

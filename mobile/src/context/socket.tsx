@@ -2,7 +2,8 @@ import { RESOURCE_CHANGED_EVENT, type ResourceChange } from '@hearthline/contrac
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { io, type Socket } from 'socket.io-client';
-import { invalidateResources, refreshQueries } from '../services/query-client';
+import { getResourceFilters, refetchAfterEvent } from '../services/query-client';
+import { QUERY_GATE_TIMEOUT_MS, type QueryGate } from '../services/query-gate';
 import { useEnvironment } from './environment';
 import { useSession } from './session';
 import { useRequiredContext } from './use-required-context';
@@ -18,8 +19,9 @@ export function useSocket(): Socket {
 /** Keeps one socket open for the session, and refetches what the server reports as changed. */
 export function SocketProvider({
   token,
+  queryGate,
   children,
-}: PropsWithChildren<{ token: string | null }>): ReactNode {
+}: PropsWithChildren<{ token: string | null; queryGate: QueryGate }>): ReactNode {
   const { apiUrl } = useEnvironment();
   const { expireSession } = useSession();
   const queryClient = useQueryClient();
@@ -35,17 +37,27 @@ export function SocketProvider({
   );
 
   useEffect(() => {
+    // A session that was opened offline gets its token from its first request.
+    const timer = setTimeout(queryGate.open, token ? QUERY_GATE_TIMEOUT_MS : 0);
+    return () => clearTimeout(timer);
+  }, [queryGate, token]);
+
+  useEffect(() => {
     if (!token) return undefined;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    // Changes made while the socket was closed were not reported.
-    const handleConnect = (): void => void refreshQueries(queryClient);
+    const handleConnect = (): void => {
+      // Changes made while the socket was closed were not reported.
+      if (queryGate.isOpen()) refetchAfterEvent(queryClient);
+      else queryGate.open();
+    };
     const handleChange = ({ resource }: ResourceChange): void =>
-      void invalidateResources(queryClient, [resource]);
+      refetchAfterEvent(queryClient, getResourceFilters([resource]));
     const handleDisconnect = (reason: Socket.DisconnectReason): void => {
       if (reason === 'io server disconnect') expireSession();
     };
     // Socket.IO retries by itself after a transport error, but not after the server's refusal.
     const handleConnectError = (error: Error): void => {
+      queryGate.open();
       if (error.message === 'unauthenticated') expireSession();
       else if (!socket.active)
         retryTimer = setTimeout(() => socket.connect(), REFUSED_RETRY_DELAY_MS);
@@ -60,7 +72,7 @@ export function SocketProvider({
       socket.off('disconnect', handleDisconnect).off('connect_error', handleConnectError);
       socket.disconnect();
     };
-  }, [socket, token, queryClient, expireSession]);
+  }, [socket, token, queryClient, queryGate, expireSession]);
 
   return <SocketContext value={socket}>{children}</SocketContext>;
 }

@@ -31,9 +31,13 @@ export function useHeartbeat(): void {
       probeServer,
       onReconnect: () => void refreshQueries(queryClient),
     });
-    socket.on('disconnect', probeServer);
+    const handleDisconnect = (): void => {
+      // `active` is false when either side closed the socket on purpose.
+      if (socket.active) probeServer();
+    };
+    socket.on('disconnect', handleDisconnect);
     return () => {
-      socket.off('disconnect', probeServer);
+      socket.off('disconnect', handleDisconnect);
       stopMonitoring();
     };
   }, [queryClient, socket]);

@@ -4,11 +4,13 @@ import {
   QueryClient,
   type Query,
   type QueryCacheNotifyEvent,
+  type QueryFilters,
   type QueryKey,
   type QueryPersister,
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { ApiError } from './api-client';
+import type { QueryGate } from './query-gate';
 import type { QueryStore } from './query-store';
 
 declare module '@tanstack/react-query' {
@@ -69,9 +71,13 @@ function reportStoreError(error: unknown): void {
 }
 
 /** A query's first fetch shows its stored response, which stays if the request then fails. */
-export function createPersistedQueryClient(queryStore: QueryStore): QueryClient {
+export function createPersistedQueryClient(
+  queryStore: QueryStore,
+  queryGate: QueryGate,
+): QueryClient {
   const queryClient = createQueryClient(async (fetchData, context, query) => {
     await restoreQuery(queryStore, query).catch(reportStoreError);
+    await queryGate.waitUntilOpen();
     return fetchData(context);
   });
   queryClient
@@ -85,13 +91,20 @@ function getRefetchType(): 'active' | 'none' {
   return AppState.currentState === 'background' ? 'none' : 'active';
 }
 
+/** Matches the queries that read one of `resources`. */
+export function getResourceFilters(resources: readonly Resource[]): QueryFilters {
+  return {
+    predicate: (query) => resources.some((resource) => query.meta?.resources.includes(resource)),
+  };
+}
+
 /** Refetches the visible queries that read one of `resources`, and marks the others stale. */
 export function invalidateResources(
   queryClient: QueryClient,
   resources: readonly Resource[],
 ): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: (query) => resources.some((resource) => query.meta?.resources.includes(resource)),
+    ...getResourceFilters(resources),
     refetchType: getRefetchType(),
   });
 }
@@ -102,4 +115,19 @@ export function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): P
     { queryKey, refetchType: getRefetchType() },
     { cancelRefetch: false },
   );
+}
+
+/**
+ * Refetches each matching query once its request in flight has settled, since the server may have
+ * answered that request before the event. A burst of events shares one refetch.
+ */
+export function refetchAfterEvent(queryClient: QueryClient, filters?: QueryFilters): void {
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    void Promise.allSettled([query.promise]).then(() =>
+      queryClient.invalidateQueries(
+        { predicate: (candidate) => candidate === query, refetchType: getRefetchType() },
+        { cancelRefetch: false },
+      ),
+    );
+  }
 }

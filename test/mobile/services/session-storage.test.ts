@@ -28,7 +28,8 @@ async function signInWithQuickSignIn() {
 
 /** Returns the data that a screen would show after a fetch that ends as `queryFn` does. */
 async function fetchQuery(manager, key, queryFn = () => Promise.reject(new ConnectionError())) {
-  const { queryClient } = manager.getState().session;
+  const { queryClient, queryGate } = manager.getState().session;
+  queryGate.open();
   await queryClient.prefetchQuery({
     queryKey: [key],
     queryFn,

@@ -11,6 +11,7 @@ import { useDeviceRegistration } from '../../hooks/device-registration';
 import { useHeartbeat } from '../../hooks/heartbeat';
 import { useNotificationTaps } from '../../hooks/push';
 import { PushPermissionSheet } from '../../screens/notifications/PushPermissionSheet';
+import { AccessibilityLayer } from '../shared/ModalPortal';
 import { PrivacyCover } from './PrivacyCover';
 
 function SessionScreens(): ReactNode {
@@ -20,7 +21,9 @@ function SessionScreens(): ReactNode {
   // Sheets render at the nearest host, so this one gives them the session's contexts.
   return (
     <Portal.Host>
-      <Stack screenOptions={{ headerShown: false }} />
+      <AccessibilityLayer>
+        <Stack screenOptions={{ headerShown: false }} />
+      </AccessibilityLayer>
       <PushPermissionSheet />
     </Portal.Host>
   );
@@ -35,7 +38,7 @@ export function SignedInLayout(): ReactNode {
         <UserStoreContext value={session.userStore}>
           {/* A dialog or snackbar can name a client, so it must close with the session. */}
           <FeedbackProvider>
-            <SocketProvider token={profile.token}>
+            <SocketProvider token={profile.token} queryGate={session.queryGate}>
               <MessagingProvider>
                 <SessionScreens />
               </MessagingProvider>

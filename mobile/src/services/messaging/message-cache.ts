@@ -8,13 +8,9 @@ import {
 import { messagingRoutes } from '@hearthline/contracts/messaging/routes';
 import type { ConversationDetail, Message } from '@hearthline/contracts/messaging/schemas';
 import type { RouteDefinition } from '@hearthline/contracts/routes';
-import {
-  focusManager,
-  type QueryClient,
-  type QueryKey,
-  type QueryObserverOptions,
-} from '@tanstack/react-query';
+import type { QueryClient, QueryKey, QueryObserverOptions } from '@tanstack/react-query';
 import type { Socket } from 'socket.io-client';
+import { refetchAfterEvent } from '../query-client';
 import { findGap, mergeMessages, syncThread, type FetchMessages } from './thread-sync';
 
 const { listConversations, getConversationCounts, getConversation, listMessages, getReceipts } =
@@ -25,18 +21,9 @@ function getQueryKey(route: RouteDefinition, id: string): QueryKey {
   return [route.path, { params: { id } }];
 }
 
-/** Waits for requests in flight first: they may have been answered before the event. */
-async function refetchAfterEvent(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  const queries = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
-  await Promise.allSettled(queries.map(({ promise }) => promise));
-  // In the background a query is only marked stale, since a request would extend the session.
-  const refetchType = focusManager.isFocused() ? 'active' : 'none';
-  await queryClient.invalidateQueries({ queryKey, refetchType }, { cancelRefetch: false });
-}
-
 function refetchUnreadCounts(queryClient: QueryClient): void {
   for (const { path } of [listConversations, getConversationCounts, homeRoutes.getHome]) {
-    void refetchAfterEvent(queryClient, [path]);
+    refetchAfterEvent(queryClient, { queryKey: [path] });
   }
 }
 
@@ -67,14 +54,16 @@ export function addToThread(
   if (!state) return;
   const thread = mergeMessages(state.data ?? [], messages);
   queryClient.setQueryData(queryKey, thread);
-  if (!state.data || findGap(thread)) void refetchAfterEvent(queryClient, queryKey);
+  if (!state.data || findGap(thread)) refetchAfterEvent(queryClient, { queryKey });
 }
 
 function applyNewMessage(queryClient: QueryClient, message: Message): void {
   addToThread(queryClient, message.conversationId, [message]);
   refetchUnreadCounts(queryClient);
   if (message.stat)
-    void refetchAfterEvent(queryClient, getQueryKey(getConversation, message.conversationId));
+    refetchAfterEvent(queryClient, {
+      queryKey: getQueryKey(getConversation, message.conversationId),
+    });
 }
 
 function updateReadPosition(
@@ -104,10 +93,10 @@ function applyReadReceipt(
   if (state?.data && state.fetchStatus === 'idle' && !state.isInvalidated && !hasUnpinned) {
     queryClient.setQueryData(queryKey, updateReadPosition(state.data, receipt));
   } else {
-    void refetchAfterEvent(queryClient, queryKey);
+    refetchAfterEvent(queryClient, { queryKey });
   }
   if (receipt.statMessageId)
-    void refetchAfterEvent(queryClient, getQueryKey(getReceipts, receipt.statMessageId));
+    refetchAfterEvent(queryClient, { queryKey: getQueryKey(getReceipts, receipt.statMessageId) });
   if (isOwnReceipt) refetchUnreadCounts(queryClient);
 }
 
@@ -122,12 +111,6 @@ export function subscribeToChatEvents(
     [MESSAGE_READ_EVENT]: (receipt: ReadReceipt) =>
       applyReadReceipt(queryClient, receipt, currentUserId),
     [CONVERSATION_NEW_EVENT]: () => refetchUnreadCounts(queryClient),
-    // A message sent after a fetch began and before the socket connected is in neither.
-    connect(): void {
-      for (const { path } of [listConversations, getConversation, listMessages]) {
-        void refetchAfterEvent(queryClient, [path]);
-      }
-    },
   });
   for (const [eventName, listener] of listeners) socket.on(eventName, listener);
   return () => {

@@ -6,6 +6,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Adapters } from '../../device/device-adapters';
 import { ApiError, ConnectionError, createApiClient, type ApiClient } from '../api-client';
 import { createPersistedQueryClient, refreshQueries } from '../query-client';
+import { createQueryGate, type QueryGate } from '../query-gate';
 import type { UserStore } from '../user-store';
 import { hasTimedOut, isOfflineReadingAllowed } from './activity';
 import { createLocalUser, deleteLocalUser, type LocalUser, type Profile } from './local-user';
@@ -14,6 +15,7 @@ import { sendPendingSignOuts } from './pending-sign-outs';
 export interface OpenSession {
   apiClient: ApiClient;
   queryClient: QueryClient;
+  queryGate: QueryGate;
   userStore: UserStore;
   /** For a session that the server has refused. */
   expireSession(): void;
@@ -155,10 +157,12 @@ export class SessionManager {
       // A late refusal of an earlier session must not end the current one.
       if (this.state.session === session) this.endSession('expired');
     };
+    const queryGate = createQueryGate();
     const session: OpenSession = {
       expireSession,
+      queryGate,
       userStore: localUser.userStore,
-      queryClient: createPersistedQueryClient(localUser.queryStore),
+      queryClient: createPersistedQueryClient(localUser.queryStore, queryGate),
       apiClient: createApiClient({ apiUrl: this.apiUrl, getToken, onSessionEnded: expireSession }),
     };
     this.publishState({ session, endReason: null });

@@ -25,7 +25,6 @@ export async function registerDevice(
     .where('tokenHash', '=', values.tokenHash)
     .returning('id')
     .executeTakeFirst();
-  await publishChange(context, 'account', [user.id]);
   if (knownDevice) {
     await database
       .updateTable('sessions')
@@ -42,6 +41,8 @@ export async function registerDevice(
     .onConflict((conflict) => conflict.columns(['agencyId', 'id']).doUpdateSet(values))
     .execute();
   await recordAuditEvent(context, { action: 'create', entity: 'device', entityId: id });
+  // Only for a new device: a known one registers at every app start, and the event refetches Home.
+  await publishChange(context, 'account', [user.id]);
   return id;
 }
 
