@@ -6,12 +6,17 @@ import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
 import { accountRoutes } from '@hearthline/contracts/auth/account-routes';
 import type { Session } from '@hearthline/contracts/auth/schemas';
-import { chromium, type Browser, type Page } from 'playwright-core';
+import { chromium, type Page } from 'playwright-core';
 import sirv from 'sirv';
 import which from 'which';
 import { PREVIEW_OUTPUT_DIRECTORY } from './preview-build';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const ACTION_TIMEOUT_MS = 30_000;
 
 const FONT_PATH = createRequire(import.meta.url).resolve(
@@ -19,7 +24,6 @@ const FONT_PATH = createRequire(import.meta.url).resolve(
 );
 
 export interface PreviewBrowser {
-  browser: Browser;
   /** A blank page with storage of its own, like another phone. `page.goto('/')` opens the app. */
   createPage(session?: Session): Promise<Page>;
   close(): Promise<void>;
@@ -79,7 +83,6 @@ export async function launchPreviewBrowser(apiUrl: string): Promise<PreviewBrows
   const origin = `http://127.0.0.1:${(staticServer.address() as AddressInfo).port}`;
 
   return {
-    browser,
     async createPage(session): Promise<Page> {
       const localStorage = [{ name: 'apiUrl', value: apiUrl }];
       if (session) localStorage.push(...(await prepareSessionStorage(apiUrl, session)));
