@@ -1,5 +1,5 @@
 import { DEFAULT_VITAL_THRESHOLDS } from '@hearthline/contracts/clinical/vitals';
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { evaluateNoteFiles } from '../../../../../dev/note-evaluation';
 import { detectRisks } from './detect-risks';
 
@@ -11,6 +11,12 @@ test.each([
   ['negated', 'Denies chest pain, SOB or falls'],
   ['negated after the concept', 'Falls since last visit? No\nChest pain: denies'],
   ['negated across a wrapped line', 'Denies\nchest pain'],
+  ['negated as a complaint', 'No c/o chest pain'],
+  ['negated in a list', 'He has not had any falls, chest pain, or trouble breathing'],
+  ['teaching named after its content', 'He gave chest pain and SOB as reasons to call'],
+  ['about the author', 'I slipped on the ice outside'],
+  ['about a relative named in the previous sentence', 'His wife is unwell. She fell on Sunday.'],
+  ['a cue without a confirmation', 'He lost his balance'],
   ['historical', 'He fell in 2019'],
   ['hypothetical', 'Call 911 if short of breath'],
   ['teaching', 'Taught to report temp 101 or BP 180/100'],
@@ -31,6 +37,9 @@ test.each([
   ['that another person reports', 'Daughter says he fell', 'fall'],
   ['that names the client as its object', 'Son drove Harold to the ER', 'hospitalization'],
   ['whose wording contains a negation', 'He doesnt want to live anymore', 'suicidal_ideation'],
+  ['that the client states in a quotation', '"It was dark. I fell."', 'fall'],
+  ['from a cue and its confirmation', 'He lost his balance. He hit his head.', 'fall'],
+  ['stated as a condition', 'If it gets worse he would shoot himself', 'suicidal_ideation'],
   ['with typos', 'INCISON RED AND SWOLEN', 'wound_infection'],
   ['with another person as its subject', 'His nephew slapped him', 'abuse_neglect'],
 ])('finds a risk %s', (_situation, text, kind) => {
@@ -49,6 +58,11 @@ test.each([
   ['T-100.4', 'T-100.3'],
   ['38.0°C', '37.9°C'],
   ['temp 95', 'temp 95.1'],
+  ['pulse one twenty', 'pulse one nineteen'],
+  ['temp one hundred point four', 'temp one hundred point three'],
+  ['128/70, HR 80, 100.4', '128/70, HR 80, 100.3'],
+  ['O2 2L 90%', 'O2 2L 91%'],
+  ['BG 69 mg/dL', 'BG 70 mg/dL'],
   ['FSBS 69', 'FSBS 70'],
   ['sugar was 301', 'sugar was 300'],
 ])('treats "%s" as abnormal and "%s" as normal', (abnormalText, normalText) => {
@@ -87,3 +101,28 @@ test.each(['development-1', 'development-2'])(
     expect(checks.filter(({ isCorrect }) => !isCorrect)).toEqual([]);
   },
 );
+
+describe('on the larger development files', () => {
+  let checks;
+
+  beforeAll(async () => {
+    checks = await evaluateNoteFiles(
+      ['development-3', 'development-4'].map(
+        (name) => new URL(`../../../../../test/clinical-notes/${name}.jsonl`, import.meta.url),
+      ),
+    );
+  });
+
+  test.each([
+    ['score side', 0.99],
+    ['alert recall', 0.97],
+    ['alert precision', 0.97],
+    ['RxNorm code', 1],
+    ['name removal', 1],
+  ])('%s is at least %d', (measure, minAccuracy) => {
+    const measureChecks = checks.filter((check) => check.measure === measure);
+    const correctCount = measureChecks.filter(({ isCorrect }) => isCorrect).length;
+
+    expect(correctCount / measureChecks.length).toBeGreaterThanOrEqual(minAccuracy);
+  });
+});

@@ -3,17 +3,13 @@ import type { VitalThresholds } from '@hearthline/contracts/clinical/vitals';
 import { createNameMatcher } from '../text/client-name';
 import { analyzeText, createMentionFinder, type MentionFinder } from '../text/context';
 import { getTokenSpan } from '../text/tokens';
-import {
-  CHEST_PAIN,
-  FALL,
-  HOSPITALIZATION,
-  RESPIRATORY_DISTRESS,
-} from '../vocabulary/acute-events';
-import {
-  ABUSE_NEGLECT,
-  MENTAL_STATUS_CHANGE,
-  SUICIDAL_IDEATION,
-} from '../vocabulary/mental-health';
+import { ABUSE_NEGLECT } from '../vocabulary/abuse-neglect';
+import { CHEST_PAIN } from '../vocabulary/chest-pain';
+import { FALL } from '../vocabulary/falls';
+import { HOSPITALIZATION } from '../vocabulary/hospitalization';
+import { MENTAL_STATUS_CHANGE } from '../vocabulary/mental-status';
+import { RESPIRATORY_DISTRESS } from '../vocabulary/respiratory-distress';
+import { SUICIDAL_IDEATION } from '../vocabulary/suicidal-ideation';
 import { detectAbnormalVitals } from './abnormal-vitals';
 import type { Detection, Finding } from './finding';
 import { detectMedicationIssue } from './medication-issues';

@@ -1,5 +1,9 @@
 import { createMentionFinder, type AnalyzedSentence, type Mention } from '../text/context';
-import { MEDICATION_ISSUE, UNNAMED_MEDICATION_ISSUE } from '../vocabulary/medication-issues';
+import {
+  INDIRECT_MEDICATION_ISSUE,
+  MEDICATION_ISSUE,
+  UNNAMED_MEDICATION_ISSUE,
+} from '../vocabulary/medication-issues';
 import { MEDICATIONS_BY_NAME, type Medication } from '../vocabulary/medications';
 import type { Detection } from './finding';
 
@@ -10,6 +14,7 @@ const MAX_NAME_DISTANCE = 12;
 const EXCLUDING_MODIFIERS = ['negated', 'hypothetical', 'historical'] as const;
 const findIssues = createMentionFinder(MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
 const findUnnamedIssues = createMentionFinder(UNNAMED_MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
+const findIndirectIssues = createMentionFinder(INDIRECT_MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
 const LIST_WORDS = new Set([',', 'and', 'or', '/', '&', '+', 'her', 'his']);
 
 function isHighRisk(medication: Medication | undefined): boolean {
@@ -56,12 +61,18 @@ function formatMedicationName({ name, rxcui, drugClass }: Medication): string {
   return drugClass === 'insulin' && rxcui ? `insulin ${name}` : name;
 }
 
-export function detectMedicationIssue(sentences: AnalyzedSentence[]): Detection {
-  const onlyMedication = findOnlyMedication(sentences);
-  const issues = [
+/** Indirect wording is the fallback, since it is the least certain of which medication is meant. */
+function findIssueMentions(sentences: AnalyzedSentence[]): Mention[] {
+  const mentions = [
     ...findIssues(sentences),
     ...findUnnamedIssues(sentences).filter((mention) => listMedications(mention).length > 0),
-  ]
+  ];
+  return mentions.length > 0 ? mentions : findIndirectIssues(sentences);
+}
+
+export function detectMedicationIssue(sentences: AnalyzedSentence[]): Detection {
+  const onlyMedication = findOnlyMedication(sentences);
+  const issues = findIssueMentions(sentences)
     .flatMap((mention) => {
       const medications = listMedications(mention);
       return (medications.length > 0 ? medications : [onlyMedication]).map((medication) => ({

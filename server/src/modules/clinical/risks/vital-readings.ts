@@ -25,9 +25,10 @@ interface Candidate extends Pick<PhraseMatch, 'firstIndex' | 'lastIndex'> {
   valueIndex: number;
 }
 
-const MAX_LINKING_WORD_COUNT = 6;
+const MAX_LINKING_WORD_COUNT = 8;
 const MAX_REPEAT_DISTANCE = 14;
 const MAX_CELSIUS = 45;
+const FAHRENHEIT_PATTERN = /^(?:9|10)\d\.\d$/;
 const MIN_PULSE_PRESSURE = 10;
 
 const VITAL_PHRASES = (Object.keys(VITALS) as VitalName[]).map((vital) => ({
@@ -47,6 +48,7 @@ const vitalExceptions = new PhraseSet(VITAL_EXCEPTIONS);
 const repeatReadings = new PhraseSet(REPEAT_READINGS);
 const otherQuantities = new PhraseSet([`#number ${OTHER_UNIT}`, '#number /|over #number']);
 const numberPairs = new PhraseSet(['#number /|over #number']);
+const bareNumbers = new PhraseSet([', #number $']);
 const bloodPressureExceptions = new PhraseSet(BLOOD_PRESSURE_EXCEPTIONS);
 
 /** Undefined when the number cannot be a reading of that vital sign. */
@@ -75,7 +77,11 @@ function listRepeatIndexes(tokens: Sentence, valueIndex: number): number[] {
   const indexes: number[] = [];
   for (let index = valueIndex + 1; index <= valueIndex + MAX_REPEAT_DISTANCE; index += 1) {
     if (allLabels.findMatchesAt(tokens, index).length > 0) break;
-    indexes.push(...repeatReadings.findMatchesAt(tokens, index).map(({ lastIndex }) => lastIndex));
+    for (const match of repeatReadings.findMatchesAt(tokens, index)) {
+      indexes.push(
+        ...match.indexes.filter((matchIndex) => tokens[matchIndex]?.alias === '#number'),
+      );
+    }
   }
   return indexes;
 }
@@ -134,10 +140,25 @@ function listSequenceCandidates(tokens: Sentence): Candidate[] {
   );
 }
 
+/** In a list of vital signs, an item that is only a number such as 98.6 is the temperature. */
+function listBareTemperatureCandidates(tokens: Sentence): Candidate[] {
+  return bareNumbers
+    .findMatches(tokens)
+    .filter(({ lastIndex }) => FAHRENHEIT_PATTERN.test(tokens[lastIndex]?.word ?? ''))
+    .map(({ lastIndex }) => ({
+      vital: 'temperature',
+      valueIndex: lastIndex,
+      firstIndex: lastIndex,
+      lastIndex,
+    }));
+}
+
 function listCandidates(tokens: Sentence): Candidate[] {
   if (!tokens.some(({ alias }) => alias === '#number')) return [];
+  const bloodPressures = listBloodPressureCandidates(tokens);
   return [
-    ...listBloodPressureCandidates(tokens),
+    ...bloodPressures,
+    ...(bloodPressures.length > 0 ? listBareTemperatureCandidates(tokens) : []),
     ...listSequenceCandidates(tokens),
     ...VITAL_PHRASES.flatMap(({ vital, labels, unitPhrases }) => [
       ...labels

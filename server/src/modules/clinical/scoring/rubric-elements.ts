@@ -2,19 +2,15 @@ import type { RubricElementKey } from '@hearthline/contracts/clinical/rules';
 import type { ScoringRequest } from '../../../infrastructure/note-scorer';
 import { findVitalReadings } from '../risks/vital-readings';
 import { createMentionFinder, type AnalyzedSentence } from '../text/context';
-import type { Modifier } from '../vocabulary/context-rules';
+import type { Modifier } from '../vocabulary/context-rule';
+import { CARE, RESPONSE, SAFETY_MEASURE, TEACHING } from '../vocabulary/documented-care';
+import { MEASUREMENT, OBSERVATION, VISIT_TIME } from '../vocabulary/documented-findings';
 import {
-  CARE,
+  CLOSING_DAY,
   DATED_PLAN,
   ESCALATION,
-  MEASUREMENT,
-  OBSERVATION,
-  RESPONSE,
-  SAFETY_MEASURE,
-  TEACHING,
   UNDATED_PLAN,
-  VISIT_TIME,
-} from '../vocabulary/documentation';
+} from '../vocabulary/documented-follow-up';
 import type { Concept } from '../vocabulary/word-classes';
 
 type AuthorType = ScoringRequest['authorType'];
@@ -92,6 +88,7 @@ const countTeaching = createEvidenceCounter(TEACHING);
 const countSafetyMeasures = createEvidenceCounter(SAFETY_MEASURE);
 const countEscalations = createEvidenceCounter(ESCALATION);
 const countDatedPlans = createEvidenceCounter(DATED_PLAN);
+const countClosingDays = createEvidenceCounter(CLOSING_DAY);
 const countUndatedPlans = createEvidenceCounter(UNDATED_PLAN);
 
 function countVitalSigns(sentences: AnalyzedSentence[]): number {
@@ -125,7 +122,8 @@ export function computeCredits(
   const escalation = getCredit(countEscalations(sentences));
   // Teaching and reporting to a clinician are care too.
   const care = getCredit(countCareActions(sentences) + teaching + escalation, requiredCounts.care);
-  const plan = countDatedPlans(sentences) > 0 ? 1 : getCredit(countUndatedPlans(sentences)) / 2;
+  const hasDatedPlan = countDatedPlans(sentences) + countClosingDays(sentences.slice(-1)) > 0;
+  const plan = hasDatedPlan ? 1 : getCredit(countUndatedPlans(sentences)) / 2;
 
   // Action words count only as far as the note has facts about the client.
   const support = getCredit(measurements + assessment);

@@ -139,6 +139,8 @@ describe('redaction', () => {
     ['Thelma Osgood-Reyes', 'OsgoodReyes, the Osgoods', '[client], the [client]'],
     ['Margaret Van der Meer', 'Peggy Vandermeer', '[client] [client]'],
     ['Yolanda Sørensen', 'Yolonda Sorensen', '[client] [client]'],
+    ['Woodrow Finney', 'Woody chops wood', '[client] chops wood'],
+    ['Herbert Cole', 'Her son called', 'Her son called'],
     ['Li Wu', 'MrsWu, LI2', 'Mrs[client], [client]2'],
     ['Ann T. Lee', 'Ann T 98.6', '[client] T 98.6'],
   ])('removes the name %s', (clientName, text, expectedText) => {

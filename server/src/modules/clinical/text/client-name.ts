@@ -1,5 +1,5 @@
 import { normalizeText } from '@hearthline/contracts/search';
-import { NAME_FORMS } from '../vocabulary/nicknames';
+import { NAME_FORMS, WORDS_LIKE_SHORT_NAMES } from '../vocabulary/nicknames';
 import { listMisspellings } from './spelling';
 
 /** Takes one word as it was typed. */
@@ -7,6 +7,9 @@ export type NameMatcher = (word: string) => boolean;
 
 /** A shorter name is often one typo away from an ordinary word. */
 const MIN_MISSPELLED_NAME_LENGTH = 5;
+
+const MIN_SHORT_NAME_LENGTH = 3;
+const DIMINUTIVE_SUFFIXES = ['y', 'ie', 'ita', 'ito'];
 
 /** Letters that Unicode does not decompose, as a US keyboard types them. */
 const TRANSLITERATIONS: Record<string, string> = {
@@ -34,6 +37,19 @@ function listNameParts(clientName: string): string[] {
   return [...parts, ...subparts, ...joinedParts].filter((part) => !/^[a-z]?$/.test(part));
 }
 
+/** Each start of `givenName`, alone and as a diminutive: "woodrow" gives wood, woody and woodie. */
+function listShortNames(givenName: string): string[] {
+  const shortNames: string[] = [];
+  for (let length = MIN_SHORT_NAME_LENGTH; length <= givenName.length; length += 1) {
+    const stem = givenName.slice(0, length);
+    shortNames.push(
+      stem,
+      ...DIMINUTIVE_SUFFIXES.flatMap((suffix) => [stem + suffix, stem + stem.slice(-1) + suffix]),
+    );
+  }
+  return shortNames.filter((shortName) => !WORDS_LIKE_SHORT_NAMES.has(shortName));
+}
+
 /** Matches each part of the name in any case or accent, as a possessive, a nickname or with one typo. */
 export function createNameMatcher(clientName: string): NameMatcher {
   const parts = [...new Set(listNameParts(clientName))];
@@ -42,8 +58,12 @@ export function createNameMatcher(clientName: string): NameMatcher {
     .filter((part) => part.length >= MIN_MISSPELLED_NAME_LENGTH)
     .flatMap(listMisspellings);
   const spellings = new Set([...parts, ...nicknames, ...misspellings]);
+  const shortNames = new Set(listShortNames(parts[0] ?? ''));
   return (word) => {
     const foldedWord = foldName(word);
-    return spellings.has(foldedWord) || spellings.has(foldedWord.replace(/s$/, ''));
+    // A derived short name may be an ordinary word, so it counts only when capitalized.
+    return [foldedWord, foldedWord.replace(/s$/, '')].some(
+      (form) => spellings.has(form) || (shortNames.has(form) && /^\p{Lu}\p{Ll}/u.test(word)),
+    );
   };
 }

@@ -1,6 +1,10 @@
 import type { TextSpan } from '@hearthline/contracts/clinical/schemas';
-import { CONTEXT_RULES, type ContextRule, type Modifier } from '../vocabulary/context-rules';
-import type { Concept } from '../vocabulary/word-classes';
+import { HYPOTHETICAL_RULES } from '../vocabulary/context-hypothetical';
+import { NEGATION_RULES } from '../vocabulary/context-negation';
+import { PERSON_RULES } from '../vocabulary/context-person';
+import type { ContextRule, Modifier } from '../vocabulary/context-rule';
+import { TIME_RULES } from '../vocabulary/context-time';
+import type { Concept, CuePair } from '../vocabulary/word-classes';
 import type { NameMatcher } from './client-name';
 import { PhraseSet, type PhraseMatch } from './phrases';
 import { getTokenSpan, splitSentences, type Sentence } from './tokens';
@@ -30,6 +34,8 @@ const ALL_MODIFIERS: readonly Modifier[] = [
   'habitual',
   'otherPerson',
 ];
+
+const CONTEXT_RULES = [...NEGATION_RULES, ...HYPOTHETICAL_RULES, ...TIME_RULES, ...PERSON_RULES];
 
 const COMPILED_RULES = CONTEXT_RULES.map((rule) => ({
   rule,
@@ -91,14 +97,31 @@ export function hasModifier(
 
 export type MentionFinder = (sentences: AnalyzedSentence[]) => Mention[];
 
+function createCuePairFinder(
+  { cue, confirmation, maxSentenceDistance }: CuePair,
+  excludingModifiers: readonly Modifier[],
+): MentionFinder {
+  const findCues = createMentionFinder(cue, excludingModifiers);
+  const findConfirmations = createMentionFinder(confirmation, excludingModifiers);
+  return (sentences) =>
+    sentences.flatMap((sentence, index) => {
+      const cues = findCues([sentence]);
+      if (cues.length === 0) return [];
+      const confirmations = findConfirmations(
+        sentences.slice(Math.max(0, index - maxSentenceDistance), index + maxSentenceDistance + 1),
+      );
+      return confirmations.length > 0 ? [...cues, ...confirmations] : [];
+    });
+}
+
 /** The finder returns the concept's mentions that none of `excludingModifiers` applies to. */
 export function createMentionFinder(
-  { phrases, exceptions = [] }: Concept,
+  { phrases, exceptions = [], cuePairs = [] }: Concept,
   excludingModifiers = ALL_MODIFIERS,
 ): MentionFinder {
   const phraseSet = new PhraseSet(phrases);
   const exceptionSet = new PhraseSet(exceptions);
-  return (sentences) =>
+  const findPhrases: MentionFinder = (sentences) =>
     sentences.flatMap((sentence) =>
       phraseSet
         .findMatches(sentence.tokens, exceptionSet)
@@ -109,4 +132,9 @@ export function createMentionFinder(
           sentence,
         })),
     );
+  const finders = [
+    findPhrases,
+    ...cuePairs.map((cuePair) => createCuePairFinder(cuePair, excludingModifiers)),
+  ];
+  return (sentences) => finders.flatMap((findMentions) => findMentions(sentences));
 }

@@ -7,6 +7,7 @@ import type { Sentence, Token } from './tokens';
  *   confus*       a word with this prefix     ..     up to 3 tokens, none of them a comma
  *   #number       any number                  ...    up to 8 tokens
  *   #time         a clock time or a date      $      the end of a clause
+ *   #author       the author's "I"            #past  a word that ends in -ed
  *
  * A phrase starts with a required word slot, and a prefix has three letters or more. Gaps are
  * bounded, so matching takes linear time.

@@ -7,22 +7,28 @@ import {
   STANDARD_FORMS,
 } from '../vocabulary/spelling';
 import type { NameMatcher } from './client-name';
+import { resolvePronouns } from './pronouns';
 import { correctSpelling } from './spelling';
+import { mergeSpokenNumbers } from './spoken-numbers';
 
 export interface Token extends TextSpan {
   /** Lowercase, without accents or apostrophes, and in its standard spelling. */
   word: string;
-  /** A second word that the token matches. `#time` includes dates, and `pt` is the client's name. */
-  alias?: '#number' | '#time' | 'pt';
+  /**
+   * A second word that the token matches. `#time` includes dates, `#author` is an "I" outside
+   * quoted speech, `#past` is a word that ends in -ed, and `pt` is the client's name.
+   */
+  alias?: '#number' | '#time' | '#author' | '#past' | 'pt';
 }
 
 export type Sentence = Token[];
 
 const TIME = /\d{1,2}:\d\d(?!\d)|\d{1,2}\/\d{1,2}\/\d{2,4}/u;
 const NUMBER = /\d+(?:\.\d+)?/u;
-/** Shorthand that contains a digit or a slash: SpO2, O2, c/o, s/sx, w/. */
-const SHORTHAND = /s[ap][o0]2|o2|[a-z]\/(?:sx|[a-z])(?![a-z])|w\//u;
-const WORD = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)?/u;
+/** Shorthand that contains a digit or a slash: SpO2, O2, mg/dL, c/o, s/sx, w/. */
+const SHORTHAND = /s[ap][o0]2|o2|mg\/dl|[a-z]\/(?:sx|[a-z])(?![a-z])|w\//u;
+/** The `[client]` that redaction leaves is one word. */
+const WORD = /\[client\](?:['’]s)?|\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)?/u;
 const TOKEN_PATTERN = new RegExp(
   `(${TIME.source})|(${NUMBER.source})|(${SHORTHAND.source})|(${WORD.source})|\\n|\\S`,
   'giu',
@@ -37,7 +43,12 @@ function isJoiningHyphen(text: string, index: number): boolean {
 }
 
 function listStandardWords(word: string): string[] {
-  return STANDARD_FORMS.get(word) ?? [correctSpelling(word)];
+  const correctedWord = correctSpelling(word);
+  return STANDARD_FORMS.get(word) ?? STANDARD_FORMS.get(correctedWord) ?? [correctedWord];
+}
+
+function getTenseAlias(word: string): '#past' | undefined {
+  return /..[^e]ed$/.test(word) ? '#past' : undefined;
 }
 
 function listTokens(text: string, isClientName: NameMatcher): Token[] {
@@ -50,8 +61,10 @@ function listTokens(text: string, isClientName: NameMatcher): Token[] {
       tokens.push({ word: source, alias: time ? '#time' : '#number', start, end });
     } else if (shorthand || letters) {
       const words = listStandardWords(shorthand ? source.toLowerCase() : normalizeText(source));
-      const alias = isClientName(source) ? 'pt' : undefined;
-      for (const word of words) tokens.push({ word, alias, start, end });
+      const isName = isClientName(source);
+      for (const word of words) {
+        tokens.push({ word, alias: isName ? 'pt' : getTenseAlias(word), start, end });
+      }
     } else if (!IGNORED_SYMBOLS.has(source) && !isJoiningHyphen(text, start)) {
       tokens.push({ word: source, start, end });
     }
@@ -80,7 +93,7 @@ export function splitSentences(text: string, isClientName: NameMatcher): Sentenc
       sentence = [];
     }
   }
-  return sentences;
+  return resolvePronouns(text, sentences.map(mergeSpokenNumbers));
 }
 
 /** The offsets from the token at `firstIndex` through the token at `lastIndex`. */

@@ -1,22 +1,20 @@
-import { MEDICATIONS_BY_NAME } from './medications';
+import { DRUG } from './medications';
 import {
   COUNT,
-  createSlot,
+  OTHER_PERSON,
   OTHER_PERSON_POSSESSIVE,
   POSSESSIVE,
+  REFLEXIVE,
+  WEEKDAY,
   type Concept,
 } from './word-classes';
-
-const DRUG = [
-  ...MEDICATIONS_BY_NAME.keys(),
-  createSlot(
-    'medication pill dose inhaler inhalers antibiotic antibiotics abx diuretic injection injections shot shots patch patches drops vial',
-  ),
-].join('|');
 
 const TAKE =
   'take|takes|taking|taken|took|give|gives|giving|given|gave|inject*|use|using|used|got|gotten|had|received|wearing';
 const TOOK = 'took|taken|taking|takes|take|gave|given|giving|injected|got|received';
+
+const ORGANIZER = 'box|planner|organizer|slot|slots|compartment|compartments|pack|packs|dispenser';
+const PRESCRIBER = 'dr|md|np|pa|pcp|provider|cardiolog*|surgeon|clinic';
 
 export const MEDICATION_ISSUE: Concept = {
   phrases: [
@@ -27,13 +25,25 @@ export const MEDICATION_ISSUE: Concept = {
     `missed|skipped ${COUNT} of|/ the? last? ${COUNT} .. ${DRUG}`,
     `count .. ${COUNT} extra|short|missing|over`,
     `${DRUG} .. missed|skipped|omitted|forgotten|untouched|refused`,
-    `not|never been? take|taking|taken|took|using|had|gotten|getting|started .. ${DRUG}`,
+    `not|never been? take|taking|taken|took|using|had|receive*|gotten|getting|started .. ${DRUG}`,
+    `not get ${POSSESSIVE}|the|any .. ${DRUG}`,
     `no take .. ${DRUG}`,
+    `${DRUG} ... was|were never started|filled|picked`,
     `${DRUG} .. not|never been? taken|started|filled|refilled|delivered|picked`,
     `stopped|quit taking|using .. ${DRUG}`,
     `she|he|pt|self stopped|quit|discontinued .. ${DRUG}`,
-    `${DRUG} ... still in .. box|planner|organizer|slot|slots|cup|pack`,
-    'box|planner|organizer|slot|slots|compartments ... still full',
+    `${DRUG} ... still sitting|lying? in .. box|planner|organizer|slot|slots|cup|pack`,
+    `${ORGANIZER} ... still full|filled|sealed|there`,
+    `${ORGANIZER} .. untouched|unopened`,
+    `${ORGANIZER} .. still has|had|have|holds|contained ... ${DRUG}|${WEEKDAY}`,
+    `${COUNT}|${WEEKDAY} .. dose .. left|remaining|remain in .. ${ORGANIZER}`,
+    `${DRUG} .. hid|hidden|stuffed|tucked in|under`,
+    'found ... pill .. in|under|on .. trash|napkin|cushion|mattress|floor',
+    `hides|hiding|cheeking|pocketing|flushing|flushed|throwing|threw away|out? ${POSSESSIVE} pill|medication`,
+    `only takes|taking|took|uses .. ${DRUG} .. when|every|sometimes|half|once .. feels|remembers|other|while|time`,
+    `days|week|weeks without .. ${DRUG}`,
+    `been off ${POSSESSIVE} .. ${DRUG}`,
+    `took|taken ${REFLEXIVE} off`,
     `noncomplian*|nonadheren* .. ${DRUG}`,
     `non|not complian*|adheren* .. ${DRUG}`,
     'medication error|discrepancy|noncomplian*|nonadheren*|mixup',
@@ -46,15 +56,30 @@ export const MEDICATION_ISSUE: Concept = {
     `${DRUG} ... by mistake|accident`,
     `${DRUG} ... in error`,
     `accidental*|accidently|mistakenly ${TOOK} ... ${DRUG}`,
-    `${TOOK} .. ${DRUG} ... instead of`,
+    `${TOOK} .. ${DRUG} ... instead|rather of|than`,
+    `abruptly|self stopped|discontinued|adjust*|increas*|decreas* .. ${DRUG}`,
+    `stopped|discontinued|increased|decreased|lowered|raised|cut|halved .. ${DRUG} ... on ${POSSESSIVE} own`,
+    `stopped|discontinued|increased|decreased|changed .. ${DRUG} ... without telling|asking|consulting|notifying`,
+    `${TOOK} .. ${DRUG} .. incorrectly|wrong|erratically|sporadically|inconsistently|irregularly`,
     `${DRUG} ... than prescribed|ordered|directed`,
     `${TOOK} both ${DRUG} .. and|&|+ ${DRUG}`,
     `${DRUG} ... same drug|ingredient`,
     `${TAKE} ${POSSESSIVE} ${OTHER_PERSON_POSSESSIVE} .. ${DRUG}`,
     `wearing|found two|2|three|3 .. patches`,
     'overdosed',
+    `${TOOK} ${COUNT} units|mg|pill instead|rather of|than`,
+    'accidental* overdose',
+    'double|doubled dosed|dosing|up',
+    `both|each gave|administered .. ${DRUG}`,
+    `${TOOK} a? second|another dose ... forgot|forgetting|mistake|not`,
+    'still taking|using|giving .. discontinued|old|stopped',
+    `${TOOK} ... ${DRUG} ... though|although|but it|its|this|they? is|was|were? ordered|prescribed|order|label|discontinued|stopped`,
+    `${TOOK} more|less .. than .. should|supposed|prescribed|ordered|directed`,
+    `${DRUG} count .. off|short|wrong|discrepancy`,
+    `mixed|mixing|mixes up .. ${DRUG}`,
+    `${DRUG} .. mixed up`,
     // Out of supply
-    `ran|run|is|was|been|are|pt|completely|also|and|, out of .. ${DRUG}`,
+    `ran|run|is|was|been|are|pt|completely|totally|all|also|and|, out of .. ${DRUG}`,
     `out of ${DRUG}`,
     `${DRUG} .. ran|run out`,
     `${DRUG} bottle|pen? is|was|are|were? empty`,
@@ -63,11 +88,18 @@ export const MEDICATION_ISSUE: Concept = {
     `no|without ${POSSESSIVE}? ${DRUG} for|x ${COUNT}|a days|day|week|weeks|d`,
     `been|gone|went without .. ${DRUG}`,
     `not|never|unable|nobody .. afford|fill|filled|refill|refilled|pick|picked .. ${DRUG}`,
+    `${DRUG} .. all gone|used`,
+    `${DRUG} counter .. zero|0`,
+    `has|have|had no more? ${DRUG}`,
+    `empty ${DRUG} bottle|vial|pen`,
+    `not have no|any more .. ${DRUG}`,
+    `not have any .. ${DRUG} left`,
+    `last .. ${DRUG} ... no refill|refills`,
     // Expired
     `expired|outdated .. ${DRUG}`,
     `${DRUG} ... expired|outdated`,
     `${DRUG} .. out of date`,
-    `${DRUG} ... past .. expiration|expiry`,
+    `${DRUG} ... past .. expiration|expiry|discard|date|exp`,
   ],
   exceptions: [
     'twice|times a|per|each|every? day|daily|week|weekly',
@@ -92,6 +124,13 @@ export const MEDICATION_ISSUE: Concept = {
     'stopped ... per|as .. order|orders|ordered|instructed|directed|md|dr',
     'expired milk|food',
     'milk|food|license|card|authorization .. expired',
+    `${PRESCRIBER} .. doubled|tripled|stopped|discontinued`,
+    `doubled|tripled ... per|by .. order|orders|${PRESCRIBER}`,
+    'will|would|may|to run out',
+    `has|have|had no ${DRUG} allerg*|questions|concerns|issues|problems|side|reaction*|needs`,
+    `missed|misses|miss|missing ${POSSESSIVE} ${OTHER_PERSON}`,
+    'antibiotic|antibiotics|abx|steroid .. all gone',
+    'still ... as expected',
   ],
 };
 
@@ -107,11 +146,67 @@ export const UNNAMED_MEDICATION_ISSUE: Concept = {
     `${TOOK} both`,
     'duplicate|duplication',
     'bottle|vial|pen is|was? empty',
+    'make|stretch it|them last',
+    `stretching ${POSSESSIVE}|the|it|them ${DRUG}|supply|out`,
+    'one|pill from each|both',
+    'from both bottles',
+    'wrong strength|dose|time|amount|day|one|pen|bottle',
+    'had|taken none',
+    'no refill|refills .. home|house',
+    'not afford',
+    'misread|misunderstood|mistook',
+    'only ... ordered|prescribed bid|tid|qid|twice|three',
+    'used up',
+    '0|no|zero pill|dose left|remain*',
+    'supply .. exhausted|depleted',
+    'both ... two|2|different .. prescribers|pharmacies|dr',
+    `${TOOK} two|2 time`,
   ],
   exceptions: [
     'ran|run out of|to',
     'twice a|per? day|daily',
     'dr|md|np|pcp .. stopped',
     'both as ordered|prescribed|directed',
+    'will|would|may|to run out',
+  ],
+};
+
+/** The problem and the medication may be a sentence apart: "Counted Xarelto. He forgets at supper." */
+export const INDIRECT_MEDICATION_ISSUE: Concept = {
+  phrases: [],
+  cuePairs: [
+    {
+      cue: {
+        phrases: [
+          `missed|missing|misses|skipped|skips|skipping .. day|days|night|nights|morning|mornings|evening|evenings|week|weekend|times|${WEEKDAY}`,
+          'forgets|forgetting at|in|them|it|sometimes|often|most',
+          'forgot|forgets|forgetting to take',
+          'forgot|forgets them|it|sometimes? $',
+          'never been? started|filled|picked|opened|arrived|came|delivered',
+          'not been? filled|picked|refilled|delivered',
+          `${TOOK} the? two|2|both together`,
+          `${TOOK} ${COUNT} .. instead of`,
+          `${TOOK} it|them all? twice|again`,
+          `${TOOK} tomorrows|tonights|yesterdays`,
+          `taken|took only? ${COUNT} of ${COUNT}`,
+          `${COUNT} too many`,
+          'not been? taking|taken|had it|them|any .. since|for|in|because',
+          'has|have|had been out',
+          `${WEEKDAY}|days|yesterdays .. still in|there|full`,
+        ],
+        exceptions: [
+          'missed|missing|misses|skipped|skips|skipping .. church|work|school|visit|visits|appointment|therapy|dialysis|breakfast|lunch|dinner|meals|bath|shower|weights|weighing|exercises',
+          'forgot|forgets|forgetting to take .. bp|pressure|weight|sugar|temp|walker|cane|trash|out|off',
+          'been out of|to|in|on|with|walking|shopping',
+          'twice a|per? day|daily',
+          'still in bed|place|pain|pajamas',
+          `still in the|${POSSESSIVE} hospital|bed|chair|recliner`,
+        ],
+      },
+      confirmation: {
+        phrases: [`${DRUG}|${ORGANIZER}`],
+      },
+      maxSentenceDistance: 1,
+    },
   ],
 };

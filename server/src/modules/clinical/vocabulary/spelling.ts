@@ -26,6 +26,10 @@ const VARIANTS = {
   'next visit': 'nv',
   'pill box': 'pillbox mediset medbox mediplanner',
   'teach back': 'teachback',
+  'short of breath': 'soa',
+  'blood sugar': 'bloodsugar',
+  'chest pain': 'chestpain c/p',
+  about: 'abt',
   again: 'agian agin',
   because: 'b/c bc cuz becuase becasue',
   bp: 'b/p',
@@ -34,6 +38,7 @@ const VARIANTS = {
   caregiver: 'cg pcg',
   chest: 'chset',
   complains: 'c/o',
+  confused: 'confuse confuzed',
   daughter: 'dtr dau',
   dose: 'doses dosage',
   dr: 'doctor doctors drs doc physician docter',
@@ -83,17 +88,19 @@ export const CORRECTABLE_WORDS = splitWords(`
   hallucinations herself himself hospital hospitalized husband incision infected infection
   informed instructed insulin labored lethargic medication notified oriented oxygen paramedics
   patient pharmacy precautions pressure purulent recognize redness refill refused reinforced
-  reminded repositioned reported respirations reviewed saturation shortness shower skipped slipped
-  slurred squeezing stitches struggling suicidal suicide supervisor swelling swollen temperature
-  threatened tightness tolerated transferred tripped trouble unconscious understanding
-  unresponsive verbalized wheezing yellow yesterday`);
+  reminded repositioned reported respirations reviewed saturation shortness shower skipped
+  slipped slurred squeezing stitches struggling suicidal suicide supervisor swelling swollen
+  temperature threatened tightness tolerated transferred tripped trouble unconscious
+  understanding unresponsive verbalized wheezing yellow yesterday antibiotic balance comfortable
+  explained instruction medicine nauseated overdose prescribed stumbled transported wheelchair
+  wednesday thursday tuesday saturday`);
 
 /** Real words that are one typo away from a correctable word. */
 export const WORDS_NEAR_CORRECTABLE = splitWords(`
-  applies change cleaned cleanse confuse complaint demonstrate dense denise dined dines doable doubly
-  drowse educate expire forget gaping refile refuse reinforce remained reposted selling
-  shewer shore showier sipped slapped slopped sloped smelling swilling switches tolerate trapped
-  tripe verbalize`);
+  applies change cleaned cleanse complaint demonstrate dense denise dined dines doable doubly
+  drowse educate expire forget gaping refile refuse reinforce remained reposted selling shewer
+  shore showier sipped slapped slopped sloped smelling swilling switches tolerate trapped tripe
+  verbalize patent difficult tipped comfortably reused stumble prescribe overdoes`);
 
 /** A period after one of these ends no sentence. */
 export const DOTTED_ABBREVIATIONS = new Set(

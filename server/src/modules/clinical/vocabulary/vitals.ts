@@ -16,7 +16,7 @@ interface VitalDefinition {
 export const VITALS: Record<VitalName, VitalDefinition> = {
   systolic: {
     displayName: 'blood pressure',
-    labels: ['sbp|systolic', 'top number'],
+    labels: ['sbp|systolic|bp', 'blood pressure', 'top number'],
     unitPhrases: ['#number systolic'],
     range: [50, 300],
   },
@@ -31,6 +31,7 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
     labels: [
       'hr|p|ap|pr|pulse|puls|apical|radial|heartrate|heartbeat|tachy*|brady*',
       'heart rate|beat|racing',
+      'afib|fib|rvr|ventricular|rhythm ,? rate',
     ],
     unitPhrases: ['#number bpm|beats'],
     range: [20, 250],
@@ -38,21 +39,31 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
   respirations: {
     displayName: 'respiratory rate',
     labels: ['rr|r|resp|resps|respiration|respirations|tachypne*', 'respiratory|breathing rate'],
-    unitPhrases: ['#number breaths per|a|/'],
+    unitPhrases: ['#number breaths|respirations per|a|/'],
     range: [4, 70],
   },
   oxygen: {
     displayName: 'oxygen saturation',
-    labels: ['spo2|o2|02|pox|ox|sat|sats|satting|saturat*|desat*|oxygen|oximet*'],
+    labels: [
+      'spo2|o2|02|pox|ox|sat|sats|satting|saturat*|desat*|oxygen|oximet*',
+      'spo2|o2|sat|sats|oxygen .. not .. above|over|past',
+      'spo2|o2|sat|sats|oxygen on|at|@? #number l|lpm|liters',
+    ],
     unitPhrases: ['#number % on? ra|room', '#number % on? #number l|lpm|liters'],
     range: [50, 100],
   },
   temperature: {
     displayName: 'temperature',
-    labels: ['t|temp|tmax|temperature|tempature|fever|febrile|afebrile|thermometer'],
+    labels: [
+      't|temp|tmax|temperature|tempature|fever|febrile|afebrile|thermometer',
+      'temp|temperature|feverish|hot ,',
+      'burning up ,?',
+      't max',
+    ],
     unitPhrases: [
       '#number °|degrees? f|c|fahrenheit|celsius',
-      '#number °? oral|orally|tympanic|temporal|axillary|fever',
+      '#number °? oral|orally|tympanic|temporal|axillary|fever|rectal|forehead',
+      '#number under the|her|his arm|tongue',
     ],
     range: [88, 110],
   },
@@ -62,6 +73,8 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
       'bg|bs|bgl|bsl|fs|fsbs|fsbg|fsg|fbs|fbg|cbg|cgm|glu|gluc|glucose|glucometer|sugar|sugars|suger|accuche*|fingerstick|meter',
       'accu check|chek',
       'finger stick',
+      'dexcom|libre|hypoglycemic|hyperglycemic',
+      'bg|bs|glucose|sugar|sugars was|were|been|running? over|above',
     ],
     unitPhrases: [],
     range: [15, 900],
@@ -76,28 +89,44 @@ export const VITAL_EXCEPTIONS = [
 
   'she|he|i|we|pt|and sat',
   '/ hr',
+  'keep|maintain sat|sats|spo2|o2|bp|sbp|sugar|sugars|bg|hr',
+  'cm|inches ,|and? r #number',
+  'l #number ,|and? r #number',
+  'admission|admitting|hospital|er|ed glucose|bg|sugar|temp|hr|pulse|sat|spo2',
+  'temp|fever|pulse|hr|sat|sugar|glucose|bg was|of? #number %? last week|wk|visit',
+  'no .. bg|bs|glucose|sugar|sugars over|above',
 ];
 
 /** Words that may stand between a label and its reading: "sats were only like 84". */
 export const LINKING_WORDS = new Set(
   splitWords(`
-  : = - ( @ is was were are of at to it its and has been read reads reading readings said says showed
-  shows checked check taken took level rate range ranged ranging running today this morning am now
-  last night yesterday only like just about around approx still very real really up down high low elevated
-  dropped dropping fell dipped rose spiked went came back in the on arrival initially oral orally
-  tympanic temporal axillary fasting random resting rest sitting standing lying before after pre post
-  breakfast lunch dinner supper bedtime irregular irregularly irreg regular weak thready rapid fast
-  slow room air ra her his machine with`),
+  : = - ( @ is was were are of at to it its and has been read reads reading readings said says
+  showed shows checked check taken took level rate range ranged ranging running today this
+  morning am now last night yesterday only like just about around approx still very real really
+  up down high low elevated dropped dropping fell dipped rose spiked went came back in the on
+  arrival initially oral orally tympanic temporal axillary fasting random resting rest sitting
+  standing lying before after pre post breakfast lunch dinner supper bedtime irregular
+  irregularly irreg regular weak thready rapid fast slow room air ra her his machine with per log
+  my meter monitor cuff finger thing number got get measured registered found noted be as all way
+  hovering stayed staying remains remained between then when i a left right l arm manual manually
+  evening afternoon overnight earlier afib say show rechecked recheck repeat result racing
+  pounding mid upper lower reached hit peaked peak ) radial apical nc from improved decreased
+  increased`),
 );
 
-/** Phrases that end in a further reading of the vital sign that was last named. */
+/** Phrases that contain a further reading of the vital sign that was last named. */
 export const REPEAT_READINGS = [
   'dropped|dropping|drops|fell|dipped|down|up|rose|spiked|climbed|jumped|increased|decreased to #number',
   'recheck|rechecked|repeat|then|now was|:? #number',
+  '% .. ,|and|but #number % with|after|during|while|walking|off|when',
 ];
 
 /** Unlabelled readings in a customary order: the vital sign of each number in the phrase. */
 export const READING_SEQUENCES: { phrase: string; vitals: VitalName[] }[] = [
+  {
+    phrase: 'tpr :? #number ,|-|/? #number ,|-|/? #number',
+    vitals: ['temperature', 'pulse', 'respirations'],
+  },
   {
     phrase: '#number / #number ,|-? #number ,|-? #number',
     vitals: ['systolic', 'diastolic', 'pulse', 'respirations'],
@@ -117,14 +146,19 @@ export const GLUCOSE_OUT_OF_RANGE = ['glucometer|meter|sugar|glucose|bg|bs|fsbs 
 
 /** After a number, one of these shows that it is not a vital sign. */
 export const OTHER_UNIT = createSlot(`
-  l lpm liters mg mcg g ml cc oz unit units u lb lbs pounds kg cm mm ft feet steps min mins minutes
-  sec seconds hours hrs day days weeks times x am pm th st nd rd yo years reps`);
+  l lpm liters mg mcg g ml cc oz unit units u lb lbs pounds kg cm mm ft feet steps min mins
+  minutes sec seconds hours hrs day days weeks times x am pm th st nd rd yo years reps dollars
+  toe toes finger strips lancets`);
 
 /** Pairs such as 70/30 that are not this visit's blood pressure. */
 export const BLOOD_PRESSURE_EXCEPTIONS = [
   '#number / #number mg|mcg|insulin|mix|units|inhaler|diskus|pen',
   'insulin|novolog|novolin|humulin|humalog|mix|advair|wixela|breo|symbicort|entresto|units of? #number / #number',
-  'from|previously #number / #number',
+  'from #number / #number $',
+  'from #number / #number last|on|at|in|yesterday',
+  'previously #number / #number',
+  'last|prior|previous week|wk|visit .. #number / #number',
   '#number / #number last|prior week|wk|visit|time',
   '<|>|≤|≥|under|below|above|than #number / #number',
+  '#number / #number in|at the? hospital|discharge|admission|soc',
 ];

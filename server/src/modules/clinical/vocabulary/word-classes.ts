@@ -3,6 +3,15 @@ export interface Concept {
   phrases: readonly string[];
   /** Phrases that share a word with a mention and mean something else, such as "fell asleep". */
   exceptions?: readonly string[];
+  cuePairs?: readonly CuePair[];
+}
+
+/** Indirect wording. A cue ("lost her balance") counts only near a confirmation ("hit her head"). */
+export interface CuePair {
+  cue: Concept;
+  confirmation: Concept;
+  /** In either direction. 0 requires the same sentence. */
+  maxSentenceDistance: number;
 }
 
 export function splitWords(words: string): string[] {
@@ -16,12 +25,14 @@ export function createSlot(words: string): string {
 
 export const OTHER_PERSON = createSlot(`
   wife husband spouse partner boyfriend girlfriend daughter son stepson stepdaughter law mother
-  father sister brother niece nephew cousin aunt uncle grandson granddaughter grandchild grandkids
-  family relative neighbor friend roommate landlord caregiver sitter visitor dog cat`);
+  father sister brother niece nephew cousin aunt uncle grandson granddaughter grandchild
+  grandkids family relative neighbor friend roommate landlord caregiver sitter visitor dog cat
+  mom dad hubby fiance fiancee grandbaby grandkid grandchildren baby toddler housemate tenant
+  housekeeper pastor buddy pal coworker stepmother stepfather godson goddaughter twin`);
 
 export const OTHER_PERSON_POSSESSIVE = createSlot(`
-  wifes husbands spouses daughters sons mothers fathers sisters brothers neighbors friends roommates
-  grandsons granddaughters`);
+  wifes husbands spouses daughters sons mothers fathers sisters brothers neighbors friends
+  roommates grandsons granddaughters nieces nephews moms dads caregivers partners cousins`);
 
 export const CLIENT_OBJECT = 'her|him|me|pt|mr|mrs|ms|miss';
 export const CLIENT_SUBJECT = 'she|he|pt|mr|mrs|ms';
@@ -31,11 +42,15 @@ export const REFLEXIVE = 'herself|himself|myself|self|themselves';
 export const CLINICIAN = createSlot(`
   dr md np pa pcp provider surgeon cardiolog* oncolog* neurolog* urolog* psychiatr* podiatr*
   endocrin* pulmonolog* prescriber clinic pharmac* nurse rn lpn lvn don supervisor office agency
-  manager coordinator hospice msw worker aps protective police crisis 911 988 ems ambulance poison`);
+  manager coordinator hospice msw worker aps protective police crisis 911 988 ems ambulance
+  poison ortho* nephrolog* hospitalist triage charge therapist dispatcher paramedics medics
+  ombudsman sheriff hematolog* rheumatolog* dermatolog* gastro* vascular surgery specialist team
+  director administrator hepatolog* cardio* geriatric* palliative`);
 
 export const REPORTING_VERB = createSlot(`
   says said say states stated reports reported complains complained complaining admits endorses
-  endorsed mentioned mentions told tells noticed describes described disclosed`);
+  endorsed mentioned mentions told tells noticed describes described disclosed tell saying
+  stating voiced voices expressed expresses confided relates`);
 
 export const CONTRAST_WORD = createSlot(`
   but however although though except besides whereas because cause until then anyway`);
@@ -56,4 +71,10 @@ export const YEAR = Array.from({ length: YEAR_COUNT }, (_value, index) => FIRST_
 );
 
 export const COUNT =
-  '#number|one|two|three|four|five|six|seven|eight|ten|several|few|couple|multiple';
+  '#number|one|two|three|four|five|six|seven|eight|nine|several|few|couple|multiple';
+
+export const FINITE_VERB = createSlot(`
+  is was has had fell slipped tripped slid found took takes went got ran forgot sent taken keeps
+  feels felt looks seems wants wishes thinks did does can could`);
+
+export const VITAL_READING = 'bp|hr|rr|pulse|temp|t|spo2|sat|bg|fsbs :? #number';

@@ -1,18 +1,24 @@
-import { createSlot, type Concept } from './word-classes';
+import { createSlot, POSSESSIVE, type Concept } from './word-classes';
 
 export const WOUND: Concept = {
   phrases: [
     createSlot(`
-      wound wounds periwound ulcer ulcers incision incisional sore sores bedsore decub* laceration
-      abrasion cut scrape scratch blister boil burn bite stitches sutures staples stump graft stoma
-      site dressing bandage gauze packing cellulitis abscess dfu toe heel`),
+      wound wounds periwound ulcer ulcers incision incisional sore sores bedsore decub*
+      laceration abrasion cut scrape scratch blister boil burn bite stitches sutures staples
+      stump graft stoma site dressing bandage gauze packing cellulitis abscess dfu toe heel sites
+      surgery surgical driveline exit drain lesion gash cuts scab tunnel* undermining amputation
+      flap bedsores blisters wrap coccyx sacrum sacral tailbone suture staple exudate pus slough
+      bka aka insertion`),
     'skin tear',
     'pressure injury',
     'open area|spot|place',
+    `place|spot|area|hole on ${POSSESSIVE}`,
   ],
+  exceptions: ['sore throat'],
 };
 
-const DRAINAGE = 'drainage|draining|discharge|exudate|drng|ooz*|leaking|stuff|gunk|goo|fluid';
+const DRAINAGE =
+  'drainage|draining|discharge|exudate|drng|ooz*|leaking|stuff|gunk|goo|fluid|weeping|seeping|liquid';
 const OTHER_SOURCES = [
   'urine|urinary|sputum|phlegm|mucus|stool|breath|nasal|eye|eyes|bladder|sinus|tooth|trash|fridge .. foul|odor|smell*|purulent|green|yellow|cloudy|infection|infected',
   'foul|purulent|green|yellow|cloudy|smelly smelling? urine|sputum|phlegm|mucus|stool',
@@ -31,6 +37,16 @@ export const DEFINITE_INFECTION_SIGN: Concept = {
     `${DRAINAGE} .. green|greenish|cloudy|milky|creamy|thick`,
     'red streak*|line|lines',
     'streaking',
+    'culture|cx|swab .. positive|grew|growing',
+    'signs of? infection .. present|noted|observed',
+    'has|have|got|developed|developing|getting an? infection',
+    'smell|smells|smelled|smelling like .. died|dead|death|rot*',
+    'stink|stinking|stank|reeks|fetid|gangren*|suppurat*',
+    'offensive|putrid|sour|sickly smell|odor',
+    'redness|erythema .. spread*|advanc*|expand*',
+    'redness|erythema ... beyond|past|outside .. mark*|line|outline*',
+    'streak|streaks .. up',
+    'new odor',
   ],
   exceptions: [
     ...OTHER_SOURCES,
@@ -69,10 +85,18 @@ export const POSSIBLE_INFECTION_SIGNS: Concept[] = [
   },
   {
     phrases: [
-      'odor|smell|smells|oozing',
-      `yellow|yellowish|tan|increased|more|copious .. ${DRAINAGE}`,
+      'oozing',
+      'and|is leaking',
+      `yellow|yellowish|tan|increased|increasing|more|copious|brown|gray .. ${DRAINAGE}`,
       `${DRAINAGE} .. yellow|yellowish`,
     ],
     exceptions: OTHER_SOURCES,
   },
+  {
+    phrases: [
+      'spreading|throbbing|throbs|chills|fever|febrile',
+      'more|increased|increasing|worse pain|painful|tender*|sore',
+    ],
+  },
+  { phrases: ['odor|smell|smells'], exceptions: OTHER_SOURCES },
 ];
