@@ -6,11 +6,15 @@ export const MAX_PAGE_SIZE = 200;
 
 const YEAR_RANGE_MESSAGE = 'Use a year from 1900 to 2199';
 
+/** With the `u` flag, a surrogate that is part of a pair does not match. */
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+
 function hasSupportedYear(isoText: string): boolean {
   return isoText >= '1900' && isoText < '2200';
 }
 
-export const idSchema = z.uuid();
+/** Lowercased, because the server also compares ids as text. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** A calendar date in a request, `YYYY-MM-DD`. */
@@ -30,11 +34,15 @@ export const emailSchema = z
   .max(254, 'Use 254 characters or fewer')
   .pipe(z.email('Enter a valid email address'));
 
-/** Trimmed text that may be empty. PostgreSQL's `text` cannot store U+0000. */
+/**
+ * Trimmed text that may be empty. PostgreSQL's `text` cannot store U+0000, and UTF-8 cannot encode
+ * the lone surrogate that a truncated emoji leaves.
+ */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite((text) => text.replace(LONE_SURROGATE_PATTERN, '\uFFFD'))
     .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters or fewer`)
     .refine((text) => !text.includes('\0'), 'Remove the hidden NUL character');
 }

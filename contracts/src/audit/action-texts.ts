@@ -5,6 +5,7 @@ export const ACTION_TEXTS: Record<AuditAction, { label: string; sentence: string
   sign_in: { label: 'Sign-in', sentence: '{actor} signed in' },
   sign_in_failed: { label: 'Failed sign-in', sentence: 'A sign-in as {actor} failed' },
   sign_out: { label: 'Sign-out', sentence: '{actor} signed out' },
+  mfa_enroll: { label: 'Two-step sign-in', sentence: '{actor} set up two-step sign-in' },
   password_set: { label: 'New password', sentence: '{actor} chose a new password' },
   password_reset_request: {
     label: 'Password reset request',

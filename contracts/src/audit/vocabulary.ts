@@ -2,6 +2,7 @@ export const AUDIT_ACTIONS = [
   'sign_in',
   'sign_in_failed',
   'sign_out',
+  'mfa_enroll',
   'password_set',
   'password_reset_request',
   'password_reset',

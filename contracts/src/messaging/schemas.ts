@@ -107,14 +107,11 @@ export const messageListQuerySchema = pageQuerySchema.extend({
 });
 export type MessageListQuery = z.output<typeof messageListQuerySchema>;
 
-/** Lowercased, because the server compares these ids as text. */
-const userIdSchema = idSchema.toLowerCase();
-
-export const memberParamsSchema = z.object({ id: idSchema, userId: userIdSchema });
+export const memberParamsSchema = z.object({ id: idSchema, userId: idSchema });
 
 export const memberListSchema = z.object({
   memberIds: z
-    .array(userIdSchema)
+    .array(idSchema)
     .min(1, 'Choose at least one person')
     .max(MAX_GROUP_MEMBER_COUNT, GROUP_TOO_LARGE_MESSAGE),
 });

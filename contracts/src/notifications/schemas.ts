@@ -5,6 +5,7 @@ export const NOTIFICATION_KINDS = [
   'missed_visit',
   'clinical_alert',
   'credential_expiry',
+  'own_credential_expiry',
   'credential_submitted',
   'credential_reviewed',
   'obligation_reminder',
@@ -17,7 +18,8 @@ export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 export const NOTIFICATION_PERMISSIONS: Record<NotificationKind, Permission> = {
   missed_visit: 'shifts.manage',
   clinical_alert: 'clinical.manage',
-  credential_expiry: 'credentials.own',
+  credential_expiry: 'credentials.manage',
+  own_credential_expiry: 'credentials.own',
   credential_submitted: 'credentials.manage',
   credential_reviewed: 'credentials.own',
   obligation_reminder: 'compliance.manage',
@@ -36,12 +38,9 @@ export const notificationSchema = z.object({
 });
 export type UserNotification = z.infer<typeof notificationSchema>;
 
-export const PHONE_PLATFORMS = ['ios', 'android'] as const;
-export type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
-
 export const pushTokenSchema = z.object({
   token: z.string().regex(/^[!-~]{1,1024}$/, 'Use 1 to 1,024 printable ASCII characters'),
-  platform: z.enum(PHONE_PLATFORMS),
+  platform: z.enum(['ios', 'android']),
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;
 

@@ -19,6 +19,7 @@ const KIND_APPEARANCES: Record<NotificationKind, { icon: IconName; hue: Hue }> =
   missed_visit: { icon: 'calendar-remove-outline', hue: STATUS_HUES.missed_visit },
   clinical_alert: { icon: 'alert-outline', hue: STATUS_HUES.high },
   credential_expiry: { icon: 'card-account-details-outline', hue: STATUS_HUES.expiring },
+  own_credential_expiry: { icon: 'card-account-details-outline', hue: STATUS_HUES.expiring },
   credential_submitted: { icon: 'card-account-details-outline', hue: STATUS_HUES.pending },
   credential_reviewed: { icon: 'card-account-details-outline', hue: STATUS_HUES.low },
   obligation_reminder: { icon: 'clipboard-clock-outline', hue: STATUS_HUES.pending },

@@ -143,6 +143,15 @@ async function consumeCode(
   return false;
 }
 
+async function enrollSecondFactor(context: AgencyContext, userId: string): Promise<void> {
+  await context.database
+    .updateTable('accounts')
+    .set({ mfaEnrolled: true })
+    .where('userId', '=', userId)
+    .execute();
+  await recordAuditEvent(context, { action: 'mfa_enroll', entity: 'user', entityId: userId });
+}
+
 export async function answerChallenge(
   dependencies: Dependencies,
   answer: ChallengeAnswer,
@@ -159,11 +168,7 @@ export async function answerChallenge(
     createAccountScope(dependencies, account),
     async (context) => {
       if (!(await consumeCode(context, answer))) return undefined;
-      await context.database
-        .updateTable('accounts')
-        .set({ mfaEnrolled: true })
-        .where('userId', '=', user.id)
-        .execute();
+      if (!user.mfaEnrolled) await enrollSecondFactor(context, user.id);
       return startSession(context, { agency, user: { ...user, mfaEnrolled: true } });
     },
   );

@@ -220,3 +220,14 @@ describe('session', () => {
     expect((await ownerClient.get('/home')).status).toBe(401);
   });
 });
+
+test('enrolling a second factor is audited', async () => {
+  const agency = await createAgency();
+  const user = await createUser(agency, { mfaEnrolled: false });
+
+  await createTestClient().post('/auth/mfa/enroll', await createChallengeAnswer(user));
+
+  expect(await listRows(agency, 'auditEvents')).toContainEqual(
+    expect.objectContaining({ action: 'mfa_enroll', entityId: user.id }),
+  );
+});

@@ -27,16 +27,21 @@ async function listAlertSubjects(context: AgencyContext): Promise<ReminderSubjec
     .where('expiresOn', '<=', addCalendarDays(today, Math.max(...ALERT_DAYS)))
     .execute();
 
-  return credentials.map(({ id, type, expiresOn, name, discipline, holderId }) => ({
-    subjectId: id,
-    dueDate: expiresOn,
-    reminderDays: ALERT_DAYS,
-    userIds: holderId ? [...managerIds, holderId] : managerIds,
-    kind: 'credential_expiry',
-    title: `${type} ${describeExpiry(expiresOn, today)}`,
-    body: `${formatEmployeeName(name, discipline)} · ${formatDate(expiresOn)}`,
-    path: `/credentials/${id}`,
-  }));
+  return credentials.flatMap(({ id, type, expiresOn, name, discipline, holderId }) => {
+    const subject = {
+      subjectId: id,
+      dueDate: expiresOn,
+      reminderDays: ALERT_DAYS,
+      title: `${type} ${describeExpiry(expiresOn, today)}`,
+      body: `${formatEmployeeName(name, discipline)} · ${formatDate(expiresOn)}`,
+      path: `/credentials/${id}`,
+    };
+    const otherManagerIds = managerIds.filter((managerId) => managerId !== holderId);
+    return [
+      { ...subject, kind: 'credential_expiry', userIds: otherManagerIds },
+      { ...subject, kind: 'own_credential_expiry', userIds: holderId ? [holderId] : [] },
+    ];
+  });
 }
 
 export const expiryAlertJob = createReminderJob('send_credential_alerts', listAlertSubjects);

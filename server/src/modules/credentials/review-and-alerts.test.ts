@@ -151,4 +151,27 @@ describe('expiry alerts', () => {
 
     expect(await listNotifications(adminClient)).toEqual([]);
   });
+
+  test('about another employee are hidden from an admin who becomes staff', async () => {
+    await createCredential(agency, employee, { expiresInDays: 7 });
+    await runAlertsOnDay(0);
+
+    await ownerClient.patch(`/users/${adminClient.user.id}`, { role: 'staff' });
+
+    expect((await adminClient.get('/notifications')).body.items).toEqual([]);
+  });
+
+  test('are listed for a holder with the staff role', async () => {
+    await createCredential(agency, employee, { expiresInDays: 7 });
+
+    await runAlertsOnDay(0);
+
+    expect((await staffClient.get('/notifications')).body.items).toHaveLength(1);
+  });
+});
+
+test('staff can list their own credentials by an uppercase employee id', async () => {
+  const response = await staffClient.get(`/credentials?employeeId=${employee.id.toUpperCase()}`);
+
+  expect(response.status).toBe(200);
 });

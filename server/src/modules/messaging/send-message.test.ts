@@ -205,6 +205,15 @@ describe('an attachment', () => {
     expect((await ownerClient.get(file.url)).status).toBe(403);
   });
 
+  test('of a retry stays unattached', async () => {
+    const { adminClient, staffClient, sendAsAdmin, message } = await sendAttachment();
+    const { body: secondFile } = await uploadTestFile(adminClient);
+
+    await sendAsAdmin({ clientMessageId: message.clientMessageId, attachmentUrl: secondFile.url });
+
+    expect((await staffClient.get(secondFile.url)).status).toBe(403);
+  });
+
   test("cannot be another user's upload", async () => {
     const { ownerClient, sendAsAdmin } = await createTestConversation();
     const { body: file } = await uploadTestFile(ownerClient);

@@ -69,11 +69,19 @@ async function insertMessage(
   return { message: toMessage(context, row), recipientIds };
 }
 
-async function getSentMessage(context: UserContext, clientMessageId: string): Promise<Message> {
+async function findSentMessage(
+  context: UserContext,
+  clientMessageId: string,
+): Promise<Message | undefined> {
   const [message] = await queryMessages(
     context,
     sql`where sender_id = ${context.user.id} and client_message_id = ${clientMessageId}`,
   );
+  return message;
+}
+
+async function getSentMessage(context: UserContext, clientMessageId: string): Promise<Message> {
+  const message = await findSentMessage(context, clientMessageId);
   if (!message) throw new Error('No message has the clientMessageId that caused the conflict');
   return message;
 }
@@ -81,6 +89,12 @@ async function getSentMessage(context: UserContext, clientMessageId: string): Pr
 /** Idempotent: a repeated `clientMessageId` resolves to the first message and has no effect. */
 export async function sendMessage(context: UserContext, request: SendRequest): Promise<Message> {
   const conversation = await lockConversation(context, request.conversationId);
+  if (request.attachmentUrl) {
+    // A retry can name a second upload of the file, which must stay unattached to be deleted.
+    const sentMessage = await findSentMessage(context, request.clientMessageId);
+    if (sentMessage) return sentMessage;
+  }
+
   const newMessage = await insertMessage(context, conversation, request);
   if (!newMessage) return getSentMessage(context, request.clientMessageId);
 

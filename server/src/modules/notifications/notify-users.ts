@@ -34,6 +34,11 @@ const PUSH_TEMPLATES: Record<NotificationKind, Omit<PushContent, 'path'>> = {
     body: 'A credential is due for renewal.',
     priority: 'normal',
   },
+  own_credential_expiry: {
+    title: 'Credential reminder',
+    body: 'One of your credentials is due for renewal.',
+    priority: 'normal',
+  },
   credential_submitted: {
     title: 'Credential to review',
     body: 'A credential is waiting for approval.',

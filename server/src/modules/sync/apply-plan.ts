@@ -11,13 +11,17 @@ export async function applyPlan(
   context: AgencyContext,
   importer: Importer<unknown>,
   plan: ImportPlan,
-  options: ImportOptions,
+  { removeAbsent, processedBefore }: ImportOptions,
 ): Promise<void> {
   await plan.apply();
   await recordAuditEvent(context, {
     action: 'import',
     entity: importer.auditEntity,
-    details: { ...plan.counts, ...options },
+    details: {
+      ...plan.counts,
+      ...(removeAbsent && { removedCount: plan.absentCount ?? 0 }),
+      ...(processedBefore && { processedBefore }),
+    },
   });
   for (const resource of IMPORT_KIND_DEFINITIONS[importer.kind].resources)
     await publishChange(context, resource);

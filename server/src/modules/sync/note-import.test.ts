@@ -163,3 +163,22 @@ test('treats other text on a date without a time as another note', async () => {
 
   expect(body).toMatchObject({ createdCount: 1, updatedCount: 0 });
 });
+
+test('matches a change by the id that a sync gave to a note from a file', async () => {
+  const { donClient } = await createAgencyWithPeople();
+  const writtenAt = '2026-01-05T20:15:00Z';
+  await importRows(donClient, [`${writtenAt},,First text`]);
+  await syncNotes(donClient, [{ writtenAt, text: 'First text' }]);
+
+  const result = await syncNotes(donClient, [{ writtenAt, text: 'Corrected text' }]);
+
+  expect(result).toMatchObject({ createdCount: 0, updatedCount: 1 });
+});
+
+test('leaves a repeated note unchanged when its text ends in a lone surrogate', async () => {
+  const { donClient } = await createAgencyWithPeople();
+  const records = [{ text: 'Smiling today \ud83d' }];
+  await syncNotes(donClient, records);
+
+  expect(await syncNotes(donClient, records)).toMatchObject({ unchangedCount: 1 });
+});

@@ -262,3 +262,24 @@ describe('sync API', () => {
     );
   });
 });
+
+test('a sync accepts a name that ends in a lone surrogate', async () => {
+  const { adminClient } = await createTestAgency();
+  const records = [{ externalId: 'E-1', name: 'Ana Ruiz \ud83d', discipline: 'RN' }];
+
+  const { body } = await adminClient.put('/sync/employees', { records });
+
+  expect(body).toMatchObject({ createdCount: 1, errors: [] });
+});
+
+test("an import's audit event counts the absent people that it deactivates", async () => {
+  const { ownerClient } = await createTestAgency();
+  await uploadImport(ownerClient, 'employees', ['Name,Discipline', 'Ana Ruiz,RN', 'Linh Tran,RN']);
+
+  await uploadImport(ownerClient, 'employees', ['Name,Discipline', 'Ana Ruiz,RN'], {
+    removeAbsent: 'true',
+  });
+
+  const { body } = await ownerClient.get('/audit-events?action=import');
+  expect(body.items[0].details).toMatchObject({ removedCount: 1 });
+});

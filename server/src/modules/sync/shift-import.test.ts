@@ -255,3 +255,28 @@ test("a notice names the file's date range", async () => {
 
   expect(notices).toEqual([expect.stringContaining('from Jan 4, 2027 to Feb 4, 2027')]);
 });
+
+test("a run's errors show no amount to an admin without finance access", async () => {
+  const { adminClient, importShifts } = await createAgencyWithDirectory();
+  await importShifts([`Hourly Rate,${HEADER}`, `$32.50/hr,${OPEN_ROW}`]);
+  const { items } = (await adminClient.get('/import-runs?filter=problems')).body;
+  const run = items.find(({ kind }) => kind === 'shifts');
+
+  const { body } = await adminClient.get(`/import-runs/shifts/${run.id}`);
+
+  expect(body.errors).toEqual([
+    { rowNumber: 2, message: 'Hourly Rate is not an amount like 1,234.56' },
+  ]);
+});
+
+test('a shift that was cancelled in the app but worked can be restored as completed', async () => {
+  const { adminClient, importShifts, listShifts } = await createAgencyWithDirectory();
+  await importShifts([HEADER, OPEN_ROW]);
+  const [{ id }] = await listShifts();
+  await adminClient.post(`/shifts/${id}/cancel`);
+  await importShifts([HEADER, COMPLETED_ROW]);
+
+  const { body } = await adminClient.post(`/shifts/${id}/restore`);
+
+  expect(body).toMatchObject({ status: 'completed', employeeName: 'Linh Tran' });
+});

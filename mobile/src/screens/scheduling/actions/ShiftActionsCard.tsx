@@ -126,7 +126,7 @@ export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
         {status === 'cancelled' && (
           <ActionRow
             icon="restore"
-            label="Restore as an open shift"
+            label={shift.clockInAt ? 'Restore with its clock times' : 'Restore as an open shift'}
             isPending={restore.isPending}
             onPress={() => restore.submit({ params })}
           />

@@ -2,6 +2,7 @@ import { PASSING_SCORE } from '@hearthline/contracts/clinical/rules';
 import type { AgencyContext } from '../../../infrastructure/context';
 import { upsertRows } from '../../../infrastructure/database/bulk-upsert';
 import { matchAnyId } from '../../../infrastructure/database/expressions';
+import { recordAuditEvents } from '../../audit/service';
 import { replaceFindings } from './record-findings';
 import { loadFindings, type NoteFinding } from './stored-findings';
 
@@ -60,6 +61,17 @@ async function refreshAlerts(context: AgencyContext, alertIds: string[]): Promis
       noteWrittenAt: latest.writtenAt,
     };
   });
+
+  const closedAlerts = alerts.filter(({ id }) => !latestByAlertId.has(id));
+  await recordAuditEvents(
+    context,
+    closedAlerts.map(({ id, clientId }) => ({
+      action: 'resolve',
+      entity: 'clinical_alert',
+      entityId: id,
+      details: { clientId },
+    })),
+  );
 }
 
 /** Call whenever a note's score changes, by a scorer or by an override. */

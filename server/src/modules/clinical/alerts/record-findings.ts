@@ -7,6 +7,7 @@ import { upsertRows } from '../../../infrastructure/database/bulk-upsert';
 import { matchAnyId } from '../../../infrastructure/database/expressions';
 import { acquireAgencyLock } from '../../../infrastructure/database/locks';
 import { publishChange } from '../../../infrastructure/realtime/changes';
+import { recordAuditEvents } from '../../audit/service';
 import type { Finding } from '../risks/finding';
 import { loadFindings, type NoteFinding, type StoredFinding } from './stored-findings';
 
@@ -75,6 +76,15 @@ async function raiseAlerts(
     noteWrittenAt: alert.writtenAt,
     createdAt: alert.createdAt,
   }));
+  await recordAuditEvents(
+    context,
+    [...raisedAlerts].map(([key, { id, clientId }]) => ({
+      action: openAlerts.has(key) ? 'update' : 'create',
+      entity: 'clinical_alert',
+      entityId: id,
+      details: { clientId },
+    })),
+  );
   return new Map([...raisedAlerts].map(([key, { id }]) => [key, id]));
 }
 

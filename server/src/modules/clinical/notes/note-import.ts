@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RowError } from '@hearthline/contracts/sync/schemas';
+import { sql } from 'kysely';
 import type { AgencyContext } from '../../../infrastructure/context';
 import { upsertRows } from '../../../infrastructure/database/bulk-upsert';
 import { acquireAgencyLock } from '../../../infrastructure/database/locks';
@@ -91,6 +92,26 @@ function planChange(note: ResolvedNote, stored: StoredNote | undefined): NoteCha
   return { id: stored.id, outcome: isUnchanged ? 'unchanged' : 'updated', note, stored };
 }
 
+/** A note that was stored without an id takes the source's, so that its next change matches it. */
+async function saveNewExternalIds(
+  { database }: AgencyContext,
+  changes: NoteChange[],
+): Promise<void> {
+  const identified = changes.filter(
+    ({ note, stored }) => note.externalId && stored?.externalId === null,
+  );
+  if (identified.length === 0) return;
+
+  await sql`
+    update notes set external_id = identified.external_id
+    from unnest(
+      ${identified.map(({ id }) => id)}::uuid[],
+      ${identified.map(({ note }) => note.externalId)}::text[]
+    ) as identified (id, external_id)
+    where notes.id = identified.id
+  `.execute(database);
+}
+
 async function applyChanges(context: AgencyContext, changes: NoteChange[]): Promise<void> {
   const { cipher, now } = context;
   await upsertRows(context, 'notes', changes, ({ id, note, stored }) => ({
@@ -131,10 +152,12 @@ export async function planNoteImport(
   return {
     counts: countOutcomes(changes),
     errors,
-    apply: () =>
-      applyChanges(
+    async apply(): Promise<void> {
+      await saveNewExternalIds(context, changes);
+      await applyChanges(
         context,
         changes.filter(({ outcome }) => outcome !== 'unchanged'),
-      ),
+      );
+    },
   };
 }

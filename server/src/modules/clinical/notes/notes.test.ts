@@ -258,3 +258,23 @@ describe('review', () => {
     ]);
   });
 });
+
+test('a retry that changes nothing is audited as opening the note', async () => {
+  const { agency, donClient, ownerClient } = await createTestAgency();
+  const note = await createNote(agency);
+
+  await donClient.post(`/notes/${note.id}/retry`);
+
+  const { body } = await ownerClient.get('/audit-events?action=view');
+  expect(body.items).toMatchObject([{ entity: 'note', entityId: note.id }]);
+});
+
+test('raising and closing a low-score alert are audited', async () => {
+  const { agency, donClient, ownerClient } = await createTestAgency();
+  const note = await createNoteWithOutcome(agency, 55);
+
+  await donClient.post(`/notes/${note.id}/override`, { score: 70, reason: 'See flowsheet' });
+
+  const { body } = await ownerClient.get('/audit-events?entity=clinical_alert');
+  expect(body.items).toMatchObject([{ action: 'resolve' }, { action: 'create' }]);
+});

@@ -9,7 +9,7 @@ import { publishChange } from '../../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../../audit/service';
 import { updateLowScoreAlerts } from '../alerts/low-scores';
 import { enqueueScoring } from '../scoring/jobs';
-import { getNoteDetail } from './note-detail';
+import { getNoteDetail, viewNote } from './note-detail';
 import { getNoteCounts } from './note-list';
 
 async function lockNote(context: UserContext, noteId: string): Promise<NoteDetail> {
@@ -47,7 +47,7 @@ async function saveReview(
 
 export async function reviewNote(context: UserContext, noteId: string): Promise<NoteDetail> {
   const note = await lockNote(context, noteId);
-  if (note.status === 'reviewed') return note;
+  if (note.status === 'reviewed') return viewNote(context, noteId);
   if (note.status !== 'scored') {
     throw new ConflictError(
       'note_not_scored',
@@ -106,7 +106,7 @@ async function restartScoring(context: UserContext, noteId?: string): Promise<vo
 
 export async function retryScoring(context: UserContext, noteId: string): Promise<NoteDetail> {
   const note = await lockNote(context, noteId);
-  if (note.status !== 'failed') return note;
+  if (note.status !== 'failed') return viewNote(context, noteId);
   await restartScoring(context, noteId);
   return getNoteDetail(context, noteId);
 }

@@ -98,7 +98,7 @@ export async function completeShifts(
   await lockAgencyShifts(context);
   const { rows } = await sql<{ id: string; startDate: string }>`
     update shifts set clock_in_at = coalesce(clock_in_at, start_at), clock_out_at = end_at,
-      assumed_clock_in_at = case when clock_in_at is null then start_at end
+      assumed_clock_in_at = case when clock_in_at is null then start_at else assumed_clock_in_at end
     where ${matchAnyId('id', shiftIds)} and status in ('filled', 'in_progress')
       and end_at <= ${context.now} and coalesce(clock_in_at, start_at) < end_at
     returning id, start_date

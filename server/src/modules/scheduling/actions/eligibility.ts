@@ -34,6 +34,27 @@ export function selectOverlappingShifts(intervals: ShiftInterval[]): RawBuilder<
   `;
 }
 
+/** The caller holds `lockAgencyShifts`. */
+export async function requireNoOverlap(
+  { database }: AgencyContext,
+  employeeId: string,
+  intervals: ShiftInterval[],
+): Promise<void> {
+  const { rows } = await sql<{ name: string; startAt: string }>`
+    select name, start_at
+    from (${selectOverlappingShifts(intervals)}) as overlapping
+    join employees on employees.id = employee_id
+    where employee_id = ${employeeId}
+    order by start_at
+    limit 1
+  `.execute(database);
+  const [overlap] = rows;
+  if (overlap) {
+    const message = `${overlap.name} already has a shift on ${formatDateTime(overlap.startAt)}`;
+    throw new ConflictError('double_booking', message, 'employeeId');
+  }
+}
+
 export function describeCredentialGap({ type, expiresOn }: CredentialGap, today: string): string {
   if (expiresOn === null) return `${type} missing`;
   return expiresOn < today
@@ -61,16 +82,7 @@ export async function checkEligibility(
     throw new ConflictError('employee_inactive', `${employee.name} is inactive`, 'employeeId');
   }
 
-  const {
-    rows: [overlap],
-  } = await sql<{ startAt: string }>`
-    select start_at from (${selectOverlappingShifts(intervals)}) as overlapping
-    where employee_id = ${employeeId} order by start_at limit 1
-  `.execute(database);
-  if (overlap) {
-    const message = `${employee.name} already has a shift on ${formatDateTime(overlap.startAt)}`;
-    throw new ConflictError('double_booking', message, 'employeeId');
-  }
+  await requireNoOverlap(context, employee.id, intervals);
 
   const lastDate = intervals.at(-1)?.startDate ?? today;
   const gaps = (await loadCredentialGaps(context, [employee.id], lastDate)).get(employee.id) ?? [];

@@ -265,3 +265,27 @@ describe('the queue', () => {
     expect((await adminClient.get('/home')).body.queuedShiftCount).toBe(3);
   });
 });
+
+test('restoring a shift with a clock-in does not double-book its employee', async () => {
+  const { id, employeeId } = await createShift(agency, { status: 'completed', cancelled: true });
+  await createShift(agency, { employeeId });
+
+  const response = await adminClient.post(`/shifts/${id}/restore`);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'double_booking' } });
+});
+
+test('a shift that is completed as scheduled twice stays out of on-time starts', async () => {
+  const { id } = await createShift(agency);
+  await adminClient.post('/shifts/complete', { shiftIds: [id] });
+  await adminClient.post(`/shifts/${id}/clock-times`, {
+    clockIn: { date: TODAY, time: '08:00' },
+    clockOut: null,
+    reason: 'Still on site',
+  });
+
+  await adminClient.post('/shifts/complete', { shiftIds: [id] });
+
+  const metrics = await listItems('/care-metrics');
+  expect(metrics.find(({ key }) => key === 'on_time_starts').value).toBeNull();
+});

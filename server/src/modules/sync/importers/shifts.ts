@@ -4,6 +4,7 @@ import {
   shiftRecordSchema,
   type ShiftRecord,
 } from '@hearthline/contracts/sync/records';
+import { InvalidRowError } from '../../../infrastructure/imports/rows';
 import {
   parseTable,
   type ParsedTable,
@@ -131,6 +132,19 @@ function readCancelled(row: RowReader<ShiftKey>): boolean | undefined {
   return flag === true || CANCELLED_STATUS_PATTERN.test(status ?? '');
 }
 
+/** The error omits the cell's value: an admin without finance access can read a run's errors. */
+function readAmountCents(
+  row: RowReader<ShiftKey>,
+  key: 'billRateCents' | 'hourlyRateCents',
+): number | null | undefined {
+  try {
+    return row.getAmountCents(key);
+  } catch (error) {
+    if (!(error instanceof InvalidRowError)) throw error;
+    throw new InvalidRowError(`${row.getHeader(key)} is not an amount like 1,234.56`);
+  }
+}
+
 function readRow(row: RowReader<ShiftKey>): IncomingShift {
   return {
     client: row.requireValue(
@@ -141,8 +155,8 @@ function readRow(row: RowReader<ShiftKey>): IncomingShift {
     ...readShiftTimes(row),
     ...row.validateValues(plainFieldsSchema, {
       externalId: row.getText('externalId'),
-      billRateCents: row.getAmountCents('billRateCents'),
-      hourlyRateCents: row.getAmountCents('hourlyRateCents'),
+      billRateCents: readAmountCents(row, 'billRateCents'),
+      hourlyRateCents: readAmountCents(row, 'hourlyRateCents'),
       payerName: row.getText('payerName'),
       cancelled: readCancelled(row),
       clockInLatitude: row.getNumber('clockInLatitude'),
