@@ -13,7 +13,7 @@ interface MockResponse {
   body?: string;
 }
 
-export interface FhirServerMock {
+interface FhirServerMock {
   baseUrl: string;
   tokenUrl: string;
   accessToken: string;

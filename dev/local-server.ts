@@ -20,7 +20,7 @@ export const LOCAL_ENCRYPTION_KEY = hash('sha256', 'hearthline local development
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
-export interface LocalServerOptions {
+interface LocalServerOptions {
   databaseName: string;
   host?: string;
   port?: number;

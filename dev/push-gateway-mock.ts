@@ -6,7 +6,7 @@ interface GatewayNotification {
   tokens: string[];
 }
 
-export interface PushGatewayMock {
+interface PushGatewayMock {
   url: string;
   notifications: GatewayNotification[];
   /** The error that APNs or FCM returns for a token. */

@@ -27,6 +27,12 @@ export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Use an ISO 8601 time with an offset' })
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
+/** A wall-clock time of the agency, `HH:mm`. */
+export const timeSchema = z.iso.time({ precision: -1, error: 'Choose a time' });
+
+export const wallClockSchema = z.object({ date: dateSchema, time: timeSchema });
+export type WallClock = z.infer<typeof wallClockSchema>;
+
 export const emailSchema = z
   .string()
   .trim()
@@ -50,6 +56,17 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
   return createTextSchema(maxLength).min(1, emptyMessage);
 }
+
+function parseJsonOrNull(text: string): unknown {
+  try {
+    return JSON.parse(text || '{}');
+  } catch {
+    return null;
+  }
+}
+
+/** A multipart field that holds a JSON object. Pipe it into the object's schema. */
+export const jsonFieldSchema = z.string().max(100_000).transform(parseJsonOrNull);
 
 export const searchSchema = createTextSchema(100);
 

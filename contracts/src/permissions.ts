@@ -34,7 +34,7 @@ const PERMISSION_GRANTEES = {
 
 export type Permission = keyof typeof PERMISSION_GRANTEES;
 
-export interface PermissionSubject {
+interface PermissionSubject {
   role: Role;
   financeAccess: boolean;
 }

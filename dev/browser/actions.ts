@@ -6,7 +6,7 @@ export function getSampleFilePath(fileName: string): string {
 }
 
 /** The last match is the one in front: in a sheet or a dialog, if one is open. */
-export function findButton(page: Page, name: string | RegExp): Locator {
+function findButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true }).last();
 }
 

@@ -8,7 +8,7 @@ import { createUser } from '@hearthline/server/modules/users/service';
 import { sql } from 'kysely';
 import { DEMO_AGENCY, DEMO_PASSWORD, TEST_LOGINS } from './logins';
 
-export const OTHER_STAFF = ['Tanya Brooks', 'Luis Ortega', 'Keisha Grant', 'Jo Albright'].map(
+const OTHER_STAFF = ['Tanya Brooks', 'Luis Ortega', 'Keisha Grant', 'Jo Albright'].map(
   (displayName) => ({
     agency: DEMO_AGENCY,
     role: 'staff' as const,

@@ -7,7 +7,7 @@ const KEY_BYTES = 32;
 
 const requiredSchema = z.string('is required');
 
-const secureUrlSchema = requiredSchema.refine(
+export const secureUrlSchema = requiredSchema.refine(
   isSecureHttpUrl,
   'must be an https URL, or an http URL on a loopback host',
 );

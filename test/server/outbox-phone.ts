@@ -16,7 +16,7 @@ import { getTestServer } from '../support/test-server';
 // The app's messaging services without its screens.
 
 /** One phone's storage. Start the outbox again with the same object to restart the app. */
-export function createPhoneStorage() {
+function createPhoneStorage() {
   const rows = new Map();
   const userStore = {
     getItem: async (key) => JSON.parse(rows.get(key)),

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import {
   createRequiredTextSchema,
   createTextSchema,
-  dateSchema,
   idSchema,
   instantSchema,
   pageQuerySchema,
   searchSchema,
+  wallClockSchema,
 } from '../fields';
 import { externalIdSchema } from '../sync/records';
 import { ALERT_KINDS, ALERT_SEVERITIES, MAX_NOTE_LENGTH } from './rules';
@@ -119,11 +119,6 @@ export const noteCountsSchema = z.object({
   pendingCount: z.number(),
 });
 export type NoteCounts = z.infer<typeof noteCountsSchema>;
-
-export const wallClockSchema = z.object({
-  date: dateSchema,
-  time: z.iso.time({ precision: -1, error: 'Choose a time' }),
-});
 
 export const createNoteBodySchema = z.object({
   clientId: z.uuid('Choose a client'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countDaysBetween } from '../calendar';
+import { credentialSummarySchema } from '../credentials/schemas';
 import { dateSchema } from '../fields';
 import { obligationSchema } from './obligation-schemas';
 import { CATEGORIES } from './vocabulary';
@@ -15,13 +16,13 @@ const scorecardSchema = scoreSchema.extend({
 });
 export type Scorecard = z.infer<typeof scorecardSchema>;
 
-const credentialReadinessSchema = z.object({
-  employeeCount: z.number(),
-  readyEmployeeCount: z.number().describe('Active employees with nothing expired or missing'),
-  expiredCount: z.number(),
-  missingCount: z.number(),
-  expiringCount: z.number(),
-});
+const credentialReadinessSchema = credentialSummarySchema
+  .pick({ employeeCount: true, readyEmployeeCount: true })
+  .extend({
+    expiredCount: z.number(),
+    missingCount: z.number(),
+    expiringCount: z.number(),
+  });
 export type CredentialReadiness = z.infer<typeof credentialReadinessSchema>;
 
 export const dashboardSchema = scorecardSchema.extend({

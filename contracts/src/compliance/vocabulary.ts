@@ -40,7 +40,6 @@ export type Category = keyof typeof CATEGORY_LABELS;
 export const CATEGORIES = Object.keys(CATEGORY_LABELS) as Category[];
 
 export const OBLIGATION_STATUSES = ['open', 'overdue', 'done', 'void'] as const;
-export type ObligationStatus = (typeof OBLIGATION_STATUSES)[number];
 
 export const LICENSE_TYPES = ['home_care', 'home_health', 'medicare'] as const;
 export type LicenseType = (typeof LICENSE_TYPES)[number];

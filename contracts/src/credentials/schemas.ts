@@ -72,7 +72,7 @@ export const credentialSummarySchema = z.object({
 });
 export type CredentialSummary = z.infer<typeof credentialSummarySchema>;
 
-export const credentialTypeSchema = createRequiredTextSchema(100, 'Choose a type');
+const credentialTypeSchema = createRequiredTextSchema(100, 'Choose a type');
 
 export const credentialFieldsSchema = z.object({
   type: credentialTypeSchema,

@@ -40,7 +40,6 @@ const personListQuerySchema = pageQuerySchema.extend({
   search: searchSchema.optional(),
   id: idSchema.optional(),
 });
-export type PersonListQuery = z.output<typeof personListQuerySchema>;
 
 export const employeeListQuerySchema = personListQuerySchema.extend({
   status: z.enum(['active', 'inactive']).optional(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { createRequiredTextSchema } from '../fields';
+import { createRequiredTextSchema, jsonFieldSchema } from '../fields';
 import { MAX_AMOUNT_CENTS } from '../money';
-import { importResultSchema } from '../sync/schemas';
+import { importOptionsSchema, importResultSchema } from '../sync/schemas';
 import { addMonths } from './months';
 
 const MAX_BUDGET_MONTH_COUNT = 12;
@@ -91,19 +91,9 @@ export type BudgetResult = z.infer<typeof budgetResultSchema>;
 export const STATEMENT_KINDS = ['pnl', 'budget'] as const;
 export type StatementKind = (typeof STATEMENT_KINDS)[number];
 
-function parseJsonOrNull(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 export const statementOptionsSchema = z.object({
-  categoryKinds: z
-    .string()
-    .max(100_000)
-    .transform(parseJsonOrNull)
+  columnMapping: importOptionsSchema.shape.columnMapping,
+  categoryKinds: jsonFieldSchema
     .pipe(z.record(z.string(), categoryKindSchema, 'Must be a JSON object'))
     .optional()
     .describe('JSON object: category name to "income" or "expense"'),

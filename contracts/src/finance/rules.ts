@@ -1,9 +1,5 @@
 import type { CategoryKind, Pnl, Variance } from './pnl-schemas';
 
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
 export function computeVariance(actualCents: number, budgetCents: number): Variance {
   const varianceCents = actualCents - budgetCents;
   const variancePercent = budgetCents === 0 ? null : (varianceCents * 100) / budgetCents;

@@ -7,14 +7,14 @@ import {
   MAX_PAGE_SIZE,
   pageQuerySchema,
   searchSchema,
+  timeSchema,
+  wallClockSchema,
 } from '../fields';
 import { shiftRecordSchema } from '../sync/records';
 
 const MAX_REASON_LENGTH = 500;
 const MAX_WEEK_COUNT = 52;
 
-/** A wall-clock time of the agency, `HH:mm`. */
-const timeSchema = z.iso.time({ precision: -1, error: 'Choose a time' });
 const optionalReasonSchema = createTextSchema(MAX_REASON_LENGTH).optional();
 
 export const reasonBodySchema = z.object({
@@ -55,9 +55,6 @@ export const cancelBodySchema = z.object({
   includesLaterWeeks: z.boolean().default(false).describe('For a shift that repeats weekly'),
 });
 export type CancelBody = z.output<typeof cancelBodySchema>;
-
-const wallClockSchema = z.object({ date: dateSchema, time: timeSchema });
-export type WallClock = z.infer<typeof wallClockSchema>;
 
 export const clockTimesBodySchema = reasonBodySchema.extend({
   clockIn: wallClockSchema.nullable(),

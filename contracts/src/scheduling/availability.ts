@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumBy } from '../collections';
 import { createPageSchema, idParamsSchema, pageQuerySchema, searchSchema } from '../fields';
 import { formatDuration } from '../format';
 import { defineRoute } from '../routes';
@@ -25,7 +26,7 @@ export const availabilityBlockSchema = z
 export type AvailabilityBlock = z.infer<typeof availabilityBlockSchema>;
 
 export function sumBlockMinutes(blocks: AvailabilityBlock[]): number {
-  return blocks.reduce((sum, block) => sum + block.endMin - block.startMin, 0);
+  return sumBy(blocks, (block) => block.endMin - block.startMin);
 }
 
 export function describeWeeklyHours(blocks: AvailabilityBlock[]): string {

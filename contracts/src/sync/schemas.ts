@@ -1,18 +1,21 @@
 import { z } from 'zod';
-import { dateSchema } from '../fields';
+import { dateSchema, jsonFieldSchema } from '../fields';
 
 export const MAX_SYNC_RECORD_COUNT = 5000;
 export const MAX_IMPORT_ROW_COUNT = 100_000;
 export const MAX_REPORTED_ROW_ERROR_COUNT = 1000;
 
 /** By field key, the header of the column that holds the field, or null for no column. */
-export const columnMappingSchema = z.record(z.string(), z.string().nullable());
+const columnMappingSchema = z.record(
+  z.string(),
+  z.string().nullable(),
+  'Must be a JSON object from field key to column header',
+);
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
 export const importOptionsSchema = z.object({
-  columnMapping: z
-    .string()
-    .max(20_000)
+  columnMapping: jsonFieldSchema
+    .pipe(columnMappingSchema)
     .optional()
     .describe('JSON object: field key to column header, or to null'),
   removeAbsent: z

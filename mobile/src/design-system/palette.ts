@@ -29,7 +29,7 @@ export const LIGHT_PALETTE = {
 export type Palette = typeof LIGHT_PALETTE;
 export type Hue = keyof Palette['hues'];
 
-export const DARK_PALETTE: Palette = {
+const DARK_PALETTE: Palette = {
   isDark: true,
   page: '#0D1222',
   card: '#171E33',

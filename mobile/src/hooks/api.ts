@@ -80,7 +80,7 @@ export function useApiList<Route extends RouteDefinition>(
   });
 }
 
-export interface MutationOptions<Response, Input> {
+interface MutationOptions<Response, Input> {
   successMessage?: string | ((response: Response) => string);
   onSuccess?(response: Response, input: Input): unknown;
   /** Replaces the error snackbar. */

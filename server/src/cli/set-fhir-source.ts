@@ -2,15 +2,11 @@ import { Command, Option } from 'commander';
 import { z } from 'zod';
 import { runAgencyTransaction } from '../infrastructure/database/transactions';
 import { ValidationError } from '../infrastructure/errors';
-import { isSecureHttpUrl } from '../infrastructure/network';
 import { bearerTokenSchema, type FhirSource } from '../modules/sync/fhir/client';
 import { enqueueDuePull, setFhirSource } from '../modules/sync/fhir/source';
+import { secureUrlSchema } from '../settings';
 import { createCommandAction } from './command-action';
 import { agencyIdSchema, getOperatorScope } from './operator-scope';
-
-const secureUrlSchema = z
-  .string()
-  .refine(isSecureHttpUrl, 'must be an https URL, or http on loopback');
 
 const optionsSchema = z.object({
   agencyId: agencyIdSchema,

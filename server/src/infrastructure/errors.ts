@@ -1,3 +1,5 @@
+import { FILE_TOO_LARGE_MESSAGE } from '@hearthline/contracts/fields';
+
 /** An expected refusal. Its message is shown to the user. */
 export class RequestError extends Error {
   constructor(
@@ -37,5 +39,17 @@ export class NotFoundError extends RequestError {
 export class ConflictError extends RequestError {
   constructor(code: string, message: string, field?: string) {
     super(409, code, message, field);
+  }
+}
+
+export class FileTooLargeError extends RequestError {
+  constructor() {
+    super(413, 'file_too_large', FILE_TOO_LARGE_MESSAGE);
+  }
+}
+
+export class IncompleteUploadError extends ValidationError {
+  constructor() {
+    super('The upload was incomplete. Try again.', 'file');
   }
 }

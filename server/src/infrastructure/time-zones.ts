@@ -1,4 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
+import { toOffsetInstant } from '@hearthline/contracts/calendar';
 
 const DAY_MS = 86_400_000;
 const MAX_CACHED_DATE_COUNT = 10_000;
@@ -34,6 +35,11 @@ export function getZonedDate(instant: Date, timezone: string): string {
 export function getZonedMinuteOfDay(instant: Date, timezone: string): number {
   const wallClock = toWallClock(instant, timezone);
   return wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
+}
+
+/** A timestamp as the API writes it: ISO 8601 with the offset of `timezone`. */
+export function formatZonedInstant(timestamp: number, timezone: string): string {
+  return toOffsetInstant(timestamp, tzOffset(timezone, new Date(timestamp)));
 }
 
 /** The instant of a wall-clock time in `timezone`. A `minuteOfDay` from 1440 is on a later date. */

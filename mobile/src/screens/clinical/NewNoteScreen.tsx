@@ -1,6 +1,7 @@
 import { getInstantDate } from '@hearthline/contracts/calendar';
 import { clinicalRoutes } from '@hearthline/contracts/clinical/routes';
-import { createNoteBodySchema, wallClockSchema } from '@hearthline/contracts/clinical/schemas';
+import { createNoteBodySchema } from '@hearthline/contracts/clinical/schemas';
+import { wallClockSchema } from '@hearthline/contracts/fields';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import type { z } from 'zod';

@@ -1,3 +1,4 @@
+import { sumBy } from '@hearthline/contracts/collections';
 import { formatWholeDollars } from '@hearthline/contracts/finance/labels';
 import type {
   PeriodType,
@@ -5,7 +6,6 @@ import type {
   RevenueTrend,
 } from '@hearthline/contracts/finance/revenue-schemas';
 import { financeRoutes } from '@hearthline/contracts/finance/routes';
-import { sumBy } from '@hearthline/contracts/finance/rules';
 import { formatCount } from '@hearthline/contracts/format';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';

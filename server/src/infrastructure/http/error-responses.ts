@@ -1,8 +1,13 @@
-import { FILE_TOO_LARGE_MESSAGE } from '@hearthline/contracts/fields';
 import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import pg from 'pg';
-import { ConflictError, NotFoundError, RequestError, ValidationError } from '../errors';
+import {
+  ConflictError,
+  FileTooLargeError,
+  NotFoundError,
+  RequestError,
+  ValidationError,
+} from '../errors';
 import { TooManyRequestsError } from '../request-limiter';
 import { convertOutageError } from './outage-errors';
 
@@ -30,7 +35,7 @@ function convertFastifyError(
       : new ValidationError(message);
   }
   if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-    return new RequestError(413, 'file_too_large', FILE_TOO_LARGE_MESSAGE);
+    return new FileTooLargeError();
   }
   if (error.statusCode !== undefined && error.statusCode >= 400 && error.statusCode < 500) {
     return new RequestError(error.statusCode, 'invalid_request', error.message);

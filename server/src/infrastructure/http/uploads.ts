@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { ValidationError } from '../errors';
+import { IncompleteUploadError, ValidationError } from '../errors';
 
 interface Upload<Fields> {
   bytes: Buffer;
@@ -25,9 +25,7 @@ export async function readUpload<Fields>(
     }
   } catch (error) {
     const isLimitError = error instanceof Error && 'statusCode' in error;
-    throw isLimitError
-      ? error
-      : new ValidationError('The upload was incomplete. Try again.', 'file');
+    throw isLimitError ? error : new IncompleteUploadError();
   }
   if (!file) throw new ValidationError('The request has no file part', 'file');
 

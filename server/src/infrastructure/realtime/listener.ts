@@ -5,7 +5,7 @@ import { EVENT_CHANNEL, type EventEnvelope } from './events';
 
 const RECONNECT_DELAY_MS = 500;
 
-export interface EventListener {
+interface EventListener {
   isConnected(): boolean;
   close(): Promise<void>;
 }

@@ -11,7 +11,7 @@ import { startEventListener } from './listener';
 const SESSION_CHECK_INTERVAL_MS = 30_000;
 const MAX_PACKET_BYTES = 256 * 1024;
 
-export interface SocketServer {
+interface SocketServer {
   close(): Promise<void>;
 }
 

@@ -5,7 +5,7 @@ import { ValidationError } from '../errors';
 import { quoteValue } from '../imports/rows';
 import { TOO_MANY_ROWS_MESSAGE, type Cell, type Sheet } from './read-sheets';
 
-const HEADER_SEARCH_ROW_COUNT = 30;
+export const HEADER_SEARCH_ROW_COUNT = 30;
 const MAX_COLUMN_COUNT = 500;
 
 const TOTAL_LABEL_PATTERN =
@@ -98,7 +98,7 @@ function checkColumnMapping(
   for (const [key, header] of Object.entries(columnMapping)) {
     if (!columns.some((column) => column.key === key)) {
       throw new ValidationError(
-        `columnMapping has the unknown field ${quoteValue(key)}`,
+        `columnMapping has the unknown field ${quoteValue(key)}. Use ${columns.map((column) => column.key).join(', ')}.`,
         'columnMapping',
       );
     }

@@ -1,13 +1,12 @@
-import { tzOffset } from '@date-fns/tz';
 import type { AuditEvent, AuditFilter, AuditListQuery } from '@hearthline/contracts/audit/schemas';
 import { AUDIT_ENTITIES, type AuditEntity } from '@hearthline/contracts/audit/vocabulary';
-import { addCalendarDays, toOffsetInstant } from '@hearthline/contracts/calendar';
+import { addCalendarDays } from '@hearthline/contracts/calendar';
 import { instantSchema, type Page } from '@hearthline/contracts/fields';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { AgencyContext, UserContext } from '../../infrastructure/context';
 import { buildPage, decodeCursor } from '../../infrastructure/database/pagination';
-import { getZonedInstant } from '../../infrastructure/time-zones';
+import { formatZonedInstant, getZonedInstant } from '../../infrastructure/time-zones';
 import { loadRecordNames, type RecordNameLookup, type RecordReference } from './record-names';
 
 type StoredEvent = Omit<AuditEvent, 'recordName' | 'detailNames' | 'reason'> & {
@@ -57,7 +56,7 @@ function listReferences({
 /** The API writes every instant with the agency's offset. */
 function convertUtcInstant(value: unknown, timezone: string): unknown {
   if (typeof value !== 'string' || !UTC_INSTANT_PATTERN.test(value)) return value;
-  return toOffsetInstant(Date.parse(value), tzOffset(timezone, new Date(value)));
+  return formatZonedInstant(Date.parse(value), timezone);
 }
 
 function toAuditEvent(

@@ -17,6 +17,7 @@ import type { Dependencies } from '../../infrastructure/dependencies';
 import { RequestError, UnauthenticatedError } from '../../infrastructure/errors';
 import { recordAuditEvent } from '../audit/service';
 import { createAccountScope, findActiveAccount } from './accounts';
+import { auditFailedSignIn } from './failed-sign-ins';
 import { createSignInCodeMail } from './mails';
 import { startSession } from './sessions';
 import { releaseSignInAttempt } from './throttling';
@@ -135,11 +136,7 @@ async function consumeCode(
     .set({ attemptCount: challenge.attemptCount + 1 })
     .where('id', '=', challengeId)
     .execute();
-  await recordAuditEvent(context, {
-    action: 'sign_in_failed',
-    entity: 'user',
-    entityId: challenge.userId,
-  });
+  await auditFailedSignIn(context, challenge.userId);
   return false;
 }
 

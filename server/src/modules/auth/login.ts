@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import { RequestError, UnauthenticatedError } from '../../infrastructure/errors';
-import { recordAuditEvent } from '../audit/service';
 import { createAccountScope, findAccountRecord, type AccountRecord } from './accounts';
 import { startChallenge } from './challenges';
+import { auditFailedSignIn } from './failed-sign-ins';
 import { verifyPassword } from './passwords';
 import { reserveSignInAttempt } from './throttling';
 
@@ -20,11 +20,7 @@ async function recordFailedSignIn(
   const account = record?.account;
   if (!account) return;
   await runAgencyTransaction(createAccountScope(dependencies, account), (context) =>
-    recordAuditEvent(context, {
-      action: 'sign_in_failed',
-      entity: 'user',
-      entityId: account.user.id,
-    }),
+    auditFailedSignIn(context, account.user.id),
   );
 }
 

@@ -1,4 +1,5 @@
 import { addCalendarDays } from '@hearthline/contracts/calendar';
+import { sumBy } from '@hearthline/contracts/collections';
 import type { DateRange, Scorecard } from '@hearthline/contracts/compliance/dashboard-schemas';
 import {
   calculateComplianceScore,
@@ -35,7 +36,7 @@ export async function getScorecard(
     .execute();
 
   const sumCounts = (column: Exclude<keyof (typeof rows)[number], 'category'>): number =>
-    rows.reduce((total, row) => total + row[column], 0);
+    sumBy(rows, (row) => row[column]);
   return {
     score: calculateComplianceScore(sumCounts('onTimeCount'), sumCounts('dueCount')),
     dueCount: sumCounts('dueCount'),

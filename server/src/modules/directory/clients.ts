@@ -3,9 +3,9 @@ import type { Page } from '@hearthline/contracts/fields';
 import type { AgencyContext } from '../../infrastructure/context';
 import { acquireAgencyLock } from '../../infrastructure/database/locks';
 import { NotFoundError } from '../../infrastructure/errors';
+import { paginateInMemory } from '../../infrastructure/paginate-in-memory';
 import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../audit/service';
-import { buildNamePage } from './name-pages';
 import { requireUnchangedFields } from './synced-fields';
 
 const CLIENT_COLUMNS = ['id', 'externalId', 'name', 'status', 'syncedAt'] as const;
@@ -16,10 +16,12 @@ export async function listClients(
 ): Promise<Page<Client>> {
   const rows = await database.selectFrom('clients').select(CLIENT_COLUMNS).execute();
   const clients = rows.map((row) => ({ ...row, name: cipher.decryptText(row.name) }));
-  return buildNamePage(clients, query, ({ name, externalId, status }) => ({
-    status,
-    searchTexts: [name, externalId],
-  }));
+  return paginateInMemory(clients, query, {
+    getSortText: ({ name }) => name,
+    getSearchText: ({ name, externalId }) => [name, externalId].join(' '),
+    matchesFilter: ({ id, status }) =>
+      (!query.id || id === query.id) && (!query.status || status === query.status),
+  });
 }
 
 async function getClient({ database, cipher }: AgencyContext, clientId: string): Promise<Client> {

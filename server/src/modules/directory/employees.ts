@@ -9,9 +9,9 @@ import type { AgencyContext } from '../../infrastructure/context';
 import { matchAnyId } from '../../infrastructure/database/expressions';
 import { acquireAgencyLock } from '../../infrastructure/database/locks';
 import { NotFoundError } from '../../infrastructure/errors';
+import { paginateInMemory } from '../../infrastructure/paginate-in-memory';
 import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../audit/service';
-import { buildNamePage } from './name-pages';
 import { requireUnchangedFields } from './synced-fields';
 
 export async function listEmployees(
@@ -22,10 +22,12 @@ export async function listEmployees(
     .selectFrom('employees')
     .select(['id', 'externalId', 'name', 'discipline', 'active'])
     .execute();
-  const page = buildNamePage(employees, query, ({ name, discipline, externalId, active }) => ({
-    status: active ? 'active' : 'inactive',
-    searchTexts: [name, discipline, externalId],
-  }));
+  const page = paginateInMemory(employees, query, {
+    getSortText: ({ name }) => name,
+    getSearchText: ({ name, discipline, externalId }) => [name, discipline, externalId].join(' '),
+    matchesFilter: ({ id, active }) =>
+      (!query.id || id === query.id) && (!query.status || active === (query.status === 'active')),
+  });
 
   const pageIds = page.items.map(({ id }) => id);
   const rows = await database

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import type { MultipartFile } from '@fastify/multipart';
-import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '@hearthline/contracts/fields';
+import { MAX_FILE_BYTES } from '@hearthline/contracts/fields';
 import {
   detectMimeType,
   SIGNATURE_BYTES,
@@ -11,7 +11,12 @@ import type { StoredFile } from '@hearthline/contracts/files/schemas';
 import type { FastifyRequest } from 'fastify';
 import type { UserScope } from '../../infrastructure/context';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
-import { RequestError, ValidationError } from '../../infrastructure/errors';
+import {
+  FileTooLargeError,
+  IncompleteUploadError,
+  RequestError,
+  ValidationError,
+} from '../../infrastructure/errors';
 import { reserveAttempt, type RateLimit } from '../../infrastructure/rate-limits';
 import { getStoragePath, writeEncryptedFile } from '../../infrastructure/storage/encrypted-files';
 import { recordAuditEvent } from '../audit/service';
@@ -19,12 +24,6 @@ import { recordAuditEvent } from '../audit/service';
 const MAX_NAME_LENGTH = 200;
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxAttempts: 200, windowSeconds: 3600 };
-
-class FileTooLargeError extends RequestError {
-  constructor() {
-    super(413, 'file_too_large', FILE_TOO_LARGE_MESSAGE);
-  }
-}
 
 /** Reads until it has `SIGNATURE_BYTES`, and leaves `chunks` open for the rest. */
 async function readHead(chunks: AsyncIterator<Uint8Array>): Promise<Buffer> {
@@ -92,7 +91,7 @@ export function storeGeneratedFile(
 }
 
 function throwIncompleteUpload(): never {
-  throw new ValidationError('The upload was incomplete. Try again.', 'file');
+  throw new IncompleteUploadError();
 }
 
 async function* readPart({ file }: MultipartFile): AsyncGenerator<Uint8Array> {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sumBy } from '@hearthline/contracts/collections';
 import { formatMonthList } from '@hearthline/contracts/finance/labels';
 import { addMonths, listMonths } from '@hearthline/contracts/finance/months';
 import type {
@@ -6,7 +7,7 @@ import type {
   CopyBudgetBody,
   SetBudgetBody,
 } from '@hearthline/contracts/finance/pnl-schemas';
-import { applyPercentChange, sumBy } from '@hearthline/contracts/finance/rules';
+import { applyPercentChange } from '@hearthline/contracts/finance/rules';
 import type { AgencyContext } from '../../infrastructure/context';
 import { ConflictError } from '../../infrastructure/errors';
 import { recordAuditEvent } from '../audit/service';

@@ -254,3 +254,29 @@ describe('budgets', () => {
     expect(body.message).toBe('There are no actuals for Oct 2025');
   });
 });
+
+describe('columnMapping', () => {
+  const columnMapping = JSON.stringify({
+    month: 'Mes',
+    category: 'Cuenta',
+    amountCents: 'Importe',
+  });
+
+  test('names the columns of a P&L', async () => {
+    const { client, getAmounts } = await createOwner();
+
+    await uploadImport(client, 'pnl', ['Mes,Cuenta,Importe', '2026-10,Rent,200'], {
+      columnMapping,
+    });
+
+    expect(await getAmounts('actualCents')).toEqual({ '2026-10 Rent': 20_000 });
+  });
+
+  test('is refused when the file lacks one of its columns', async () => {
+    const { importRows } = await createOwner();
+
+    const { body } = await importRows('pnl', ['2026-10,Rent,200'], { columnMapping });
+
+    expect(body.message).toBe('The column “Mes” is not in the file');
+  });
+});

@@ -1,6 +1,6 @@
 import { addCalendarDays } from '@hearthline/contracts/calendar';
+import { sumBy } from '@hearthline/contracts/collections';
 import type { Projection, ProjectionWeek } from '@hearthline/contracts/finance/revenue-schemas';
-import { sumBy } from '@hearthline/contracts/finance/rules';
 import { sql } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 

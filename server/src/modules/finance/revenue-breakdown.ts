@@ -1,9 +1,9 @@
+import { sumBy } from '@hearthline/contracts/collections';
 import type {
   DateRange,
   RevenueBreakdown,
   RevenueShare,
 } from '@hearthline/contracts/finance/revenue-schemas';
-import { sumBy } from '@hearthline/contracts/finance/rules';
 import { sql } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { listDailyRevenue, matchCountedShifts } from './daily-revenue';

@@ -1,4 +1,5 @@
 import { addCalendarDays, countDaysBetween, getWeekStart } from '@hearthline/contracts/calendar';
+import { sumBy } from '@hearthline/contracts/collections';
 import { addMonths, getDateMonth, getLastDate } from '@hearthline/contracts/finance/months';
 import type {
   DateRange,
@@ -7,7 +8,6 @@ import type {
   RevenuePeriod,
   RevenueTrend,
 } from '@hearthline/contracts/finance/revenue-schemas';
-import { sumBy } from '@hearthline/contracts/finance/rules';
 import type { AgencyContext } from '../../infrastructure/context';
 import { listDailyRevenue, type DailyRevenue } from './daily-revenue';
 

@@ -1,3 +1,4 @@
+import { sumBy } from '@hearthline/contracts/collections';
 import { getDateMonth, listMonths, type MonthRange } from '@hearthline/contracts/finance/months';
 import type {
   CategoryVariance,
@@ -6,7 +7,7 @@ import type {
   PnlQuery,
   Variance,
 } from '@hearthline/contracts/finance/pnl-schemas';
-import { computeVariance, sumBy } from '@hearthline/contracts/finance/rules';
+import { computeVariance } from '@hearthline/contracts/finance/rules';
 import { groupBy } from '../../infrastructure/collections';
 import type { AgencyContext } from '../../infrastructure/context';
 import { ValidationError } from '../../infrastructure/errors';

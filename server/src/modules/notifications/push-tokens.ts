@@ -3,7 +3,7 @@ import type { AgencyContext, UserContext } from '../../infrastructure/context';
 import { UnauthenticatedError } from '../../infrastructure/errors';
 import { recordAuditEvent } from '../audit/service';
 
-export interface DevicePushToken extends PushToken {
+interface DevicePushToken extends PushToken {
   deviceId: string;
 }
 

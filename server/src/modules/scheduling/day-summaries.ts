@@ -1,4 +1,5 @@
 import { listWeekDates } from '@hearthline/contracts/calendar';
+import { sumBy } from '@hearthline/contracts/collections';
 import { computeFillFigures } from '@hearthline/contracts/scheduling/rules';
 import type { DaySummary, ShiftStatus } from '@hearthline/contracts/scheduling/schemas';
 import { sql } from 'kysely';
@@ -41,7 +42,7 @@ function summarizeDay(date: string, allGroups: StatusGroup[]): DaySummary {
     date,
     statusCounts,
     ...computeFillFigures(statusCounts),
-    exceptionShiftCount: groups.reduce((sum, group) => sum + group.exceptionShiftCount, 0),
+    exceptionShiftCount: sumBy(groups, (group) => group.exceptionShiftCount),
     nextOpenShiftStart: groups.find((group) => group.status === 'open')?.nextStart ?? null,
   };
 }

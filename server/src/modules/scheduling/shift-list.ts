@@ -10,9 +10,8 @@ import type {
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { AgencyContext } from '../../infrastructure/context';
-import { matchAnyId } from '../../infrastructure/database/expressions';
 import { buildPage, decodeCursor } from '../../infrastructure/database/pagination';
-import { findClientIds, findEmployeeIds } from '../directory/search';
+import { matchPersonSearch } from '../directory/search';
 import { hasOpenException } from './exception-queries';
 import { queryShifts } from './shift-queries';
 
@@ -46,14 +45,7 @@ export async function listShifts(
     sql`shifts.start_date = ${query.date ?? context.today}`,
   ];
   if (query.status) conditions.push(buildFilterCondition(query.status));
-  if (query.search) {
-    const matchesClient = matchAnyId('shifts.clientId', await findClientIds(context, query.search));
-    const matchesEmployee = matchAnyId(
-      'shifts.employeeId',
-      await findEmployeeIds(context, query.search),
-    );
-    conditions.push(sql`(${matchesClient} or ${matchesEmployee})`);
-  }
+  if (query.search) conditions.push(await matchPersonSearch(context, query.search));
   return queryShiftPage(context, conditions, query);
 }
 

@@ -1,18 +1,6 @@
 import type { ImportKind } from '@hearthline/contracts/sync/kinds';
-import { columnMappingSchema, type ColumnMapping } from '@hearthline/contracts/sync/schemas';
+import type { ColumnMapping } from '@hearthline/contracts/sync/schemas';
 import type { AgencyContext } from '../../infrastructure/context';
-import { ValidationError } from '../../infrastructure/errors';
-
-export function parseColumnMapping(json: string | undefined): ColumnMapping | undefined {
-  try {
-    return json ? columnMappingSchema.parse(JSON.parse(json)) : undefined;
-  } catch {
-    throw new ValidationError(
-      'columnMapping must be a JSON object from field key to column header',
-      'columnMapping',
-    );
-  }
-}
 
 /** By header hash. */
 export async function loadColumnMappings(

@@ -13,7 +13,7 @@ import { readUpload } from '../../infrastructure/http/uploads';
 import type { ImportPlan } from '../../infrastructure/imports/plans';
 import type { ParsedTable } from '../../infrastructure/spreadsheet/parse-table';
 import { applyPlan } from './apply-plan';
-import { loadColumnMappings, parseColumnMapping, saveColumnMapping } from './column-mappings';
+import { loadColumnMappings, saveColumnMapping } from './column-mappings';
 import { recordImportRun } from './import-runs';
 import type { Importer } from './importer';
 
@@ -29,8 +29,7 @@ async function parseUpload(
   request: FastifyRequest,
 ): Promise<ParsedUpload> {
   const { bytes, fields } = await readUpload(request, importOptionsSchema);
-  const { columnMapping: columnMappingJson, ...options } = fields;
-  const columnMapping = parseColumnMapping(columnMappingJson);
+  const { columnMapping, ...options } = fields;
   const table = await scope.dependencies.workerPool.runTask(
     scope.agency.id,
     importer.parseFileTask,

@@ -1,5 +1,4 @@
 import type { Page } from '@hearthline/contracts/fields';
-import { createSearchMatcher, normalizeText } from '@hearthline/contracts/search';
 import type {
   User,
   UserCounts,
@@ -8,10 +7,9 @@ import type {
   UserStatus,
 } from '@hearthline/contracts/users/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { AgencyContext } from '../../infrastructure/context';
-import { buildPage, decodeCursor } from '../../infrastructure/database/pagination';
 import { NotFoundError } from '../../infrastructure/errors';
+import { paginateInMemory } from '../../infrastructure/paginate-in-memory';
 
 /** For a query that joins `users` and `accounts`. */
 const userStatus = sql<UserStatus>`case
@@ -66,28 +64,12 @@ export async function getUserDetail(context: AgencyContext, userId: string): Pro
   return { ...user, lastSignInAt: lastSignIn?.at ?? null };
 }
 
-function getSortKey(user: User): string {
-  return `${user.passwordResetRequestedAt ? 0 : 1}\t${normalizeText(user.displayName)}\t${user.id}`;
-}
-
-/** Searches and sorts outside SQL, to ignore accents and punctuation as every other search does. */
-export async function listUsers(
-  context: AgencyContext,
-  { status, search = '', cursor, limit }: UserListQuery,
-): Promise<Page<User>> {
-  const previousKey = decodeCursor(cursor, z.string()) ?? '';
-  const matchesSearch = createSearchMatcher(search);
-  const users = await selectUsers(
-    context,
-    status ? sql`${userStatus} = ${status}` : sql`${userStatus} <> 'revoked'`,
-  );
-  const remainingUsers = users
-    .filter((user) => matchesSearch(`${user.displayName} ${user.email}`))
-    .map((user) => ({ user, sortKey: getSortKey(user) }))
-    .filter(({ sortKey }) => sortKey > previousKey)
-    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
-    .map(({ user }) => user);
-  return buildPage(remainingUsers, limit, getSortKey);
+export async function listUsers(context: AgencyContext, query: UserListQuery): Promise<Page<User>> {
+  return paginateInMemory(await selectUsers(context, sql`true`), query, {
+    getSortText: (user) => `${user.passwordResetRequestedAt ? 0 : 1} ${user.displayName}`,
+    getSearchText: (user) => `${user.displayName} ${user.email}`,
+    matchesFilter: ({ status }) => (query.status ? status === query.status : status !== 'revoked'),
+  });
 }
 
 export async function countUsers(context: AgencyContext): Promise<UserCounts> {

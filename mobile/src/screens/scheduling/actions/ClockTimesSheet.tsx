@@ -1,10 +1,10 @@
 import { getInstantDate, getMinuteOfDay } from '@hearthline/contracts/calendar';
+import type { WallClock } from '@hearthline/contracts/fields';
 import { formatTime } from '@hearthline/contracts/format';
 import { shiftActionRoutes } from '@hearthline/contracts/scheduling/action-routes';
 import {
   clockTimesBodySchema,
   type ClockTimesBody,
-  type WallClock,
 } from '@hearthline/contracts/scheduling/action-schemas';
 import { toTimeOfDay } from '@hearthline/contracts/scheduling/time-of-day';
 import type { ReactNode } from 'react';

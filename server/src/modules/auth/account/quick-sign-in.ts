@@ -14,6 +14,7 @@ import { ConflictError, UnauthenticatedError } from '../../../infrastructure/err
 import { recordAuditEvent } from '../../audit/service';
 import { lockSessionDeviceId } from '../../notifications/push-tokens';
 import { createAccountScope, findActiveAccount } from '../accounts';
+import { auditFailedSignIn } from '../failed-sign-ins';
 import { startSession } from '../sessions';
 import { registerDevice } from './devices';
 
@@ -105,11 +106,7 @@ export async function logInWithSecret(
       .returning('id')
       .executeTakeFirst();
     if (device) return startSession(context, account, { deviceId: device.id, isQuickSignIn: true });
-    await recordAuditEvent(context, {
-      action: 'sign_in_failed',
-      entity: 'user',
-      entityId: account.user.id,
-    });
+    await auditFailedSignIn(context, account.user.id);
     return undefined;
   });
   if (!session) throw new QuickSignInEndedError();

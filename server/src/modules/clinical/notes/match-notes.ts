@@ -3,7 +3,7 @@ import { iterateBatches } from '../../../infrastructure/batches';
 import { groupBy } from '../../../infrastructure/collections';
 import type { AgencyContext } from '../../../infrastructure/context';
 
-export interface NoteFields {
+interface NoteFields {
   externalId: string | null;
   clientId: string;
   employeeId: string;

@@ -9,9 +9,8 @@ import { idSchema, instantSchema, type Page } from '@hearthline/contracts/fields
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { AgencyContext } from '../../../infrastructure/context';
-import { matchAnyId } from '../../../infrastructure/database/expressions';
 import { buildPage, decodeCursor } from '../../../infrastructure/database/pagination';
-import { findClientIds, findEmployeeIds } from '../../directory/search';
+import { matchPersonSearch } from '../../directory/search';
 
 const sortKeySchema = z.object({ reviewRank: z.int32(), writtenAt: instantSchema, id: idSchema });
 
@@ -64,11 +63,7 @@ export async function listNotes(context: AgencyContext, query: NoteListQuery): P
     conditions.push(
       sql`notes.id in (select note_id from note_findings where alert_id = ${query.alertId})`,
     );
-  if (query.search) {
-    const matchesClient = matchAnyId('clientId', await findClientIds(context, query.search));
-    const matchesEmployee = matchAnyId('employeeId', await findEmployeeIds(context, query.search));
-    conditions.push(sql`(${matchesClient} or ${matchesEmployee})`);
-  }
+  if (query.search) conditions.push(await matchPersonSearch(context, query.search));
   const after = decodeCursor(query.cursor, sortKeySchema);
   if (after) {
     conditions.push(

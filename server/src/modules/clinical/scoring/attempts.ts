@@ -15,7 +15,7 @@ export interface Attempt {
   result: NoteScore | undefined;
 }
 
-export interface Retry {
+interface Retry {
   noteId: string;
   runAt: Date;
 }

@@ -7,7 +7,8 @@ import type { Obligation } from '@hearthline/contracts/compliance/obligation-sch
 import type { Agency } from '@hearthline/contracts/agencies/schemas';
 import { sql } from 'kysely';
 import type { UserContext } from '../../../infrastructure/context';
-import { CREDENTIAL_ENTRIES, getCredentialReadiness } from '../dashboard';
+import { MISSING_CREDENTIALS } from '../../credentials/gaps';
+import { getCredentialReadiness } from '../dashboard';
 import { IS_NOT_VOID, matchStatus, queryObligations } from '../obligations/queries';
 import type { PrintedPolicy } from '../policies/policy-document';
 import { listVersionsInForce } from '../policies/queries';
@@ -32,6 +33,17 @@ export interface BinderData {
   employees: BinderEmployee[];
   policies: PrintedPolicy[];
 }
+
+/** Each current credential, and each missing one with a null expiry. */
+const CREDENTIAL_ENTRIES = sql<{
+  employeeId: string;
+  type: string;
+  expiresOn: string | null;
+}>`(
+  select employee_id, type, expires_on from credentials where is_current
+  union all
+  select employee_id, type, null from (${MISSING_CREDENTIALS}) as missing
+)`.as('entries');
 
 function listEmployees({ database }: UserContext): Promise<BinderEmployee[]> {
   return database

@@ -79,7 +79,7 @@ export const renderBinderTask: WorkerTask<{ data: BinderData; exhibits: Exhibit[
     const { obligations, employees, policies, today } = data;
     const { readyEmployeeCount, employeeCount } = data.credentialReadiness;
     const evidence = await buildExhibits(exhibits);
-    const readinessText = `${formatNumber(readyEmployeeCount)} of ${formatCount(employeeCount, 'active employee')} with nothing expired or missing`;
+    const readinessText = `${formatNumber(readyEmployeeCount)} of ${formatCount(employeeCount, 'employee')} who have or need a credential are up to date`;
     return renderPdf({
       title: `Survey Binder, ${describeRange(data)}`,
       author: data.agency.name,

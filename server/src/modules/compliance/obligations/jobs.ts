@@ -6,7 +6,7 @@ import type { AgencyContext } from '../../../infrastructure/context';
 import { runAgencyTransaction } from '../../../infrastructure/database/transactions';
 import type { ScheduledJob } from '../../../infrastructure/jobs/jobs';
 import { publishChange } from '../../../infrastructure/realtime/changes';
-import { recordAuditEvent } from '../../audit/service';
+import { recordAuditEvents } from '../../audit/service';
 import { listRecipientIds } from '../../notifications/recipients';
 import {
   createReminderJob,
@@ -27,14 +27,15 @@ async function markOverdueObligations(context: AgencyContext): Promise<void> {
     .where('status', '=', 'open')
     .returning(['id', 'dueDate'])
     .execute();
-  for (const { id, dueDate } of rows) {
-    await recordAuditEvent(context, {
+  await recordAuditEvents(
+    context,
+    rows.map(({ id, dueDate }) => ({
       action: 'update',
       entity: 'obligation',
       entityId: id,
       details: { dueDate, oldStatus: 'open', newStatus: 'overdue' },
-    });
-  }
+    })),
+  );
   if (rows.length > 0) await publishChange(context, 'obligations');
 }
 

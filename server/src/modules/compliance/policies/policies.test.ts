@@ -138,3 +138,13 @@ test('a word of 20,000 characters is printed whole', async () => {
 
   expect(readPdf(body).text.match(/x/g)).toHaveLength(20_000);
 });
+
+test("a list's cursor holds no policy title", async () => {
+  const { adminClient } = await createTestAgency();
+  for (const title of ['Care of Mrs. Vance', 'Falls'])
+    await adminClient.post('/policies', { title, html: 'Text' });
+
+  const { body } = await adminClient.get('/policies?limit=1');
+
+  expect(Buffer.from(body.nextCursor, 'base64url').toString()).not.toContain('Vance');
+});

@@ -10,12 +10,11 @@ import {
 } from '@hearthline/contracts/compliance/policy-schemas';
 import { POLICY_STATUSES } from '@hearthline/contracts/compliance/vocabulary';
 import type { Page, PageQuery } from '@hearthline/contracts/fields';
-import { createSearchMatcher } from '@hearthline/contracts/search';
 import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../../infrastructure/context';
 import { buildPage, decodeCursor } from '../../../infrastructure/database/pagination';
 import { NotFoundError } from '../../../infrastructure/errors';
-import { paginateInMemory } from '../paginate-in-memory';
+import { paginateInMemory } from '../../../infrastructure/paginate-in-memory';
 
 const VERSION_COLUMNS = [
   'policyVersions.id',
@@ -65,16 +64,10 @@ export async function listPolicies(
   context: AgencyContext,
   query: PolicyListQuery,
 ): Promise<Page<Policy>> {
-  const policies = await queryPolicies(
-    context,
-    query.status ? sql`status = ${query.status}` : sql`true`,
-  );
-  const matchesSearch = createSearchMatcher(query.search ?? '');
-  return paginateInMemory(
-    policies.filter(({ title }) => matchesSearch(title)),
-    query,
-    ({ title }) => title,
-  );
+  return paginateInMemory(await queryPolicies(context, sql`true`), query, {
+    getSortText: ({ title }) => title,
+    matchesFilter: ({ status }) => !query.status || status === query.status,
+  });
 }
 
 export function getPolicyCounts({ database }: AgencyContext): Promise<PolicyCounts> {

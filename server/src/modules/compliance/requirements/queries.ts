@@ -7,12 +7,11 @@ import {
 } from '@hearthline/contracts/compliance/requirement-schemas';
 import { CATEGORY_LABELS } from '@hearthline/contracts/compliance/vocabulary';
 import type { Page } from '@hearthline/contracts/fields';
-import { createSearchMatcher } from '@hearthline/contracts/search';
 import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../../infrastructure/context';
 import { NotFoundError } from '../../../infrastructure/errors';
+import { paginateInMemory } from '../../../infrastructure/paginate-in-memory';
 import { IS_NOT_VOID, IS_PENDING, REQUIREMENT_ID } from '../obligations/queries';
-import { paginateInMemory } from '../paginate-in-memory';
 
 type Coverage = Pick<Requirement, 'obligationCount' | 'nextDueDate'>;
 type Definition = Omit<Requirement, keyof Coverage>;
@@ -114,17 +113,11 @@ export async function listRequirements(
   context: AgencyContext,
   query: RequirementListQuery,
 ): Promise<Page<Requirement>> {
-  const matchesSearch = createSearchMatcher(query.search ?? '');
-  const requirements = (await listApplicableRequirements(context))
-    .filter(FILTER_PREDICATES[query.filter])
-    .filter(({ code, title, category }) =>
-      matchesSearch(`${code} ${title} ${CATEGORY_LABELS[category]}`),
-    );
-  return paginateInMemory(
-    requirements,
-    query,
-    ({ origin, code }) => `${REQUIREMENT_ORIGINS.indexOf(origin)} ${code}`,
-  );
+  return paginateInMemory(await listApplicableRequirements(context), query, {
+    getSortText: ({ origin, code }) => `${REQUIREMENT_ORIGINS.indexOf(origin)} ${code}`,
+    getSearchText: ({ code, title, category }) => `${code} ${title} ${CATEGORY_LABELS[category]}`,
+    matchesFilter: FILTER_PREDICATES[query.filter],
+  });
 }
 
 export async function getRequirementSummary(context: AgencyContext): Promise<RequirementSummary> {

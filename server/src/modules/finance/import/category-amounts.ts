@@ -1,5 +1,5 @@
+import { sumBy } from '@hearthline/contracts/collections';
 import type { CategoryTotal } from '@hearthline/contracts/finance/pnl-schemas';
-import { sumBy } from '@hearthline/contracts/finance/rules';
 import { groupBy } from '../../../infrastructure/collections';
 import type { Category } from '../pnl-storage';
 import type { CategoryRegistry } from './category-registry';

@@ -1,6 +1,7 @@
+import { sumBy } from '@hearthline/contracts/collections';
 import { formatMonth } from '@hearthline/contracts/finance/labels';
 import type { StatementSummary } from '@hearthline/contracts/finance/pnl-schemas';
-import { getNetEffectCents, sumBy } from '@hearthline/contracts/finance/rules';
+import { getNetEffectCents } from '@hearthline/contracts/finance/rules';
 import { formatCents } from '@hearthline/contracts/format';
 import type { RowError } from '@hearthline/contracts/sync/schemas';
 import { groupBy } from '../../../infrastructure/collections';

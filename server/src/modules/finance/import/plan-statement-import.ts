@@ -1,10 +1,10 @@
+import { sumBy } from '@hearthline/contracts/collections';
 import type {
   CategoryKind,
   StatementKind,
   StatementOptions,
   StatementSummary,
 } from '@hearthline/contracts/finance/pnl-schemas';
-import { sumBy } from '@hearthline/contracts/finance/rules';
 import {
   MAX_REPORTED_ROW_ERROR_COUNT,
   type RecordCounts,
@@ -29,7 +29,7 @@ import { checkNetIncome } from './net-income-check';
 import { PRIMARY_FIELDS, type Statement } from './statement';
 
 /** A preview reports `summary`; an import also calls `apply`. */
-export interface StatementPlan {
+interface StatementPlan {
   summary: StatementSummary;
   counts: RecordCounts;
   apply(): Promise<void>;

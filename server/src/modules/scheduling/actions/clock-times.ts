@@ -1,6 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
-import { toOffsetInstant } from '@hearthline/contracts/calendar';
-import type { ClockTimesBody, WallClock } from '@hearthline/contracts/scheduling/action-schemas';
+import type { WallClock } from '@hearthline/contracts/fields';
+import type { ClockTimesBody } from '@hearthline/contracts/scheduling/action-schemas';
 import { CLOCKABLE_STATUSES, findShiftTimeError } from '@hearthline/contracts/scheduling/rules';
 import type { ShiftDetail } from '@hearthline/contracts/scheduling/schemas';
 import { parseTimeOfDay } from '@hearthline/contracts/scheduling/time-of-day';
@@ -8,7 +7,7 @@ import { sql } from 'kysely';
 import type { UserContext } from '../../../infrastructure/context';
 import { matchAnyId } from '../../../infrastructure/database/expressions';
 import { ConflictError, ValidationError } from '../../../infrastructure/errors';
-import { listZonedTimestamps } from '../../../infrastructure/time-zones';
+import { formatZonedInstant, listZonedTimestamps } from '../../../infrastructure/time-zones';
 import { lockAgencyShifts } from '../shift-lock';
 import { lockShift, recordShiftChange, updateShift } from '../shift-updates';
 
@@ -39,9 +38,7 @@ function resolveClockTime(
 }
 
 function toAgencyInstant({ agency }: UserContext, timestamp: number | null): string | null {
-  return timestamp === null
-    ? null
-    : toOffsetInstant(timestamp, tzOffset(agency.timezone, new Date(timestamp)));
+  return timestamp === null ? null : formatZonedInstant(timestamp, agency.timezone);
 }
 
 export async function correctClockTimes(

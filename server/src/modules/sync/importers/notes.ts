@@ -9,9 +9,8 @@ import { readSheets } from '../../../infrastructure/spreadsheet/read-sheets';
 import type { RowReader } from '../../../infrastructure/spreadsheet/row-reader';
 import type { ColumnDefinition } from '../../../infrastructure/spreadsheet/table';
 import { planNoteImport, type IncomingNote } from '../../clinical/notes/note-import';
-import type { PersonReference } from '../../directory/person-index';
 import type { Importer } from '../importer';
-import { createReferenceColumns, readPersonReference, type ReferenceKey } from './person-columns';
+import { createReferenceColumns, readRequiredReference, type ReferenceKey } from './person-columns';
 
 type NoteKey = 'externalId' | ReferenceKey<'client' | 'employee'> | 'writtenAt' | 'time' | 'text';
 
@@ -69,14 +68,6 @@ const plainFieldsSchema = noteRecordSchema
   .pick({ text: true })
   .extend({ externalId: externalIdSchema.nullish() });
 
-function readPerson(row: RowReader<NoteKey>, personType: 'client' | 'employee'): PersonReference {
-  const idKey = `${personType}ExternalId` as const;
-  return row.requireValue(
-    row.getHeader(idKey) ? idKey : `${personType}Name`,
-    readPersonReference(row, personType),
-  );
-}
-
 /** A date without a time is read as the start of that day. */
 function readWrittenAt(row: RowReader<NoteKey>): Pick<IncomingNote, 'writtenAt' | 'hasTime'> {
   const dateParts = row.requireValue('writtenAt', row.getDateTimeParts('writtenAt'));
@@ -94,8 +85,8 @@ function readWrittenAt(row: RowReader<NoteKey>): Pick<IncomingNote, 'writtenAt' 
 
 function readRow(row: RowReader<NoteKey>): IncomingNote {
   return {
-    client: readPerson(row, 'client'),
-    employee: readPerson(row, 'employee'),
+    client: readRequiredReference(row, 'client'),
+    employee: readRequiredReference(row, 'employee'),
     ...readWrittenAt(row),
     ...row.validateValues(plainFieldsSchema, {
       externalId: row.getText('externalId'),

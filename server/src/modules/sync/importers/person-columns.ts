@@ -168,3 +168,14 @@ export function readPersonReference<Type extends PersonType>(
     ? { externalId, name, isFromSpreadsheet: true }
     : null;
 }
+
+export function readRequiredReference<Type extends PersonType>(
+  row: TextReader<ReferenceKey<NoInfer<Type>>>,
+  personType: Type,
+): PersonReference {
+  const idKey = `${personType}ExternalId` as const;
+  return row.requireValue(
+    row.getHeader(idKey) ? idKey : `${personType}Name`,
+    readPersonReference(row, personType),
+  );
+}

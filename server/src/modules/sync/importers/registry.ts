@@ -1,8 +1,8 @@
 import type { Importer } from '../importer';
 import { availabilityImporter } from './availability';
 import { clientImporter } from './clients';
-import { employeeImporter } from './employees';
 import { credentialImporter } from './credentials';
+import { employeeImporter } from './employees';
 import { noteImporter } from './notes';
 import { revenueImporter } from './revenue';
 import { shiftImporter } from './shifts';
@@ -15,4 +15,4 @@ export const IMPORTERS: Importer<unknown>[] = [
   credentialImporter,
   noteImporter,
   revenueImporter,
-].filter((importer) => importer !== undefined);
+];

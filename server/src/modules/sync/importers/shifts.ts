@@ -21,7 +21,12 @@ import { getZonedDate } from '../../../infrastructure/time-zones';
 import { planShiftImport } from '../../scheduling/import/plan-shift-import';
 import type { IncomingShift } from '../../scheduling/import/resolve-rows';
 import type { Importer } from '../importer';
-import { createReferenceColumns, readPersonReference, type ReferenceKey } from './person-columns';
+import {
+  createReferenceColumns,
+  readPersonReference,
+  readRequiredReference,
+  type ReferenceKey,
+} from './person-columns';
 import { readShiftTimes, TIME_COLUMNS, type TimeKey } from './shift-times';
 
 const plainFieldsSchema = shiftRecordSchema
@@ -147,10 +152,7 @@ function readAmountCents(
 
 function readRow(row: RowReader<ShiftKey>): IncomingShift {
   return {
-    client: row.requireValue(
-      row.getHeader('clientExternalId') ? 'clientExternalId' : 'clientName',
-      readPersonReference(row, 'client'),
-    ),
+    client: readRequiredReference(row, 'client'),
     employee: readPersonReference(row, 'employee'),
     ...readShiftTimes(row),
     ...row.validateValues(plainFieldsSchema, {

@@ -2,10 +2,9 @@ import { ValidationError } from '../../../infrastructure/errors';
 import { parseDateTime, parseMonthNumber } from '../../../infrastructure/spreadsheet/date-text';
 import type { Cell, Sheet } from '../../../infrastructure/spreadsheet/read-sheets';
 import { parseAmountCell } from '../../../infrastructure/spreadsheet/row-reader';
+import { HEADER_SEARCH_ROW_COUNT } from '../../../infrastructure/spreadsheet/table';
 import { parseMonthPeriod, removePeriodPrefix, type MonthPeriod } from './month-text';
 import { listTitles } from './other-reports';
-
-const HEADER_SEARCH_ROW_COUNT = 30;
 
 export const FIELD_WORD_PATTERN = /[-(]? ?\b(actuals?|(overall )?budget(ed)?)\b\)?/i;
 const TOTAL_HEADER_PATTERN = /^(total|amount|actuals?)$/i;

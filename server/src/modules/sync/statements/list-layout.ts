@@ -4,6 +4,7 @@ import {
   type StatementKind,
 } from '@hearthline/contracts/finance/pnl-schemas';
 import { formatCount } from '@hearthline/contracts/format';
+import type { ColumnMapping } from '@hearthline/contracts/sync/schemas';
 import { z } from 'zod';
 import { groupBy } from '../../../infrastructure/collections';
 import { ValidationError } from '../../../infrastructure/errors';
@@ -87,6 +88,8 @@ export interface StatementRequest {
   bytes: Uint8Array;
   kind: StatementKind;
   timezone: string;
+  /** Applies to the list layout only. */
+  columnMapping?: ColumnMapping;
 }
 
 interface ListRow extends StatementAccount {
@@ -164,8 +167,8 @@ function listRejectedAccounts(table: Table, cells: Cell[]): RejectedAccount[] {
   ];
 }
 
-export function findListTable(sheet: Sheet): Table {
-  return findTable([sheet], COLUMNS, { savedMappings: {} });
+export function findListTable(sheet: Sheet, columnMapping: ColumnMapping | undefined): Table {
+  return findTable([sheet], COLUMNS, { columnMapping, savedMappings: {} });
 }
 
 /** The headers that the table lacks for the list layout. */

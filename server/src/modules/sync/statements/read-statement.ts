@@ -2,6 +2,10 @@ import { formatNumber } from '@hearthline/contracts/format';
 import { ValidationError } from '../../../infrastructure/errors';
 import { quoteValue } from '../../../infrastructure/imports/rows';
 import { readSheets, type Sheet } from '../../../infrastructure/spreadsheet/read-sheets';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  normalizeHeader,
+} from '../../../infrastructure/spreadsheet/table';
 import type { Statement } from '../../finance/import/statement';
 import {
   findListTable,
@@ -21,7 +25,7 @@ const EXPORT_HINT = 'Export the Profit and Loss report with one column per month
 
 /** Undefined for a sheet in neither layout. */
 async function readSheet(sheet: Sheet, request: StatementRequest): Promise<Statement | undefined> {
-  const table = findListTable(sheet);
+  const table = findListTable(sheet, request.columnMapping);
   if (listMissingHeaders(table, request.kind).length === 0)
     return readListLayout(sheet, table, request);
   // The rows of a list that lacks a column hold months, and must not be taken for a report's header.
@@ -30,15 +34,29 @@ async function readSheet(sheet: Sheet, request: StatementRequest): Promise<State
   return header && readReportLayout(header, request.kind);
 }
 
+function hasHeader(sheet: Sheet, header: string): boolean {
+  return sheet
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .some(({ values }) => values.map(normalizeHeader).includes(normalizeHeader(header)));
+}
+
 /** Why the sheet is refused whatever its layout, if it is. */
-function findRefusal(sheet: Sheet, { kind }: StatementRequest): string | undefined {
+function findRefusal(
+  sheet: Sheet,
+  { kind, columnMapping = {} }: StatementRequest,
+): string | undefined {
+  const absentHeader = Object.values(columnMapping).find(
+    (header) => header && !hasHeader(sheet, header),
+  );
+  if (absentHeader) return `The column ${quoteValue(absentHeader)} is not in the file`;
+
   const reportName = findOtherReportName(sheet);
   if (reportName) return `This is the report ${quoteValue(reportName)}, not a P&L. ${EXPORT_HINT}`;
   const budgetTitle = kind === 'pnl' ? findBudgetTitle(sheet) : undefined;
   return budgetTitle && `${quoteValue(budgetTitle)} is a budget, not a P&L. Import it as a budget.`;
 }
 
-function describeUnknownLayout(sheets: Sheet[], { kind }: StatementRequest): string {
+function describeUnknownLayout(sheets: Sheet[], { kind, columnMapping }: StatementRequest): string {
   const hasNetIncome = sheets
     .flat()
     .some(({ values }) => isNetIncomeLabel(String(values.find((cell) => cell !== ''))));
@@ -46,7 +64,7 @@ function describeUnknownLayout(sheets: Sheet[], { kind }: StatementRequest): str
     return `This P&L has no column for a single month, like Oct 2026. ${EXPORT_HINT}`;
 
   const missingHeaders = sheets
-    .map((sheet) => listMissingHeaders(findListTable(sheet), kind))
+    .map((sheet) => listMissingHeaders(findListTable(sheet, columnMapping), kind))
     .find((headers) => headers.length === 1);
   const problem = missingHeaders
     ? `This file has no ${missingHeaders[0]} column`

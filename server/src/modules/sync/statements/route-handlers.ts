@@ -36,6 +36,7 @@ async function readStatementUpload(
       bytes,
       kind,
       timezone: scope.agency.timezone,
+      columnMapping: options.columnMapping,
     },
   );
   return { statement, options };
