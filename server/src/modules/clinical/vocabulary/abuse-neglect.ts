@@ -122,6 +122,9 @@ export const ABUSE_NEGLECT: Concept = {
     `they|${OTHER_PERSON} do|does|will not feed ${CLIENT_OBJECT}`,
     `${OTHER_PERSON} .. opened|took|ran .. card|cards|loan|loans|account|accounts|debt in ${POSSESSIVE} name`,
     'caregiver|sitter is|was|appear* intoxicated|drunk',
+    `${ABUSER} .. holds|held|pins|pinned ${CLIENT_OBJECT} down|against`,
+    `${OTHER_PERSON} .. restrains|restrained|forces|forced ${CLIENT_OBJECT}`,
+    'bruise|bruises|bruising|marks around .. wrists|neck|throat',
   ],
   exceptions: [
     'substance|alcohol|drug|etoh|opioid|tobacco|polysubstance abuse',

@@ -97,6 +97,8 @@ export const FALL: Concept = {
     `notified|informed|aware|told|called of|about|re the|${POSSESSIVE}? fall $`,
     'visit|seen|called .. for|after a? fall $',
     's/p fall $',
+    'and|then|,|by falling on|onto|to|into|in|off|out|down|backward*|forward|against',
+    `sliding|slipping|rolling off|out of? .. bed|chair|wheelchair|recliner|toilet ... ${RECENT_TIME}|night|morning|${FLOOR}`,
   ],
   exceptions: [
     'fell|fall|falls|fallen|falling back|right|fast? asleep|sleep|behind|apart|through|ill|silent|quiet|short|within',
@@ -132,8 +134,8 @@ export const FALL: Concept = {
     {
       cue: {
         phrases: [
-          'slipped|slip|tripped|stumbled|fainted|syncope|syncopal|buckled|thud|thump|crash',
-          `lost|lose|loses ${POSSESSIVE}|the? balance|footing`,
+          'slipped|slip|slipping|tripped|tripping|stumbled|fainted|syncope|syncopal|buckled|thud|thump|crash',
+          `lost|lose|loses|losing ${POSSESSIVE}|the? balance|footing`,
           'leg|legs|knee|knees .. gave|give|went out|way',
           'passed|blacked out',
           'found|discovered .. beside|next|lying|laying|sprawled|crumpled|face',
