@@ -6,6 +6,7 @@ create table accounts (
   mfa_enrolled boolean not null default false,
   foreign key (agency_id, user_id) references users (agency_id, id) on update cascade
 );
+create index on accounts (agency_id, user_id);
 call enable_agency_isolation('accounts');
 
 create table setup_tokens (

@@ -61,6 +61,9 @@ create index on shifts (agency_id, start_at) where status = 'filled';
 create index on shifts (agency_id, start_date, start_at, id) where status = 'open';
 create index on shifts (agency_id, end_at) where status = 'in_progress';
 create index on shifts (agency_id, start_date, start_at, id) where status = 'completed';
+-- A year of revenue is summed from this index alone.
+create index on shifts (agency_id, start_date) include (status, bill_rate_cents)
+  where status in ('completed', 'processed');
 call enable_agency_isolation('shifts');
 
 create type exception_type as enum ('missed_visit', 'late_clock_in', 'gps_mismatch', 'overtime');

@@ -1,5 +1,9 @@
 import { createQueueLogger } from '@hearthline/server/infrastructure/jobs/queue-logger';
-import { createJobScope, createTaskList } from '@hearthline/server/infrastructure/jobs/runner';
+import {
+  createJobScope,
+  createTaskList,
+  listDueAgencies,
+} from '@hearthline/server/infrastructure/jobs/runner';
 import { createLogger } from '@hearthline/server/infrastructure/logger';
 import { SERVER_MODULES } from '@hearthline/server/modules/registry';
 import { runOnce } from 'graphile-worker';
@@ -20,9 +24,14 @@ export async function runDueJobs() {
   });
 }
 
+/** One tick of the job for `agency`, which is skipped, as in production, unless it is due. */
 export async function runScheduledJob(agency, jobName) {
   const job = SERVER_MODULES.flatMap((module) => module.scheduledJobs ?? []).find(
     ({ name }) => name === jobName,
   );
-  await job.run(createJobScope(getTestServer().dependencies, agency, jobName));
+  const { dependencies } = getTestServer();
+  const dueAgencies = await listDueAgencies(dependencies, job);
+  if (dueAgencies.some(({ id }) => id === agency.id)) {
+    await job.run(createJobScope(dependencies, agency, jobName));
+  }
 }

@@ -46,8 +46,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation takes longer than any of the application's queries.
-    options: '-c jit=off -c datestyle=ISO',
+    // JIT compilation, or starting parallel workers, takes longer than the application's queries.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c datestyle=ISO',
     types: createTypeParsers(),
   });
   // Without these listeners a dropped connection, idle or checked out, would end the process.

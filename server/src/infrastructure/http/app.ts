@@ -3,12 +3,13 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MAX_FILE_BYTES } from '@hearthline/contracts/fields';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError, RequestError } from '../errors';
 import { sendErrorResponse } from './error-responses';
 import { registerJsonBodyParser } from './json-body';
 import { registerOpenApi } from './openapi';
+import { compileSerializer } from './serializer';
 
 const DEFAULT_MAX_BODY_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
@@ -39,7 +40,7 @@ export async function createHttpApp(
 
   app.decorateRequest('principal', null);
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler((request, reply) =>
     sendErrorResponse(new NotFoundError('Route'), request, reply),

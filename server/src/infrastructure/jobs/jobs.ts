@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AgencyContext, AgencyScope } from '../context';
+import type { DB } from '../database/schema.generated';
 
 /** Each runner has its own workers, so slow jobs never delay a push or an email. */
 export const RUNNER_NAMES = ['default', 'scoring', 'background'] as const;
@@ -18,7 +19,19 @@ export interface ScheduledJob {
   name: string;
   /** A crontab pattern, in UTC. Ticks during downtime are skipped, so `run` must catch up. */
   schedule: string;
+  /**
+   * A condition on `agencies`, true for at least those where `run` has work. With it, idle agencies
+   * cost one query in all. It runs without row-level security, so it must join on `agency_id`.
+   */
+  matchDueAgencies?(now: Date): Expression<SqlBool>;
   run(scope: AgencyScope): Promise<void>;
+}
+
+/** For `matchDueAgencies`: the agency has a row of `table` whose time in `column` has come. */
+export function matchDueRows(table: keyof DB, column: string, now: Date): Expression<SqlBool> {
+  return sql`agencies.id in (
+    select agency_id from ${sql.table(table)} where ${sql.ref(column)} <= ${now}
+  )`;
 }
 
 interface EnqueueOptions {

@@ -1,7 +1,7 @@
 import type { Agency } from '@hearthline/contracts/agencies/schemas';
 import { parseCronItems, type RunnerOptions, type Task, type TaskList } from 'graphile-worker';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AgencyScope } from '../context';
-import { runSystemTransaction } from '../database/transactions';
 import type { Dependencies } from '../dependencies';
 import { deleteExpiredRateLimits } from '../rate-limits';
 import { RUNNER_NAMES, type Job, type ScheduledJob } from './jobs';
@@ -19,14 +19,20 @@ export function createJobScope(
   return { dependencies, agency, actor: { type: 'job', name: jobName } };
 }
 
-function listActiveAgencies(dependencies: Dependencies, agencyId?: string): Promise<Agency[]> {
-  return runSystemTransaction(dependencies, (database) => {
-    const query = database
-      .selectFrom('agencies')
-      .select(['id', 'name', 'state', 'timezone'])
-      .where('suspended', '=', false);
-    return (agencyId ? query.where('id', '=', agencyId) : query).execute();
-  });
+function listActiveAgencies(
+  { database }: Dependencies,
+  condition: Expression<SqlBool>,
+): Promise<Agency[]> {
+  return database
+    .selectFrom('agencies')
+    .select(['id', 'name', 'state', 'timezone'])
+    .where('suspended', '=', false)
+    .where(sql<SqlBool>`(${condition})`)
+    .execute();
+}
+
+export function listDueAgencies(dependencies: Dependencies, job: ScheduledJob): Promise<Agency[]> {
+  return listActiveAgencies(dependencies, job.matchDueAgencies?.(new Date()) ?? sql`true`);
 }
 
 export function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskList {
@@ -34,7 +40,7 @@ export function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskLis
     (job: Job): Task =>
     async (envelope) => {
       const { agencyId, payload } = envelope as { agencyId: string; payload: never };
-      const [agency] = await listActiveAgencies(dependencies, agencyId);
+      const [agency] = await listActiveAgencies(dependencies, sql`id = ${agencyId}`);
       if (!agency) return;
       await job
         .run(createJobScope(dependencies, agency, job.name), payload)
@@ -47,8 +53,11 @@ export function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskLis
   return Object.fromEntries(jobs.map((job) => [job.name, createTask(job)]));
 }
 
-async function runForAllAgencies(dependencies: Dependencies, job: ScheduledJob): Promise<void> {
-  for (const agency of await listActiveAgencies(dependencies)) {
+export async function runForAllAgencies(
+  dependencies: Dependencies,
+  job: ScheduledJob,
+): Promise<void> {
+  for (const agency of await listDueAgencies(dependencies, job)) {
     try {
       await job.run(createJobScope(dependencies, agency, job.name));
     } catch (error) {

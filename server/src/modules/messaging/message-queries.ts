@@ -19,15 +19,16 @@ export interface MessageRow extends Omit<Message, 'body' | 'attachmentUrl' | 'at
   attachmentName: Buffer | null;
 }
 
+// JSON, because a large group's page has thousands of ids and pg parses array literals slowly.
 const READ_BY_COLUMN = sql`
-  case when messages.stat then array(
+  to_json(case when messages.stat then array(
     select user_id from stat_receipts where message_id = messages.id and read_at is not null
   ) else array(
     select user_id from conversation_members
     where conversation_id = messages.conversation_id and user_id <> messages.sender_id
       and joined_sequence_number < messages.sequence_number
       and read_sequence_number >= messages.sequence_number
-  ) end as read_by`;
+  ) end) as read_by`;
 
 /** With `MESSAGE_JOINS`, turns a relation named `messages` into `MessageRow`s. */
 export const MESSAGE_COLUMNS = sql`

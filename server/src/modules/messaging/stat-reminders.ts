@@ -5,7 +5,12 @@ import { groupBy } from '../../infrastructure/collections';
 import type { AgencyContext, AgencyScope } from '../../infrastructure/context';
 import { matchAnyId } from '../../infrastructure/database/expressions';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
-import { enqueueJob, type Job, type ScheduledJob } from '../../infrastructure/jobs/jobs';
+import {
+  enqueueJob,
+  matchDueRows,
+  type Job,
+  type ScheduledJob,
+} from '../../infrastructure/jobs/jobs';
 import { publishChange } from '../../infrastructure/realtime/changes';
 import { queryMessages } from './message-queries';
 import { enqueueMessagePush } from './pushes';
@@ -26,6 +31,9 @@ export const statReminderJob: Job<Record<string, never>> = {
 export const overdueStatReminderJob: ScheduledJob = {
   name: 'send_overdue_stat_reminders',
   schedule: '* * * * *',
+  matchDueAgencies: (now) => sql`
+    ${matchDueRows('statReceipts', 'nextPushAt', now)}
+    or ${matchDueRows('statReceipts', 'nextEmailAt', now)}`,
   run: sendDueReminders,
 };
 

@@ -4,6 +4,7 @@ import {
   handleRoute,
   handleRouteWithoutTransaction,
 } from '../../infrastructure/http/route-handlers';
+import { matchDueRows } from '../../infrastructure/jobs/jobs';
 import type { ServerModule } from '../../infrastructure/server-module';
 import {
   deleteExpiredNotifications,
@@ -38,6 +39,7 @@ export const notificationsModule: ServerModule = {
     {
       name: 'enqueue_overdue_pushes',
       schedule: '* * * * *',
+      matchDueAgencies: (now) => matchDueRows('pushDeliveries', 'nextAttemptAt', now),
       run: (scope) => runAgencyTransaction(scope, enqueueOverdueDeliveries),
     },
     {

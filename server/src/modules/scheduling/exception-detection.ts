@@ -1,4 +1,4 @@
-import { getWeekStart } from '@hearthline/contracts/calendar';
+import { getWeekStart, listWeekDates } from '@hearthline/contracts/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { publishChange } from '../../infrastructure/realtime/changes';
@@ -6,10 +6,10 @@ import { recordAuditEvent } from '../audit/service';
 import { notifyMissedVisits } from './missed-visit-notifications';
 import { lockAgencyShifts } from './shift-lock';
 
-/** An assigned shift without a clock-in is missed if it starts before this instant. */
+/** An assigned shift without a clock-in is missed if it starts before this instant. Refers to `agencies`. */
 const missedVisitCutoff = sql`(
   select latest_clock_at - make_interval(mins => missed_visit_minutes)
-  from clock_watermarks, agencies
+  from clock_watermarks where agency_id = agencies.id
 )`;
 
 /** What a shift counts toward overtime: its clocked time, or else its scheduled time. */
@@ -21,9 +21,12 @@ function selectWeekShifts(weekStarts: string[]): RawBuilder<unknown> {
     select id, status, start_at, clock_in_at, clock_in_distance_feet,
       sum(${workedSeconds})
         filter (where not cancelled)
-        over (partition by employee_id, week_start order by start_at, id) / 60 as week_minutes
-    from unnest(${weekStarts}::date[]) as week_start
-    join shifts on start_date >= week_start and start_date < week_start + 7
+        over employee_week / 60 as week_minutes
+    from shifts
+    where start_date = any(${weekStarts.flatMap(listWeekDates)}::date[])
+    window employee_week as (
+      partition by employee_id, date_trunc('week', start_date::timestamp) order by start_at, id
+    )
   `;
 }
 
@@ -34,7 +37,7 @@ const selectConditions = sql`
     values
       ('late_clock_in', clock_in_at > start_at + make_interval(mins => late_clock_in_minutes),
         ceil(extract(epoch from clock_in_at - start_at) / 60)),
-      ('missed_visit', status = 'filled' and start_at < ${missedVisitCutoff}, null),
+      ('missed_visit', status = 'filled' and start_at < (select ${missedVisitCutoff} from agencies), null),
       ('overtime', week_minutes > overtime_weekly_hours * 60,
         ceil(week_minutes - overtime_weekly_hours * 60)),
       ('gps_mismatch', clock_in_distance_feet > gps_mismatch_feet, clock_in_distance_feet)
@@ -90,16 +93,27 @@ export async function refreshExceptions(
   await publishChange(context, 'shifts');
 }
 
+/**
+ * The start dates of the missed visits without an exception, for one row of `agencies`. OFFSET 0
+ * keeps PostgreSQL from merging it into a join, where the cutoff would not limit the index scan.
+ */
+const selectUndetectedMissedVisits = sql`
+  select start_date from shifts
+  where agency_id = agencies.id and status = 'filled' and start_at < ${missedVisitCutoff}
+    and not exists (
+      select from shift_exceptions
+      where agency_id = agencies.id and shift_id = shifts.id and type = 'missed_visit'
+        and (resolved_at is null or resolved_by is not null)
+    )
+  offset 0
+`;
+
+export const hasUndetectedMissedVisits = sql<boolean>`exists (${selectUndetectedMissedVisits})`;
+
 /** Raises the missed visits that the clock watermark has passed, on any date. */
 export async function detectMissedVisits(context: AgencyContext): Promise<void> {
   const { rows } = await sql<{ startDate: string }>`
-    select distinct start_date from shifts
-    where status = 'filled' and start_at < ${missedVisitCutoff}
-      and not exists (
-        select from shift_exceptions
-        where shift_id = shifts.id and type = 'missed_visit'
-          and (resolved_at is null or resolved_by is not null)
-      )
+    select distinct start_date from agencies, lateral (${selectUndetectedMissedVisits}) as missed
   `.execute(context.database);
   if (rows.length === 0) return;
 

@@ -7,7 +7,7 @@ import { shiftActionRouteHandlers } from './actions/route-handlers';
 import { getAvailability, listAvailability, setAvailability } from './availability/service';
 import { getShiftPattern } from './availability/shift-pattern';
 import { listWeekSummaries } from './day-summaries';
-import { detectMissedVisits } from './exception-detection';
+import { detectMissedVisits, hasUndetectedMissedVisits } from './exception-detection';
 import { processShift, resolveException } from './processing';
 import { listOpenShifts, listShifts, listUpcomingShifts } from './shift-list';
 import { getShiftDetail } from './shift-queries';
@@ -51,6 +51,7 @@ export const schedulingModule: ServerModule = {
     {
       name: 'detect_missed_visits',
       schedule: '* * * * *',
+      matchDueAgencies: () => hasUndetectedMissedVisits,
       run: (scope) => runAgencyTransaction(scope, detectMissedVisits),
     },
   ],

@@ -2,7 +2,12 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { groupBy } from '../../../infrastructure/collections';
 import type { AgencyContext, AgencyScope } from '../../../infrastructure/context';
 import { runAgencyTransaction } from '../../../infrastructure/database/transactions';
-import { enqueueJob, type Job, type ScheduledJob } from '../../../infrastructure/jobs/jobs';
+import {
+  enqueueJob,
+  matchDueRows,
+  type Job,
+  type ScheduledJob,
+} from '../../../infrastructure/jobs/jobs';
 import { SCORING_TIMEOUT_MS } from '../../../infrastructure/note-scorer';
 import { saveAttempts, type Attempt } from './attempts';
 import { claimDueNotes, hasDueNotes, isBacklogClaimed, type ClaimedNote } from './claims';
@@ -89,6 +94,7 @@ export const scoreBacklogJob: Job<null> = {
 export const resumeScoringJob: ScheduledJob = {
   name: 'resume_note_scoring',
   schedule: '* * * * *',
+  matchDueAgencies: (now) => matchDueRows('notes', 'nextAttemptAt', now),
   run: (scope) => runAgencyTransaction(scope, enqueueDueNotes),
 };
 
