@@ -28,7 +28,7 @@ export const MEASURES = [
 ] as const;
 
 /** One comparison of a result with its label. */
-export interface Check {
+interface Check {
   noteId: string;
   measure: (typeof MEASURES)[number];
   isCorrect: boolean;

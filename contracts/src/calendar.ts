@@ -6,6 +6,12 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 
 // A calendar date is `YYYY-MM-DD` text and has no time zone.
 
+/** Both dates are included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
 /** The calendar date of a `Date` in the runtime's zone, such as a date picker returns. */
 export function toCalendarDate(localDate: Date): string {
   return lightFormat(localDate, 'yyyy-MM-dd');

@@ -43,4 +43,3 @@ export const binderBodySchema = z
     path: ['from'],
     error: `Choose a period of ${MAX_BINDER_YEARS} years or less`,
   });
-export type DateRange = z.output<typeof binderBodySchema>;

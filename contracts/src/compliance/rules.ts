@@ -21,7 +21,7 @@ export function getNextDueDate(
   return toCalendarDate(setDate(month, Math.min(seriesDay, getDaysInMonth(month))));
 }
 
-export function calculateComplianceScore(onTimeCount: number, dueCount: number): number {
+export function computeComplianceScore(onTimeCount: number, dueCount: number): number {
   return dueCount === 0 ? 100 : Math.round((onTimeCount * 100) / dueCount);
 }
 

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import type { DateRange } from '../calendar';
 import { formatCents, formatDate, formatNumber } from '../format';
 import { addMonths, getDateMonth, type MonthRange } from './months';
 import type { CategoryKind } from './pnl-schemas';
-import type { DateRange } from './revenue-schemas';
 import { getNetEffectCents } from './rules';
 
 const MAX_LISTED_RANGE_COUNT = 12;

@@ -13,7 +13,6 @@ export const dateRangeSchema = z
     error: `from through to must span 1 to ${MAX_RANGE_DAY_COUNT} days`,
     path: ['to'],
   });
-export type DateRange = z.infer<typeof dateRangeSchema>;
 
 const comparisonSchema = z.object({
   dayCount: z

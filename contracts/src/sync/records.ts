@@ -50,10 +50,12 @@ export const shiftRecordSchema = z.object({
 });
 export type ShiftRecord = z.infer<typeof shiftRecordSchema>;
 
-/** The ranges are checked once the employee is known, so that a rejected record deletes no block. */
+/** Checked once the employee is known, so that a rejected record deletes no block. */
+const uncheckedNumberSchema = z.number().catch(NaN).meta({ default: undefined });
+
 export const availabilityRecordSchema = z.object({
   employeeExternalId: externalIdSchema,
-  weekday: z.number().describe('0 (Sunday) to 6'),
-  startMin: z.number().describe('Minutes after midnight, from 0'),
-  endMin: z.number().describe('Minutes after midnight, up to 1440'),
+  weekday: uncheckedNumberSchema.describe('0 (Sunday) to 6'),
+  startMin: uncheckedNumberSchema.describe('Minutes after midnight, from 0'),
+  endMin: uncheckedNumberSchema.describe('Minutes after midnight, up to 1440'),
 });

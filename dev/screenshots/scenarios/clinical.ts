@@ -4,10 +4,10 @@ import { withStates, type Scenario } from '../scenario';
 
 /** A scenario for the DON that presses `buttonNames` in order. */
 function createScenario(name: string, path: string, ...buttonNames: (string | RegExp)[]): Scenario {
-  async function prepare(page: Page): Promise<void> {
+  async function preparePage(page: Page): Promise<void> {
     for (const buttonName of buttonNames) await pressButton(page, buttonName);
   }
-  return { name, path, login: 'don', prepare };
+  return { name, path, login: 'don', prepare: preparePage };
 }
 
 /** The demo's scorer never fails, so the response is changed to that of a failed note. */

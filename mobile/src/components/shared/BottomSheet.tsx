@@ -17,7 +17,7 @@ const SLIDE_IN_STYLE = {
   animationTimingFunction: 'ease-out',
 } as const;
 
-export interface BottomSheetProps {
+interface BottomSheetProps {
   title: string;
   subtitle?: string;
   onDismiss(): void;

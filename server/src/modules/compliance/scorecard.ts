@@ -1,10 +1,7 @@
-import { addCalendarDays } from '@hearthline/contracts/calendar';
+import { addCalendarDays, type DateRange } from '@hearthline/contracts/calendar';
 import { sumBy } from '@hearthline/contracts/collections';
-import type { DateRange, Scorecard } from '@hearthline/contracts/compliance/dashboard-schemas';
-import {
-  calculateComplianceScore,
-  SCORE_WINDOW_DAYS,
-} from '@hearthline/contracts/compliance/rules';
+import type { Scorecard } from '@hearthline/contracts/compliance/dashboard-schemas';
+import { computeComplianceScore, SCORE_WINDOW_DAYS } from '@hearthline/contracts/compliance/rules';
 import { sql } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { countMatches, IS_NOT_VOID, matchStatus } from './obligations/queries';
@@ -38,7 +35,7 @@ export async function getScorecard(
   const sumCounts = (column: Exclude<keyof (typeof rows)[number], 'category'>): number =>
     sumBy(rows, (row) => row[column]);
   return {
-    score: calculateComplianceScore(sumCounts('onTimeCount'), sumCounts('dueCount')),
+    score: computeComplianceScore(sumCounts('onTimeCount'), sumCounts('dueCount')),
     dueCount: sumCounts('dueCount'),
     onTimeCount: sumCounts('onTimeCount'),
     lateCount: sumCounts('lateCount'),
@@ -48,7 +45,7 @@ export async function getScorecard(
         category,
         dueCount,
         onTimeCount,
-        score: calculateComplianceScore(onTimeCount, dueCount),
+        score: computeComplianceScore(onTimeCount, dueCount),
       }))
       .toSorted((first, second) => first.score - second.score || second.dueCount - first.dueCount),
   };

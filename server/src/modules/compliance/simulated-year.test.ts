@@ -94,25 +94,25 @@ function listExpectedReminders({ category, dueDate, doneDate, reminderDays }) {
   );
 }
 
-function calculateScore(occurrences) {
+function computeScore(occurrences) {
   const onTimeCount = occurrences.filter(({ dueDate, doneDate }) => doneDate <= dueDate).length;
   return occurrences.length === 0 ? 100 : Math.round((100 * onTimeCount) / occurrences.length);
 }
 
-function calculateExpectedScores(date) {
+function computeExpectedScores(date) {
   const counted = OCCURRENCES.filter(
     ({ dueDate, doneDate }) =>
       dueDate > addDays(date, -90) && (dueDate < date || (dueDate === date && doneDate <= date)),
   );
   return {
     date,
-    score: calculateScore(counted),
+    score: computeScore(counted),
     overdueCount: OCCURRENCES.filter(({ dueDate, doneDate }) => dueDate < date && doneDate > date)
       .length,
     categoryScores: Object.fromEntries(
       counted.map(({ category }) => [
         category,
-        calculateScore(counted.filter((other) => other.category === category)),
+        computeScore(counted.filter((other) => other.category === category)),
       ]),
     ),
   };
@@ -171,7 +171,7 @@ test('every reminder is sent once, at 8 AM agency time', async () => {
 });
 
 test("each day's scores match the independent calculation", () => {
-  expect(dailyScores).toEqual(uptimeDates.map(calculateExpectedScores));
+  expect(dailyScores).toEqual(uptimeDates.map(computeExpectedScores));
 });
 
 test('every missed occurrence is marked overdue once', async () => {

@@ -1,4 +1,4 @@
-import type { DateRange } from '@hearthline/contracts/finance/revenue-schemas';
+import type { DateRange } from '@hearthline/contracts/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 

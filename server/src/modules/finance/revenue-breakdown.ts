@@ -1,9 +1,6 @@
+import type { DateRange } from '@hearthline/contracts/calendar';
 import { sumBy } from '@hearthline/contracts/collections';
-import type {
-  DateRange,
-  RevenueBreakdown,
-  RevenueShare,
-} from '@hearthline/contracts/finance/revenue-schemas';
+import type { RevenueBreakdown, RevenueShare } from '@hearthline/contracts/finance/revenue-schemas';
 import { sql } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { listDailyRevenue, matchCountedShifts } from './daily-revenue';

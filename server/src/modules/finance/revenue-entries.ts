@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays } from '@hearthline/contracts/calendar';
+import { addCalendarDays, type DateRange } from '@hearthline/contracts/calendar';
 import { sumBy } from '@hearthline/contracts/collections';
 import { formatDateRange, formatRangeList } from '@hearthline/contracts/finance/labels';
-import type { DateRange } from '@hearthline/contracts/finance/revenue-schemas';
 import { formatCents } from '@hearthline/contracts/format';
 import type { ImportOptions } from '@hearthline/contracts/sync/schemas';
 import { sql } from 'kysely';

@@ -1,8 +1,12 @@
-import { addCalendarDays, countDaysBetween, getWeekStart } from '@hearthline/contracts/calendar';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getWeekStart,
+  type DateRange,
+} from '@hearthline/contracts/calendar';
 import { sumBy } from '@hearthline/contracts/collections';
 import { addMonths, getDateMonth, getLastDate } from '@hearthline/contracts/finance/months';
 import type {
-  DateRange,
   PeriodType,
   RevenueComparison,
   RevenuePeriod,

@@ -81,18 +81,18 @@ export function registerSocketHandlers(socket: UserSocket, dependencies: Depende
     payload: unknown,
     callback: unknown,
   ): Promise<void> {
-    function acknowledge(acknowledgement: Acknowledgement<object>): void {
+    function sendAcknowledgement(acknowledgement: Acknowledgement<object>): void {
       if (typeof callback === 'function') callback(acknowledgement);
     }
     try {
       await dependencies.requestLimiter.countRequest(socket.data);
-      acknowledge(await enqueueEvent(handler, payload));
+      sendAcknowledgement(await enqueueEvent(handler, payload));
     } catch (error) {
       const { statusCode, code, message, field } = toRequestError(error);
       if (statusCode >= 500) {
         dependencies.logger.error({ err: error, event: handler.eventName }, 'socket event failed');
       }
-      acknowledge({ error: { code, message, field } });
+      sendAcknowledgement({ error: { code, message, field } });
       if (error instanceof UnauthenticatedError) socket.disconnect(true);
     }
   }

@@ -11,7 +11,7 @@ interface ScoredNote {
   clientId: string;
   writtenAt: string;
   score: number;
-  /** The main thing that is wrong with the note. */
+  /** The note's main finding, or the reason for its override. */
   reason: string | undefined;
 }
 

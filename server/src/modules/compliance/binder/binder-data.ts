@@ -1,6 +1,6 @@
+import type { DateRange } from '@hearthline/contracts/calendar';
 import type {
   CredentialReadiness,
-  DateRange,
   Scorecard,
 } from '@hearthline/contracts/compliance/dashboard-schemas';
 import type { Obligation } from '@hearthline/contracts/compliance/obligation-schemas';

@@ -1,5 +1,5 @@
 import { buffer as readAllBytes } from 'node:stream/consumers';
-import type { DateRange } from '@hearthline/contracts/compliance/dashboard-schemas';
+import type { DateRange } from '@hearthline/contracts/calendar';
 import type { Obligation } from '@hearthline/contracts/compliance/obligation-schemas';
 import { getFileId } from '@hearthline/contracts/files/routes';
 import type { UserScope } from '../../../infrastructure/context';
@@ -32,7 +32,11 @@ async function loadExhibits(scope: UserScope, obligations: Obligation[]): Promis
 
 export async function exportSurveyBinder(scope: UserScope, range: DateRange): Promise<Uint8Array> {
   const data = await runAgencyTransaction(scope, async (context) => {
-    await recordAuditEvent(context, { action: 'export', entity: 'survey_binder', details: range });
+    await recordAuditEvent(context, {
+      action: 'export',
+      entity: 'survey_binder',
+      details: { ...range },
+    });
     return loadBinderData(context, range);
   });
   const exhibits = await loadExhibits(scope, data.obligations);

@@ -1,4 +1,4 @@
-import { getInstantDate } from '@hearthline/contracts/calendar';
+import { addCalendarDays, getInstantDate } from '@hearthline/contracts/calendar';
 import { formatDate, formatDateTime } from '@hearthline/contracts/format';
 import type { AssignBody } from '@hearthline/contracts/scheduling/action-schemas';
 import { MAX_SHIFT_DAYS } from '@hearthline/contracts/scheduling/rules';
@@ -20,16 +20,19 @@ export function toShiftInterval({ start, end }: Shift): ShiftInterval {
 
 /** Selects `employee_id` and `start_at` of the assigned shifts that overlap any of `intervals`. */
 export function selectOverlappingShifts(intervals: ShiftInterval[]): RawBuilder<unknown> {
+  // Date arithmetic in SQL is not leakproof, so under row-level security it would not use an index.
+  const listDates = (dayOffset: number): string[] =>
+    intervals.map(({ startDate }) => addCalendarDays(startDate, dayOffset));
   return sql`
     select employee_id, shifts.start_at
     from unnest(
-      ${intervals.map(({ startDate }) => startDate)}::date[],
+      ${listDates(-MAX_SHIFT_DAYS)}::date[],
+      ${listDates(MAX_SHIFT_DAYS)}::date[],
       ${intervals.map(({ startAt }) => startAt)}::timestamptz[],
       ${intervals.map(({ endAt }) => endAt)}::timestamptz[]
-    ) as requested (start_date, start_at, end_at)
+    ) as requested (first_date, last_date, start_at, end_at)
     join shifts on shifts.start_at < requested.end_at and requested.start_at < shifts.end_at
-      and shifts.start_date between requested.start_date - ${sql.lit(MAX_SHIFT_DAYS)}
-        and requested.end_at::date
+      and shifts.start_date between first_date and last_date
     where employee_id is not null and not cancelled
   `;
 }
