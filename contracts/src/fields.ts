@@ -8,6 +8,9 @@ const YEAR_RANGE_MESSAGE = 'Use a year from 1900 to 2199';
 
 /** With the `u` flag, a surrogate that is part of a pair does not match. */
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+const INSTANT_FORMAT_MESSAGE = 'Use an ISO 8601 time with an offset';
+/** Finer than nanoseconds, or an offset of 15 hours or more. PostgreSQL refuses the extremes of both. */
+const UNSUPPORTED_INSTANT_PATTERN = /\.\d{10}|[+-](1[5-9]|2\d):\d\d$/;
 
 function hasSupportedYear(isoText: string): boolean {
   return isoText >= '1900' && isoText < '2200';
@@ -24,7 +27,8 @@ export const dateSchema = z.iso
 
 /** An instant in a request, ISO 8601 with an offset. */
 export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'Use an ISO 8601 time with an offset' })
+  .datetime({ offset: true, error: INSTANT_FORMAT_MESSAGE })
+  .refine((text) => !UNSUPPORTED_INSTANT_PATTERN.test(text), INSTANT_FORMAT_MESSAGE)
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
 /** A wall-clock time of the agency, `HH:mm`. */

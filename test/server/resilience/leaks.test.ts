@@ -9,7 +9,7 @@ import { startPushGatewayMock } from '../../../dev/push-gateway-mock';
 import { getTestServer } from '../../support/test-server';
 import { createTestAgency, setUpTestServer } from '../harness';
 import { MARKERS, runAllJobs, sendMarkedRouteExamples, storeMarkedRecords } from './marked-data';
-import { queryDatabase } from './production-harness';
+import { BUILT_WORKER_URL, queryDatabase } from './production-harness';
 
 const logLines = [];
 const pushGateway = await startPushGatewayMock();
@@ -24,7 +24,7 @@ setUpTestServer({
   overrides: {
     logger: createLogger('trace', { write: (line) => logLines.push(line) }),
     pushSender: createGatewayPushSender(pushGateway.url),
-    workerScriptUrl: new URL('../../../server/dist/worker.js', import.meta.url),
+    workerScriptUrl: BUILT_WORKER_URL,
     noteScorer: { ...rubricScorer, scoreNote },
   },
 });

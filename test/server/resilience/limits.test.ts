@@ -135,6 +135,23 @@ describe('files', () => {
     expectRefusal(await importClients(buildClientFile(100_001)), 400, 'more than 100,000 rows');
   });
 
+  test('refuses the 101st shift with one client and start', async () => {
+    await createClient(testAgency.agency, { name: 'Ada Quill' });
+    const rows = Array.from(
+      { length: 101 },
+      (_value, id) => `${id},Ada Quill,2026-01-05 09:00,2026-01-05 13:00`,
+    );
+
+    const { body } = await uploadImport(client, 'shifts/preview', [
+      'Shift ID,Client,Start,End',
+      ...rows,
+    ]);
+
+    expect(body.errors).toEqual([
+      { rowNumber: 102, message: 'More than 100 shifts have this client and start time' },
+    ]);
+  });
+
   test('refuses 501 columns', async () => {
     expectRefusal(
       await importClients(['Name' + ',x'.repeat(500), 'Opal Greer']),

@@ -8,6 +8,9 @@ import { startTcpProxy } from '../../support/tcp-proxy';
 import { getTestServer } from '../../support/test-server';
 import { setUpTestServer } from '../harness';
 
+/** Starts seconds sooner than the development worker, which compiles TypeScript. */
+export const BUILT_WORKER_URL = new URL('../../../server/dist/worker.js', import.meta.url);
+
 /**
  * Call once at the top of a test file. The factories write through the in-process test server, which
  * runs no jobs; each `startProcess` adds a built server with a 512 MB heap on the same database.
@@ -30,7 +33,7 @@ export function setUpDeployment() {
     },
   };
 
-  setUpTestServer();
+  setUpTestServer({ overrides: { workerScriptUrl: BUILT_WORKER_URL } });
   beforeAll(async () => {
     deployment.pushGateway = await startPushGatewayMock();
     deployment.modelServer = await startModelServerMock();

@@ -1,10 +1,6 @@
 import { groupBy } from '../../../infrastructure/collections';
-import type { ResolvedShift } from './resolve-rows';
+import { getVisitKey, type ResolvedShift } from './resolve-rows';
 import type { StoredShift } from './stored-shifts';
-
-function getVisitKey({ clientId, startAt }: { clientId: string; startAt: number }): string {
-  return `${clientId} ${startAt}`;
-}
 
 /** From the surest match to the weakest, among the shifts with the same client and start. */
 const VISIT_MATCHERS: ((stored: StoredShift, incoming: ResolvedShift) => boolean)[] = [

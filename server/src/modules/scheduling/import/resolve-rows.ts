@@ -21,6 +21,8 @@ import type { PayerRegistry } from '../payers';
 import type { ShiftFields } from './stored-shifts';
 
 const EARTH_RADIUS_FEET = 20_902_231;
+/** Matching compares each pair of shifts that have the same client and start. */
+const MAX_SHIFTS_PER_VISIT = 100;
 
 type PlainRecordField =
   | 'billRateCents'
@@ -44,6 +46,10 @@ export interface IncomingShift extends Pick<ShiftRecord, PlainRecordField> {
 export interface ResolvedShift {
   externalId: string | null;
   fields: Partial<ShiftFields> & Pick<ShiftFields, 'clientId' | 'startDate' | 'startAt' | 'endAt'>;
+}
+
+export function getVisitKey({ clientId, startAt }: { clientId: string; startAt: number }): string {
+  return `${clientId} ${startAt}`;
 }
 
 /** The haversine formula. */
@@ -82,6 +88,7 @@ export async function resolveShiftRows(
   const employees = await loadEmployeeIndex(context);
   const canWriteAmounts = isPermitted(context, 'revenue.read');
   const seenExternalIds = new Set<string | null>();
+  const shiftCountsByVisit = new Map<string, number>();
 
   return convertRows(rows, errors, (shift) => {
     const { externalId = null, employee, startAt, endAt, clockInAt, clockOutAt, cancelled } = shift;
@@ -107,6 +114,13 @@ export async function resolveShiftRows(
       billRateCents: canWriteAmounts ? getBillRateCents(shift) : undefined,
       cancelled,
     };
+    const shiftCount = (shiftCountsByVisit.get(getVisitKey(fields)) ?? 0) + 1;
+    if (shiftCount > MAX_SHIFTS_PER_VISIT) {
+      throw new InvalidRowError(
+        `More than ${MAX_SHIFTS_PER_VISIT} shifts have this client and start time`,
+      );
+    }
+    shiftCountsByVisit.set(getVisitKey(fields), shiftCount);
     seenExternalIds.add(externalId);
     return { externalId, fields };
   });
