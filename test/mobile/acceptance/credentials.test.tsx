@@ -9,7 +9,7 @@ test('check 8: a credential that expires in 10 days shows as expiring, and Home 
   });
   await renderSignedIn(user);
 
-  await pressButton('Expiring, Credentials, 1');
+  await pressButton('Credentials, Expiring soon, 1');
 
   expect(
     await screen.findByRole('button', {

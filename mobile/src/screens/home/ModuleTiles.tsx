@@ -20,7 +20,7 @@ interface Tile {
   value: string;
   label: string;
   detail: string;
-  /** Replaces `detail`, in red. */
+  /** Follows `detail`, in red. */
   warning?: string;
 }
 
@@ -51,13 +51,21 @@ function listTiles(home: Home): Tile[] {
     icon: 'card-account-details-outline',
     hue: STATUS_HUES.expiring,
     value: formatNumber(home.expiringCredentialCount ?? 0),
-    label: 'Expiring',
-    detail: 'Credentials',
+    label: 'Credentials',
+    detail: 'Expiring soon',
     warning: describeCount(home.expiredCredentialCount, 'expired'),
   };
   return home.complianceScore === undefined
     ? [statTile, credentialTile]
     : [statTile, complianceTile, credentialTile];
+}
+
+function WarningText({ text }: { text: string | undefined }): ReactNode {
+  return text ? (
+    <AppText variant="caption" color="red">
+      {text}
+    </AppText>
+  ) : null;
 }
 
 export function ModuleTiles({ home }: { home: Home }): ReactNode {
@@ -71,16 +79,17 @@ export function ModuleTiles({ home }: { home: Home }): ReactNode {
             key={path}
             leading={<TintedIcon name={icon} hue={hue} />}
             title={label}
-            subtitle={warning ?? detail}
-            subtitleColor={warning ? 'red' : 'secondary'}
+            subtitle={detail}
             trailing={
               <AppText variant="title" tabular>
                 {value}
               </AppText>
             }
-            accessibilityDetail={value}
+            accessibilityDetail={[warning, value].filter(Boolean).join(', ')}
             onPress={() => router.navigate(path)}
-          />
+          >
+            <WarningText text={warning} />
+          </RecordRow>
         ))}
       </RowGroup>
     );
@@ -91,7 +100,7 @@ export function ModuleTiles({ home }: { home: Home }): ReactNode {
       {tiles.map(({ path, icon, hue, value, label, detail, warning }) => (
         <Touchable
           key={path}
-          label={`${label}, ${warning ?? detail}, ${value}`}
+          label={[label, detail, warning, value].filter(Boolean).join(', ')}
           onPress={() => router.navigate(path)}
           style={[cardStyle, { flex: 1, padding: spacing.md, paddingRight: spacing.xs }]}
         >
@@ -103,9 +112,10 @@ export function ModuleTiles({ home }: { home: Home }): ReactNode {
             {value}
           </AppText>
           <AppText variant="label">{label}</AppText>
-          <AppText variant="caption" color={warning ? 'red' : 'secondary'}>
-            {warning ?? detail}
+          <AppText variant="caption" color="secondary">
+            {detail}
           </AppText>
+          <WarningText text={warning} />
         </Touchable>
       ))}
     </Row>

@@ -23,10 +23,17 @@ const SECTION_LOADERS: ((context: UserContext) => Promise<HomeSection>)[] = [
   getSchedulingHomeSection,
 ];
 
+const MAX_ATTENTION_ITEM_COUNT = 8;
+
+/** Most urgent kind first. No kind gets a second item while another kind's first is left out. */
 function rankAttentionItems(items: AttentionItem[]): AttentionItem[] {
-  return ATTENTION_KINDS.flatMap((kind) =>
+  const groups = ATTENTION_KINDS.map((kind) =>
     items.filter((item) => item.kind === kind).slice(0, MAX_ATTENTION_ITEMS_PER_KIND),
   );
+  const firstItems = groups.flatMap((group) => group.slice(0, 1));
+  const otherItems = groups.flatMap((group) => group.slice(1));
+  const shownItems = [...firstItems, ...otherItems].slice(0, MAX_ATTENTION_ITEM_COUNT);
+  return groups.flat().filter((item) => shownItems.includes(item));
 }
 
 export async function getHome(context: UserContext): Promise<Home> {
