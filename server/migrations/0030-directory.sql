@@ -21,7 +21,8 @@ create type client_status as enum ('active', 'discharged');
 create table clients (
   agency_id uuid not null default current_agency_id() references agencies,
   id uuid not null default gen_random_uuid(),
-  external_id text,
+  -- Often a medical record number. Imports keep it unique, under the agency's directory lock.
+  external_id encrypted_value,
   name encrypted_value not null,
   status client_status not null default 'active',
   -- JSON: { latitude, longitude }.
@@ -30,7 +31,6 @@ create table clients (
   synced_at timestamptz,
   -- JSON: the source's values at the last import.
   last_imported encrypted_value,
-  primary key (agency_id, id),
-  unique (agency_id, external_id)
+  primary key (agency_id, id)
 );
 call enable_agency_isolation('clients');

@@ -9,9 +9,13 @@ export function createEmployee(agency, { phone = '(512) 555-0142', ...overrides 
   }));
 }
 
-export function createClient(agency, { name = 'Harold Jennings', ...overrides } = {}) {
+export function createClient(
+  agency,
+  { name = 'Harold Jennings', externalId = null, ...overrides } = {},
+) {
   return insertRow(agency, 'clients', ({ cipher }) => ({
     name: cipher.encryptText(name),
+    externalId: cipher.encryptText(externalId),
     ...overrides,
   }));
 }

@@ -21,7 +21,7 @@ async function loadClients({ database, cipher }: AgencyContext): Promise<StoredC
   const rows = await database.selectFrom('clients').selectAll().execute();
   return rows.map((row) => ({
     id: row.id,
-    externalId: row.externalId,
+    externalId: cipher.decryptText(row.externalId),
     name: cipher.decryptText(row.name),
     active: row.status === 'active',
     location: row.location && cipher.decryptJson<Coordinates>(row.location),
@@ -33,7 +33,7 @@ async function loadClients({ database, cipher }: AgencyContext): Promise<StoredC
 function saveClients(context: AgencyContext, clients: StoredClient[]): Promise<void> {
   return upsertRows(context, 'clients', clients, (client) => ({
     id: client.id,
-    externalId: client.externalId,
+    externalId: context.cipher.encryptText(client.externalId),
     name: context.cipher.encryptText(client.name),
     status: client.active ? ('active' as const) : ('discharged' as const),
     location: client.location && context.cipher.encryptJson(client.location),

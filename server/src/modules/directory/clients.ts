@@ -1,7 +1,10 @@
 import type { Client, ClientBody, ClientListQuery } from '@hearthline/contracts/directory/schemas';
 import type { Page } from '@hearthline/contracts/fields';
+import type { Selectable } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { acquireAgencyLock } from '../../infrastructure/database/locks';
+import type { Clients } from '../../infrastructure/database/schema.generated';
+import type { Cipher } from '../../infrastructure/encryption/cipher';
 import { NotFoundError } from '../../infrastructure/errors';
 import { paginateInMemory } from '../../infrastructure/paginate-in-memory';
 import { publishChange } from '../../infrastructure/realtime/changes';
@@ -10,12 +13,22 @@ import { requireUnchangedFields } from './synced-fields';
 
 const CLIENT_COLUMNS = ['id', 'externalId', 'name', 'status', 'syncedAt'] as const;
 
+type ClientRow = Pick<Selectable<Clients>, (typeof CLIENT_COLUMNS)[number]>;
+
+function decryptClient(cipher: Cipher, row: ClientRow): Client {
+  return {
+    ...row,
+    externalId: cipher.decryptText(row.externalId),
+    name: cipher.decryptText(row.name),
+  };
+}
+
 export async function listClients(
   { database, cipher }: AgencyContext,
   query: ClientListQuery,
 ): Promise<Page<Client>> {
   const rows = await database.selectFrom('clients').select(CLIENT_COLUMNS).execute();
-  const clients = rows.map((row) => ({ ...row, name: cipher.decryptText(row.name) }));
+  const clients = rows.map((row) => decryptClient(cipher, row));
   return paginateInMemory(clients, query, {
     getSortText: ({ name }) => name,
     getSearchText: ({ name, externalId }) => [name, externalId].join(' '),
@@ -31,7 +44,7 @@ async function getClient({ database, cipher }: AgencyContext, clientId: string):
     .where('id', '=', clientId)
     .executeTakeFirst();
   if (!row) throw new NotFoundError('Client');
-  return { ...row, name: cipher.decryptText(row.name) };
+  return decryptClient(cipher, row);
 }
 
 export async function viewClient(context: AgencyContext, clientId: string): Promise<Client> {

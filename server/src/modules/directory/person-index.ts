@@ -117,6 +117,7 @@ export async function loadClientIndex({
     .execute();
   const clients = rows.map((row) => ({
     ...row,
+    externalId: cipher.decryptText(row.externalId),
     name: cipher.decryptText(row.name),
     location: row.location && cipher.decryptJson<Coordinates>(row.location),
   }));

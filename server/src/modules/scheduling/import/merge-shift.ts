@@ -43,6 +43,11 @@ export function mergeShift(
   const { wasAbsent, ...lastImported } = previous.lastImported ?? { cancelled: false };
   const cancelled = incoming.fields.cancelled ?? (wasAbsent ? false : undefined);
   const changedFields = getChangedFields(lastImported, { ...incoming.fields, cancelled });
+  // A measured distance is to where the client lived then; a later move must not change it.
+  const isSameClockIn = !('clockInLocation' in changedFields || 'clientId' in changedFields);
+  if (isSameClockIn && (previous.clockInDistanceFeet !== null || previous.processedAt)) {
+    delete changedFields.clockInDistanceFeet;
+  }
   const externalId = previous.externalId ?? incoming.externalId;
   if (Object.keys(changedFields).length === 0 && externalId === previous.externalId) {
     return { outcome: 'unchanged', previous, shift: previous };

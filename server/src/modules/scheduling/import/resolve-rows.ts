@@ -18,7 +18,7 @@ import {
   type PersonReference,
 } from '../../directory/person-index';
 import type { PayerRegistry } from '../payers';
-import type { ShiftFields } from './stored-shifts';
+import type { ImportedFields, ShiftFields } from './stored-shifts';
 
 const EARTH_RADIUS_FEET = 20_902_231;
 /** Matching compares each pair of shifts that have the same client and start. */
@@ -45,7 +45,7 @@ export interface IncomingShift extends Pick<ShiftRecord, PlainRecordField> {
 
 export interface ResolvedShift {
   externalId: string | null;
-  fields: Partial<ShiftFields> & Pick<ShiftFields, 'clientId' | 'startDate' | 'startAt' | 'endAt'>;
+  fields: ImportedFields & Pick<ShiftFields, 'clientId' | 'startDate' | 'startAt' | 'endAt'>;
 }
 
 export function getVisitKey({ clientId, startAt }: { clientId: string; startAt: number }): string {
@@ -109,6 +109,7 @@ export async function resolveShiftRows(
       endAt,
       clockInAt,
       clockOutAt,
+      clockInLocation,
       clockInDistanceFeet:
         clockInLocation && client.location && computeDistanceFeet(client.location, clockInLocation),
       billRateCents: canWriteAmounts ? getBillRateCents(shift) : undefined,

@@ -4,6 +4,7 @@ import { iterateBatches } from '../../../infrastructure/batches';
 import type { AgencyContext } from '../../../infrastructure/context';
 import { upsertRows } from '../../../infrastructure/database/bulk-upsert';
 import type { Shifts } from '../../../infrastructure/database/schema.generated';
+import type { Coordinates } from '../../directory/person-index';
 
 /** The fields that an import can write. */
 export interface ShiftFields extends ShiftTimes {
@@ -16,12 +17,14 @@ export interface ShiftFields extends ShiftTimes {
   cancelled: boolean;
 }
 
+export type ImportedFields = Partial<ShiftFields & { clockInLocation: Coordinates | null }>;
+
 export interface StoredShift extends ShiftFields {
   id: string;
   externalId: string | null;
   processedAt: string | null;
   /** Null for a shift that was never imported. `wasAbsent`: cancelled for missing from a file. */
-  lastImported: (Partial<ShiftFields> & { wasAbsent?: boolean }) | null;
+  lastImported: (ImportedFields & { wasAbsent?: boolean }) | null;
 }
 
 function parseTimestamp(instant: string | null): number | null {
