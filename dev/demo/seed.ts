@@ -20,8 +20,6 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     await runAgencyTransaction({ dependencies, agency, actor: { type: 'operator' } }, insertAgency);
   }
   await syncDemoSchedule(dependencies);
-  // Without statistics, PostgreSQL would plan the next steps for empty tables.
-  await dependencies.pool.query('analyze');
   await seedUsers(dependencies);
   await seedShiftHistory(dependencies);
   await seedAccounts(dependencies);

@@ -35,8 +35,11 @@ create procedure enable_agency_isolation(
 language plpgsql as $$
 begin
   execute format('alter table %s enable row level security', table_name);
+  -- The subquery hides the id from the planner. A prepared statement's plan serves every agency,
+  -- and one that was made for an empty agency can run for minutes on a large one.
   execute format(
-    'create policy agency_isolation on %s using (agency_id = current_agency_id())', table_name
+    'create policy agency_isolation on %s using (agency_id = (select current_agency_id()))',
+    table_name
   );
   execute format('grant %s on %s to hearthline_app', privileges, table_name);
 end
@@ -56,6 +59,25 @@ end
 $$;
 revoke execute on function enqueue_job from public;
 grant execute on function enqueue_job to hearthline_app;
+
+-- Analyzes the tables that have doubled in size. Autovacuum would, but up to a minute later, and
+-- until then queries would run with plans for nearly empty tables.
+create function analyze_grown_tables() returns void
+language plpgsql security definer set search_path = pg_catalog, pg_temp as $$
+declare
+  table_name regclass;
+begin
+  for table_name in
+    select oid from pg_class
+    where relrowsecurity and relnamespace = 'public'::regnamespace
+      and pg_relation_size(oid) / current_setting('block_size')::integer > 2 * relpages + 1
+  loop
+    execute format('analyze (skip_locked) %s', table_name);
+  end loop;
+end
+$$;
+revoke execute on function analyze_grown_tables from public;
+grant execute on function analyze_grown_tables to hearthline_app;
 
 -- The ids of the keys that stored values may be encrypted with.
 create table encryption_keys (

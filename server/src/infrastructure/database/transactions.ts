@@ -23,7 +23,7 @@ export function runAgencyTransaction<Scope extends AgencyScope, Result>(
   const { id, timezone } = scope.agency;
   // One round trip. A multi-statement query takes no parameters, hence the escaped literals.
   const beginQuery = CompiledQuery.raw(
-    `begin; set local role hearthline_app;
+    `begin; set local role hearthline_app; set local statement_timeout = '2min';
      set local hearthline.agency_id = ${pg.escapeLiteral(id)};
      set local time zone ${pg.escapeLiteral(timezone)}`,
   );
