@@ -17,6 +17,8 @@ export interface RouteDefinition {
   multipartFields?: z.ZodObject;
   /** Overrides the default limit of a JSON body. */
   maxBodyBytes?: number;
+  /** The server generates a file before it responds, so a client uses its file transfer timeout. */
+  generatesFile?: true;
   response: z.ZodType;
 }
 

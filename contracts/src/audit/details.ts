@@ -19,6 +19,10 @@ const IDENTIFIER_LABELS = new Map(
     mimeType: 'File type',
     userIds: 'People',
     recordType: 'Attached to',
+    'api-keys': 'API keys',
+    'audit-events': 'Audit log',
+    'fhir-source': 'FHIR sync',
+    'vital-thresholds': 'Vital sign limits',
   }),
 );
 

@@ -139,6 +139,7 @@ export const policyRoutes = {
       conversationId: idSchema,
       clientMessageId: sendRequestSchema.shape.clientMessageId,
     }),
+    generatesFile: true,
     response: messageSchema,
   }),
 };

@@ -4,8 +4,17 @@ import { notificationRoutes } from '@hearthline/contracts/notifications/routes';
 import { useQuery } from '@tanstack/react-query';
 import { useAdapters } from '../context/environment';
 import { useSession } from '../context/session';
-import { ApiError } from '../services/api-client';
+import { ApiError, ConnectionError } from '../services/api-client';
 import { usePushPermission } from './push';
+
+const MAX_PUSH_TOKEN_RETRY_COUNT = 3;
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  if (error instanceof ConnectionError) return true;
+  if (error instanceof ApiError) return error.status >= 500;
+  // getToken fails on every call on a phone that has no push service.
+  return failureCount < MAX_PUSH_TOKEN_RETRY_COUNT;
+}
 
 export function useDeviceIdentity(): DeviceRegistration {
   return { deviceToken: useSession().profile?.deviceToken ?? '', name: useAdapters().deviceName };
@@ -27,7 +36,8 @@ export function useDeviceRegistration(): void {
       return apiClient.sendRequest(notificationRoutes.registerPushToken, { body: pushToken });
     },
     enabled: permission !== undefined,
-    staleTime: 'static',
-    retry: (_failureCount, error) => !(error instanceof ApiError && error.status < 500),
+    // A failed registration stays stale, so it runs again when the app returns to the foreground.
+    staleTime: (query) => (query.state.status === 'success' ? 'static' : 0),
+    retry: shouldRetry,
   });
 }

@@ -60,7 +60,8 @@ export function createApiClient({ apiUrl, getToken, onSessionEnded }: ApiClientO
     const token = await getToken?.();
     const isDownload = route.response === binaryResponseSchema;
     const abortController = new AbortController();
-    const timeoutMs = input.formData || isDownload ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const involvesFile = input.formData || isDownload || route.generatesFile;
+    const timeoutMs = involvesFile ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
     const timer = setTimeout(() => abortController.abort(), timeoutMs);
     try {
       const response = await fetch(apiUrl + buildRoutePath(route, input), {

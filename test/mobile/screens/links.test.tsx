@@ -61,3 +61,25 @@ test("an invitation's link opens the password form above Sign-in", async () => {
 
   expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
 });
+
+describe('a setup link while signed in', () => {
+  beforeEach(async () => {
+    const { agency, user } = await createAgencyUser();
+    const token = await factories.createSetupToken(agency, user);
+    await renderSignedIn(user, SYSTEM_LAUNCH);
+    await screen.findByText(/^Good \w+, /);
+    await openLink(`hearthline://setup?token=${token}`);
+  });
+
+  test('opens the password form after signing out', async () => {
+    await pressButton('Sign out and continue');
+
+    expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
+  });
+
+  test('returns to the session when declined', async () => {
+    await pressButton('Stay signed in');
+
+    expect(await screen.findByText(/^Good \w+, /)).toBeOnTheScreen();
+  });
+});

@@ -41,6 +41,15 @@ describe('credentials', () => {
     expect(screen.getByText('Résumé “1”.pdf')).toBeOnTheScreen();
   });
 
+  test('an issue date can be cleared after it is picked', async () => {
+    await openRenewalForm();
+    await pickDate('Issue date', '2020-05-01');
+
+    await pressButton('Clear Issue date (optional)');
+
+    expect(await screen.findByLabelText('Issue date (optional): Choose date')).toBeOnTheScreen();
+  });
+
   test('an expiry before the issue date shows its error and keeps the form', async () => {
     await openRenewalForm();
     await pickDate('Issue date', '2020-05-01');

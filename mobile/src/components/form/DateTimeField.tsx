@@ -5,7 +5,9 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAgencyToday } from '../../context/account';
 import { useAdapters } from '../../context/environment';
+import { Row } from '../../design-system/layout';
 import { Touchable } from '../../design-system/Touchable';
+import { RoundButton } from '../shared/RoundButton';
 import { FieldFrame, ValueBox, type FieldFrameProps } from './FieldFrame';
 import type { FieldBinding } from './use-app-form';
 
@@ -29,9 +31,17 @@ interface DateTimeInputProps extends FieldFrameProps {
   /** `YYYY-MM-DD` or `HH:mm`, in the agency's wall-clock time. */
   value: string | null | undefined;
   onChange(value: string): void;
+  /** Makes the value optional: a button beside it clears it. */
+  onClear?(): void;
 }
 
-export function DateTimeInput({ mode, value, onChange, ...frame }: DateTimeInputProps): ReactNode {
+export function DateTimeInput({
+  mode,
+  value,
+  onChange,
+  onClear,
+  ...frame
+}: DateTimeInputProps): ReactNode {
   const { DateTimePicker } = useAdapters();
   const today = useAgencyToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -40,20 +50,26 @@ export function DateTimeInput({ mode, value, onChange, ...frame }: DateTimeInput
 
   return (
     <FieldFrame {...frame}>
-      <Touchable
-        label={`${frame.label}: ${text ?? placeholder}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
-      >
-        <ValueBox
-          text={text}
-          placeholder={placeholder}
-          icon={icon}
-          hasError={Boolean(frame.error)}
-        />
-      </Touchable>
+      <Row gap="sm">
+        <Touchable
+          style={{ flex: 1 }}
+          label={`${frame.label}: ${text ?? placeholder}`}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsPickerOpen(true);
+          }}
+        >
+          <ValueBox
+            text={text}
+            placeholder={placeholder}
+            icon={icon}
+            hasError={Boolean(frame.error)}
+          />
+        </Touchable>
+        {value && onClear ? (
+          <RoundButton icon="close" label={`Clear ${frame.label}`} onPress={onClear} />
+        ) : null}
+      </Row>
       {isPickerOpen && (
         <DateTimePicker
           mode={mode}
@@ -70,11 +86,15 @@ export function DateTimeInput({ mode, value, onChange, ...frame }: DateTimeInput
   );
 }
 
-type DateTimeFieldProps = Pick<DateTimeInputProps, 'label' | 'hint' | 'mode'>;
+interface DateTimeFieldProps extends Pick<DateTimeInputProps, 'label' | 'hint' | 'mode'> {
+  /** Lets the user set the value back to null. */
+  isOptional?: boolean;
+}
 
 export function DateTimeField<Values extends FieldValues, Output>({
   control,
   name,
+  isOptional,
   ...props
 }: DateTimeFieldProps & FieldBinding<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
@@ -83,6 +103,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
       {...props}
       value={field.value}
       onChange={field.onChange}
+      onClear={isOptional ? () => field.onChange(null) : undefined}
       error={fieldState.error?.message}
     />
   );

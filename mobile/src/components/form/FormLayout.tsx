@@ -1,51 +1,33 @@
-import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
-import { goBack } from '../navigation/actions';
-import { ActionButton } from '../shared/ActionButton';
-import { ButtonRow } from '../shared/ButtonRow';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScreenLayout } from '../shared/ScreenLayout';
 import { ScreenScroll } from '../shared/ScreenScroll';
+import { FormFooter, type FormFooterProps } from './FormFooter';
 import { useDiscardPrompt } from './use-discard-prompt';
 
-export interface FormProps {
+export interface FormProps extends FormFooterProps {
   title: string;
   subtitle?: string;
-  submitLabel?: string;
   /** Leaving a dirty form asks first. */
   isDirty: boolean;
-  isPending: boolean;
-  onSubmit(): unknown;
 }
 
 /** A full-screen form: `ContentCard`s over a fixed Cancel and Save footer. */
 export function FormLayout({
   title,
   subtitle,
-  submitLabel = 'Save',
+  submitLabel,
   isDirty,
   isPending,
   onSubmit,
   children,
 }: PropsWithChildren<FormProps>): ReactNode {
-  // Leaving from a mutation's onSuccess must ask nothing. The router dispatches that navigation in
-  // an effect, so the prompt stays off for one render after the mutation has settled.
-  const wasPending = useDeferredValue(isPending);
-  useDiscardPrompt(isDirty && !isPending && !wasPending);
+  useDiscardPrompt(isDirty, { isPending });
 
   return (
     <ScreenLayout
       title={title}
       subtitle={subtitle}
-      actionBar={
-        <ButtonRow>
-          <ActionButton label="Cancel" variant="tonal" disabled={isPending} onPress={goBack} />
-          <ActionButton
-            label={submitLabel}
-            requiresConnection
-            isPending={isPending}
-            onPress={onSubmit}
-          />
-        </ButtonRow>
-      }
+      actionBar={<FormFooter submitLabel={submitLabel} isPending={isPending} onSubmit={onSubmit} />}
     >
       <ScreenScroll>{children}</ScreenScroll>
     </ScreenLayout>

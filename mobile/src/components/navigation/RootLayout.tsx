@@ -26,9 +26,9 @@ function RootStack(): ReactNode {
       <Stack.Protected guard={!isSignedIn}>
         <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
         <Stack.Screen name="sign-in-code" />
-        <Stack.Screen name="setup" />
         <Stack.Screen name="forgot-password" />
       </Stack.Protected>
+      <Stack.Screen name="setup" />
     </Stack>
   );
 }

@@ -5,18 +5,16 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePermission } from '../../context/account';
-import { AppText } from '../../design-system/AppText';
-import { Column, Gutter, Row, useIsNarrow } from '../../design-system/layout';
+import { Column, Gutter, Row } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
-import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../design-system/tokens';
+import { sizes, spacing } from '../../design-system/tokens';
 import { goBack } from '../navigation/actions';
 import { OfflineBanner } from './OfflineBanner';
 import { NotPermittedMessage } from './QueryBoundary';
 import { RoundButton } from './RoundButton';
+import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
 
-export interface ScreenLayoutProps {
-  title: string;
-  subtitle?: string;
+export interface ScreenLayoutProps extends ScreenTitleProps {
   /** Without it, the screen shows only "Not permitted". */
   permission?: Permission;
   /** `RoundButton`s at the end of the header. */
@@ -63,6 +61,7 @@ function ActionBar({ children }: PropsWithChildren): ReactNode {
 export function ScreenLayout({
   title,
   subtitle,
+  subtitleAction,
   permission = 'account.use',
   headerActions,
   actionBar,
@@ -70,7 +69,6 @@ export function ScreenLayout({
 }: PropsWithChildren<ScreenLayoutProps>): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrow();
   const isPermitted = usePermission(permission);
   return (
     <Column grow style={{ backgroundColor: palette.page, paddingTop: insets.top }}>
@@ -83,26 +81,7 @@ export function ScreenLayout({
         }}
       >
         <NavigationButton />
-        <Column grow>
-          <AppText
-            variant={isNarrow ? 'heading' : 'title'}
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText
-              variant="label"
-              color="secondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
+        <ScreenTitle title={title} subtitle={subtitle} subtitleAction={subtitleAction} />
         {isPermitted && headerActions ? <Row gap="sm">{headerActions}</Row> : null}
       </Row>
       <OfflineBanner />

@@ -26,7 +26,7 @@ export function ChangePasswordScreen(): ReactNode {
 
   return (
     <FormLayout
-      title="Change password"
+      title="Change Password"
       isDirty={form.formState.isDirty}
       isPending={changePassword.isPending}
       onSubmit={submitForm}

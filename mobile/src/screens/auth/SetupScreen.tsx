@@ -8,8 +8,10 @@ import { useAppForm } from '../../components/form/use-app-form';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { TintedIcon } from '../../components/shared/TintedIcon';
+import { useSession } from '../../context/session';
 import { useApiMutation } from '../../hooks/api';
 import { AuthLayout, returnToSignIn } from './AuthLayout';
+import { SignedInNotice } from './SignedInNotice';
 import { SignInError } from './SignInError';
 import { useLogIn } from './use-log-in';
 
@@ -63,6 +65,8 @@ function SetupForm({ token }: { token: string }): ReactNode {
 
 export function SetupScreen(): ReactNode {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
+  const { session, profile } = useSession();
+  if (session && profile) return <SignedInNotice displayName={profile.account.user.displayName} />;
   return (
     <AuthLayout
       emblem={<TintedIcon name="account-key-outline" size="xl" />}

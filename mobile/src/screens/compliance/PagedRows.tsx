@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard, RowGroup } from '../../components/shared/ContentCard';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
+import { ShowMoreButton } from '../../components/shared/ShowMoreButton';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { AppText } from '../../design-system/AppText';
 import type { ListQuery } from '../../hooks/api';
@@ -28,14 +28,7 @@ export function PagedRows<Item>({ query, emptyText, renderRow }: PagedRowsProps<
           )
         }
       </QueryBoundary>
-      {query.hasNextPage && (
-        <ActionButton
-          label="Load more"
-          variant="text"
-          isPending={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      {query.hasNextPage && <ShowMoreButton query={query} />}
     </>
   );
 }

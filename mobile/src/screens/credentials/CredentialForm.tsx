@@ -104,6 +104,7 @@ export function CredentialForm({
           name="issuedOn"
           mode="date"
           label="Issue date (optional)"
+          isOptional
         />
         <DateTimeField
           control={control}

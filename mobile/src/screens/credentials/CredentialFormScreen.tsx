@@ -1,9 +1,9 @@
 import { credentialRoutes } from '@hearthline/contracts/credentials/routes';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { goBack } from '../../components/navigation/actions';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
+import { ScreenLoader } from '../../components/shared/ScreenLoader';
 import { useAccount, usePermission } from '../../context/account';
 import { useApiQuery } from '../../hooks/api';
 import { usePersonList } from '../../hooks/people';
@@ -20,11 +20,11 @@ export function NewCredentialScreen(): ReactNode {
     canManage && employeeId !== undefined,
   );
   if (!canManage && !employeeId)
-    return <ScreenLayout title="Add credential" permission="credentials.manage" />;
+    return <ScreenLayout title="Add Credential" permission="credentials.manage" />;
 
   return (
     <CredentialForm
-      title="Add credential"
+      title="Add Credential"
       subtitle={canManage ? employeeQuery.data?.[0]?.name : user.displayName}
       initialValues={{ employeeId, type: params.type }}
       onSaved={goBack}
@@ -36,10 +36,15 @@ export function EditCredentialScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(credentialRoutes.getCredential, { params: { id } });
   return (
-    <RecordFormLoader title="Edit credential" permission="credentials.manage" query={query}>
+    <ScreenLoader
+      title="Edit Credential"
+      permission="credentials.manage"
+      query={query}
+      requiresFreshData
+    >
       {(credential) => (
         <CredentialForm
-          title="Edit credential"
+          title="Edit Credential"
           subtitle={credential.employeeName}
           credentialId={id}
           initialValues={credential}
@@ -47,7 +52,7 @@ export function EditCredentialScreen(): ReactNode {
           onSaved={goBack}
         />
       )}
-    </RecordFormLoader>
+    </ScreenLoader>
   );
 }
 
@@ -56,10 +61,15 @@ export function RenewCredentialScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(credentialRoutes.getCredential, { params: { id } });
   return (
-    <RecordFormLoader title="Renew credential" permission="credentials.own" query={query}>
+    <ScreenLoader
+      title="Renew Credential"
+      permission="credentials.own"
+      query={query}
+      requiresFreshData
+    >
       {({ employeeId, employeeName, type, number, approval, issuedOn, expiresOn }) => (
         <CredentialForm
-          title={approval === 'rejected' ? 'Submit again' : 'Renew credential'}
+          title={approval === 'rejected' ? 'Submit Again' : 'Renew Credential'}
           subtitle={employeeName}
           initialValues={{
             employeeId,
@@ -71,6 +81,6 @@ export function RenewCredentialScreen(): ReactNode {
           onSaved={(renewal) => router.dismissTo(`/credentials/${renewal.id}`)}
         />
       )}
-    </RecordFormLoader>
+    </ScreenLoader>
   );
 }

@@ -59,7 +59,7 @@ export function RequirementsScreen(): ReactNode {
   const [editedRequirements, setEditedRequirements] = useState<DisciplineRequirements>();
   return (
     <ScreenLayout
-      title="Required credentials"
+      title="Required Credentials"
       subtitle="By discipline"
       permission="credentials.manage"
     >

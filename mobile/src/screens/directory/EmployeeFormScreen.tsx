@@ -4,7 +4,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormLayout } from '../../components/form/FormLayout';
 import { OpenSelectField } from '../../components/form/OpenSelectField';
-import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
@@ -12,6 +11,7 @@ import { goBack } from '../../components/navigation/actions';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
+import { ScreenLoader } from '../../components/shared/ScreenLoader';
 import { usePermission } from '../../context/account';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { useApiMutation, useApiQuery } from '../../hooks/api';
@@ -58,7 +58,7 @@ function EmployeeForm({ employee }: { employee?: EmployeeDetail }): ReactNode {
 
   return (
     <FormLayout
-      title={employee ? 'Edit employee' : 'Add employee'}
+      title={employee ? 'Edit Employee' : 'Add Employee'}
       subtitle={employee?.name}
       isDirty={form.formState.isDirty}
       isPending={create.isPending || update.isPending}
@@ -132,7 +132,7 @@ export function NewEmployeeScreen(): ReactNode {
   return canEdit ? (
     <EmployeeForm />
   ) : (
-    <ScreenLayout title="Add employee" permission="directory.edit" />
+    <ScreenLayout title="Add Employee" permission="directory.edit" />
   );
 }
 
@@ -140,8 +140,8 @@ export function EditEmployeeScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(directoryRoutes.getEmployee, { params: { id } });
   return (
-    <RecordFormLoader title="Edit employee" permission="directory.edit" query={query}>
+    <ScreenLoader title="Edit Employee" permission="directory.edit" query={query} requiresFreshData>
       {(employee) => <EmployeeForm employee={employee} />}
-    </RecordFormLoader>
+    </ScreenLoader>
   );
 }

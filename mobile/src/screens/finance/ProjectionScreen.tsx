@@ -9,7 +9,6 @@ import { projectBillingCents } from '@hearthline/contracts/finance/rules';
 import { formatCount } from '@hearthline/contracts/format';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { openDrawerScreen } from '../../components/navigation/actions';
 import { ContentCard, RowGroup } from '../../components/shared/ContentCard';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
@@ -42,7 +41,7 @@ function UncountedShifts({
           leading={<TintedIcon name="account-question-outline" hue={STATUS_HUES.open} />}
           title={`${formatWholeDollars(openShiftCents)} in open shifts`}
           subtitle={`${formatCount(openShiftCount, 'shift')} to fill`}
-          onPress={() => openDrawerScreen('/open-shifts')}
+          onPress={() => router.push('/open-shifts')}
         />
       )}
       {rateMissingCount > 0 && <RateMissingRow shiftCount={rateMissingCount} />}

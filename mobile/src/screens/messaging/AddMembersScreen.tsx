@@ -20,7 +20,7 @@ export function AddMembersScreen(): ReactNode {
   return (
     <ScreenLayout
       permission="messages.use"
-      title="Add people"
+      title="Add People"
       subtitle="They’ll see earlier messages too"
       actionBar={
         <ActionButton

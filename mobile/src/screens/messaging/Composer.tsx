@@ -59,7 +59,7 @@ function ComposerForm({
 
   const reportDraft = useEffectEvent(onChangeDraft);
   useEffect(() => reportDraft(draft), [draft]);
-  useDiscardPrompt(file !== undefined, DISCARD_FILE_PROMPT);
+  useDiscardPrompt(file !== undefined, { prompt: DISCARD_FILE_PROMPT });
 
   function showError(message: string | undefined): void {
     playResultHaptic('error');

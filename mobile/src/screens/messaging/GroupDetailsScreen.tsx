@@ -116,7 +116,7 @@ export function GroupDetailsScreen(): ReactNode {
   }
 
   return (
-    <ScreenLayout permission="messages.use" title="Group details">
+    <ScreenLayout permission="messages.use" title="Group Details">
       <ScreenScroll onRefresh={query.refetch}>
         <QueryBoundary
           query={query}

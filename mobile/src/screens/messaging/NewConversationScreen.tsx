@@ -75,7 +75,7 @@ function NewConversationForm({ onCreated }: CreationProps): ReactNode {
     onError: form.showServerError,
   });
   const isGroup = type === 'group';
-  useDiscardPrompt(form.formState.isDirty && isGroup && !isPending);
+  useDiscardPrompt(form.formState.isDirty && isGroup, { isPending });
 
   function selectContact(userId: string): void {
     if (isGroup) membersField.onChange(toggleId(membersField.value, userId));
@@ -85,7 +85,7 @@ function NewConversationForm({ onCreated }: CreationProps): ReactNode {
   return (
     <ScreenLayout
       permission="messages.use"
-      title="New conversation"
+      title="New Conversation"
       subtitle={
         isGroup
           ? `${formatCount(membersField.value.length, 'person', 'people')} selected`

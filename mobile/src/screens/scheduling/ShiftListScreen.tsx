@@ -23,7 +23,6 @@ import { SearchField } from '../../components/shared/SearchField';
 import type { StateMessageProps } from '../../components/shared/StateMessage';
 import { useAgencyNow, useAgencyToday } from '../../context/account';
 import { useAdapters } from '../../context/environment';
-import { useIsNarrow } from '../../design-system/layout';
 import { useApiList, useApiQuery } from '../../hooks/api';
 import { DayFigures } from './DayFigures';
 import { ShiftRow } from './ShiftRow';
@@ -91,7 +90,6 @@ function findCurrentIndex(shifts: Shift[], now: string): number {
 export function ShiftListScreen(): ReactNode {
   const { DateTimePicker } = useAdapters();
   const cardStyle = useCardStyle();
-  const isNarrow = useIsNarrow();
   const today = useAgencyToday();
   const now = useAgencyNow();
   const params = useLocalSearchParams();
@@ -121,18 +119,10 @@ export function ShiftListScreen(): ReactNode {
     <ScreenLayout
       permission="shifts.manage"
       title={date === today ? 'Shifts Today' : 'Shifts'}
-      subtitle={
-        isNarrow && date === today
-          ? undefined
-          : formatDate(date, isNarrow ? 'monthDay' : 'shortWeekdayMonthDay')
-      }
+      subtitle={formatDate(date, 'shortWeekdayMonthDay')}
+      subtitleAction={{ label: 'Go to date', onPress: () => setIsPickingDate(true) }}
       headerActions={
         <>
-          <RoundButton
-            icon="calendar-month-outline"
-            label="Go to date"
-            onPress={() => setIsPickingDate(true)}
-          />
           <RoundButton
             icon={isSearching ? 'close' : 'magnify'}
             label={isSearching ? 'Close search' : 'Search shifts'}

@@ -2,9 +2,9 @@ import { requirementRoutes } from '@hearthline/contracts/compliance/requirement-
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { usePermission } from '../../../context/account';
 import { useApiQuery } from '../../../hooks/api';
-import { ScreenLoader } from '../ScreenLoader';
 import { ObligationForm } from './ObligationForm';
 
 const TITLE = 'New Obligation';
@@ -12,7 +12,7 @@ const TITLE = 'New Obligation';
 function PrefilledForm({ requirementId }: { requirementId: string }): ReactNode {
   const query = useApiQuery(requirementRoutes.getRequirement, { params: { id: requirementId } });
   return (
-    <ScreenLoader title={TITLE} query={query}>
+    <ScreenLoader title={TITLE} permission="compliance.manage" query={query}>
       {({ title, code, category, recurrence }) => (
         <ObligationForm
           initialValues={{ title, category, recurrence, requirementId, requirementCode: code }}

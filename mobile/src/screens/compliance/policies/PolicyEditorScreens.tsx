@@ -2,9 +2,9 @@ import { policyRoutes } from '@hearthline/contracts/compliance/policy-routes';
 import type { PolicyDetail } from '@hearthline/contracts/compliance/policy-schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { useApiQuery } from '../../../hooks/api';
 import { useDraft } from '../../../hooks/draft';
-import { ScreenLoader } from '../ScreenLoader';
 import { PolicyForm, type PolicyDraft } from './PolicyForm';
 
 /** The editor reads its text once, so it mounts only after any stored draft has loaded. */

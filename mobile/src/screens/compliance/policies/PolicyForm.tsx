@@ -6,23 +6,19 @@ import {
   type PolicyBody,
   type PolicyDetail,
 } from '@hearthline/contracts/compliance/policy-schemas';
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
-import { DISCARD_PROMPT } from '../../../components/form/discard-prompt';
+import { FormFooter } from '../../../components/form/FormFooter';
 import { TextField } from '../../../components/form/TextField';
 import { useAppForm } from '../../../components/form/use-app-form';
-import { goBack } from '../../../components/navigation/actions';
-import { ActionButton } from '../../../components/shared/ActionButton';
-import { ButtonRow } from '../../../components/shared/ButtonRow';
+import { useDiscardPrompt } from '../../../components/form/use-discard-prompt';
 import { NoticeBanner } from '../../../components/shared/NoticeBanner';
 import { RoundButton } from '../../../components/shared/RoundButton';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
-import { useFeedback } from '../../../context/feedback';
 import { Gutter } from '../../../design-system/layout';
 import { spacing } from '../../../design-system/tokens';
 import { useApiMutation } from '../../../hooks/api';
@@ -46,8 +42,6 @@ interface PolicyFormProps {
 }
 
 export function PolicyForm({ policy, draft, saveDraft, clearDraft }: PolicyFormProps): ReactNode {
-  const navigation = useNavigation();
-  const { confirmAction } = useFeedback();
   const colorScheme = useColorScheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
@@ -87,14 +81,7 @@ export function PolicyForm({ policy, draft, saveDraft, clearDraft }: PolicyFormP
   const isPending = create.isPending || save.isPending;
   const isOutdated = save.error instanceof ApiError && save.error.code === OUTDATED_VERSION_CODE;
 
-  // The router leaves one render after a save has settled, and that must ask nothing.
-  const wasPending = useDeferredValue(isPending);
-  const hasUnsavedEdit = formState.isDirty || draft !== undefined;
-  usePreventRemove(hasUnsavedEdit && !isPending && !wasPending, async ({ data }) => {
-    if (!(await confirmAction(DISCARD_PROMPT))) return;
-    clearDraft();
-    navigation.dispatch(data.action);
-  });
+  useDiscardPrompt(formState.isDirty || draft !== undefined, { isPending, onDiscard: clearDraft });
 
   const submitForm = form.handleSubmit((body) =>
     policy ? save.submit({ params: { id: policy.id }, body }) : create.submit({ body }),
@@ -121,17 +108,7 @@ export function PolicyForm({ policy, draft, saveDraft, clearDraft }: PolicyFormP
           />
         )
       }
-      actionBar={
-        <ButtonRow>
-          <ActionButton label="Cancel" variant="tonal" disabled={isPending} onPress={goBack} />
-          <ActionButton
-            label="Save"
-            requiresConnection
-            isPending={isPending}
-            onPress={() => void submitForm()}
-          />
-        </ButtonRow>
-      }
+      actionBar={<FormFooter isPending={isPending} onSubmit={submitForm} />}
     >
       <Gutter
         grow

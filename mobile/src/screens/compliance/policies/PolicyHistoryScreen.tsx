@@ -7,9 +7,9 @@ import { InitialsAvatar } from '../../../components/shared/InitialsAvatar';
 import { RecordList } from '../../../components/shared/RecordList';
 import { RecordRow } from '../../../components/shared/RecordRow';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { AppText } from '../../../design-system/AppText';
 import { useApiList, useApiQuery } from '../../../hooks/api';
-import { ScreenLoader } from '../ScreenLoader';
 import { formatEditTime, getVersionTag } from './version-labels';
 
 const VersionRow = memo(function VersionRow({

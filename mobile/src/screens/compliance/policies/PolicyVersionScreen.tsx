@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../../components/shared/ActionButton';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
-import { ScreenLoader } from '../ScreenLoader';
 import { PolicyReader } from './PolicyReader';
 import { getVersionTag } from './version-labels';
 

@@ -16,6 +16,7 @@ import { useAppForm } from '../../../components/form/use-app-form';
 import { openDrawerScreen } from '../../../components/navigation/actions';
 import { ContentCard, RowGroup } from '../../../components/shared/ContentCard';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { StateMessage } from '../../../components/shared/StateMessage';
 import { useAccount } from '../../../context/account';
 import { AppText } from '../../../design-system/AppText';
@@ -23,7 +24,6 @@ import { Column } from '../../../design-system/layout';
 import { STATUS_HUES } from '../../../design-system/status-hues';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
 import { OwnerField } from '../obligations/OwnerField';
-import { ScreenLoader } from '../ScreenLoader';
 
 const TITLE = 'Recurring Deadlines';
 
@@ -116,7 +116,7 @@ export function AdoptionScreen(): ReactNode {
     query: { filter: 'adoptable', limit: MAX_ADOPTION_COUNT },
   });
   return (
-    <ScreenLoader title={TITLE} query={query} requiresFreshData>
+    <ScreenLoader title={TITLE} permission="compliance.manage" query={query} requiresFreshData>
       {({ items }) => <AdoptionForm initialRequirements={items} />}
     </ScreenLoader>
   );

@@ -13,8 +13,8 @@ import { useAppForm } from '../../../components/form/use-app-form';
 import { goBack } from '../../../components/navigation/actions';
 import { ContentCard } from '../../../components/shared/ContentCard';
 import { NoticeBanner } from '../../../components/shared/NoticeBanner';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
-import { ScreenLoader } from '../ScreenLoader';
 
 const TITLE = 'License Types';
 

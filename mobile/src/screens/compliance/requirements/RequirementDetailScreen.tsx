@@ -14,6 +14,7 @@ import { DetailRow } from '../../../components/shared/DetailRow';
 import { NoticeBanner } from '../../../components/shared/NoticeBanner';
 import { RoundButton } from '../../../components/shared/RoundButton';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { ScreenScroll } from '../../../components/shared/ScreenScroll';
 import { SectionHeading } from '../../../components/shared/SectionHeading';
 import { TintedIcon } from '../../../components/shared/TintedIcon';
@@ -23,7 +24,6 @@ import { STATUS_HUES } from '../../../design-system/status-hues';
 import { useApiList, useApiQuery } from '../../../hooks/api';
 import { ObligationRow } from '../obligations/ObligationRow';
 import { PagedRows } from '../PagedRows';
-import { ScreenLoader } from '../ScreenLoader';
 
 const SCOPE_LABELS: Record<Requirement['scope'], string> = {
   agency: 'The whole agency',
@@ -80,7 +80,7 @@ export function RequirementDetailScreen(): ReactNode {
     query: { requirementId: id },
   });
   return (
-    <ScreenLoader title="Requirement" query={query}>
+    <ScreenLoader title="Requirement" permission="compliance.manage" query={query}>
       {(requirement) => (
         <ScreenLayout
           title="Requirement"

@@ -13,11 +13,11 @@ import { goBack, openDrawerScreen } from '../../../components/navigation/actions
 import { ActionButton } from '../../../components/shared/ActionButton';
 import { ContentCard } from '../../../components/shared/ContentCard';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { usePermission } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
 import { CATEGORY_OPTIONS, RECURRENCE_OPTIONS } from '../options';
-import { ScreenLoader } from '../ScreenLoader';
 
 function RequirementForm({ requirement }: { requirement?: Requirement }): ReactNode {
   const { confirmAction } = useFeedback();
@@ -117,7 +117,12 @@ export function EditRequirementScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(requirementRoutes.getRequirement, { params: { id } });
   return (
-    <ScreenLoader title="Edit Requirement" query={query} requiresFreshData>
+    <ScreenLoader
+      title="Edit Requirement"
+      permission="compliance.manage"
+      query={query}
+      requiresFreshData
+    >
       {(requirement) => <RequirementForm requirement={requirement} />}
     </ScreenLoader>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { SkeletonCard, SkeletonRows } from '../../components/shared/Skeleton';
+import { SkeletonCard, SkeletonRows } from './Skeleton';
 
 export function DetailSkeleton(): ReactNode {
   return (

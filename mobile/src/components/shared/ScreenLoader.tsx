@@ -1,12 +1,14 @@
+import type { Permission } from '@hearthline/contracts/permissions';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { getVisibleData, QueryBoundary } from '../../components/shared/QueryBoundary';
-import { ScreenLayout, type ScreenLayoutProps } from '../../components/shared/ScreenLayout';
-import { ScreenScroll } from '../../components/shared/ScreenScroll';
 import { usePermission } from '../../context/account';
 import { DetailSkeleton } from './DetailSkeleton';
+import { getVisibleData, QueryBoundary } from './QueryBoundary';
+import { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
+import { ScreenScroll } from './ScreenScroll';
 
-interface ScreenLoaderProps<Data> extends Pick<ScreenLayoutProps, 'title' | 'permission'> {
+interface ScreenLoaderProps<Data> extends Pick<ScreenLayoutProps, 'title'> {
+  permission: Permission;
   query: UseQueryResult<Data>;
   /** For a form, which reads its values once: waits while cached data is being replaced. */
   requiresFreshData?: boolean;
@@ -17,7 +19,7 @@ interface ScreenLoaderProps<Data> extends Pick<ScreenLayoutProps, 'title' | 'per
 /** Shows a query's other states in place of a screen that cannot mount without its data. */
 export function ScreenLoader<Data>({
   title,
-  permission = 'compliance.manage',
+  permission,
   query,
   requiresFreshData,
   children,
