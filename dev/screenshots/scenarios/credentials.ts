@@ -18,11 +18,15 @@ export const scenarios: Scenario[] = [
     'empty',
   ]),
   { name: 'credentials-own', path: '/credentials', login: 'staff' },
-  { name: 'credential-expired', path: '/credentials', prepare: createButtonSteps(/^Owen Pruitt/) },
+  {
+    name: 'credential-expired',
+    path: '/credentials',
+    prepare: createButtonSteps(/^Owen Pruitt.*Expired/),
+  },
   {
     name: 'credential-renew',
     path: '/credentials',
-    prepare: createButtonSteps(/^Owen Pruitt/, 'Renew'),
+    prepare: createButtonSteps(/^Owen Pruitt.*Expired/, 'Renew'),
   },
   { name: 'credential-review', path: PENDING_PATH, prepare: createButtonSteps(/^Grace Kim/) },
   {

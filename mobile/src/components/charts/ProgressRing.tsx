@@ -13,6 +13,7 @@ interface ProgressRingProps {
   fraction: number;
   value: string;
   label: string;
+  accessibilityLabel?: string;
   size?: number;
 }
 
@@ -20,6 +21,7 @@ export function ProgressRing({
   fraction,
   value,
   label,
+  accessibilityLabel = `${label}: ${value}`,
   size = RING_SIZE,
 }: ProgressRingProps): ReactNode {
   const palette = usePalette();
@@ -36,7 +38,7 @@ export function ProgressRing({
     <Column
       accessible
       role="img"
-      aria-label={`${label}: ${value}`}
+      aria-label={accessibilityLabel}
       align="center"
       justify="center"
       style={{ width: size, height: size }}

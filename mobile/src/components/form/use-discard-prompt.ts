@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 import { useFeedback } from '../../context/feedback';
 import { DISCARD_PROMPT } from './discard-prompt';
 
@@ -11,6 +11,21 @@ interface DiscardPromptOptions {
   onDiscard?(): void;
 }
 
+/**
+ * Follows `isPending`, but turns false one task later. The router dispatches a navigation from a
+ * mutation's onSuccess in an effect, which can run after the render in which `isPending` is false.
+ */
+function useIsSaving(isPending: boolean): boolean {
+  const [isSaving, setIsSaving] = useState(false);
+  if (isPending && !isSaving) setIsSaving(true);
+  useEffect(() => {
+    if (isPending || !isSaving) return undefined;
+    const timer = setTimeout(() => setIsSaving(false));
+    return () => clearTimeout(timer);
+  }, [isPending, isSaving]);
+  return isSaving;
+}
+
 /** Asks before the screen closes, whether by a button, a swipe or Android's Back button. */
 export function useDiscardPrompt(
   hasUnsavedChanges: boolean,
@@ -18,10 +33,8 @@ export function useDiscardPrompt(
 ): void {
   const navigation = useNavigation();
   const { confirmAction } = useFeedback();
-  // Leaving from a mutation's onSuccess must ask nothing. The router dispatches that navigation in
-  // an effect, so the prompt stays off for one render after the mutation has settled.
-  const wasPending = useDeferredValue(isPending);
-  usePreventRemove(hasUnsavedChanges && !isPending && !wasPending, async ({ data }) => {
+  const isSaving = useIsSaving(isPending);
+  usePreventRemove(hasUnsavedChanges && !isSaving, async ({ data }) => {
     if (!(await confirmAction(prompt))) return;
     onDiscard?.();
     navigation.dispatch(data.action);

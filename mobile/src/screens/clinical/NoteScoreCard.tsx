@@ -74,6 +74,7 @@ export function NoteScoreCard({ note, score }: { note: NoteDetail; score: number
             fraction={score / 100}
             value={String(score)}
             label="of 100"
+            accessibilityLabel={`Score: ${score} of 100`}
           />
           <StatusTag {...getNoteTag(note)} />
         </Column>

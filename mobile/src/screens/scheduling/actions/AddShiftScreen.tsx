@@ -24,7 +24,7 @@ import { AmountFields, amountFormSchema, toShiftAmount } from './AmountFields';
 
 const REPEAT_OPTIONS = [1, 2, 4, 8, 12, 26, 52].map((weekCount) => ({
   value: String(weekCount),
-  label: weekCount === 1 ? 'Doesn’t repeat' : `Weekly for ${weekCount} weeks`,
+  label: weekCount === 1 ? 'Does not repeat' : `Weekly for ${weekCount} weeks`,
 }));
 
 const formSchema = createShiftBodySchema
