@@ -17,6 +17,11 @@ test.each([
   ['about the author', 'I slipped on the ice outside'],
   ['about a relative named in the previous sentence', 'His wife is unwell. She fell on Sunday.'],
   ['a cue without a confirmation', 'He lost his balance'],
+  [
+    'a loss of footing that the client recovered from',
+    'He stumbled but caught himself. No injury.',
+  ],
+  ['one medication under two names', 'Takes Lasix (furosemide) daily'],
   ['historical', 'He fell in 2019'],
   ['hypothetical', 'Call 911 if short of breath'],
   ['teaching', 'Taught to report temp 101 or BP 180/100'],
@@ -39,6 +44,19 @@ test.each([
   ['whose wording contains a negation', 'He doesnt want to live anymore', 'suicidal_ideation'],
   ['that the client states in a quotation', '"It was dark. I fell."', 'fall'],
   ['from a cue and its confirmation', 'He lost his balance. He hit his head.', 'fall'],
+  ['from a cue and a negated injury check', 'His knee gave way. Nothing broken.', 'fall'],
+  ['from a cue and a call for help', 'He was dazed. I called the nurse.', 'mental_status_change'],
+  [
+    'from a medication word and a problem word',
+    'His Jardiance is on backorder',
+    'medication_issue',
+  ],
+  ['from two names of one ingredient', 'Takes Lasix plus furosemide', 'medication_issue'],
+  [
+    'with other words between a label and its reading',
+    'Sugar bottomed out at 48',
+    'abnormal_vital',
+  ],
   ['stated as a condition', 'If it gets worse he would shoot himself', 'suicidal_ideation'],
   ['with typos', 'INCISON RED AND SWOLEN', 'wound_infection'],
   ['with another person as its subject', 'His nephew slapped him', 'abuse_neglect'],
@@ -58,6 +76,7 @@ test.each([
   ['T-100.4', 'T-100.3'],
   ['38.0°C', '37.9°C'],
   ['temp 95', 'temp 95.1'],
+  ['temp a hundred and two', 'temp a hundred'],
   ['pulse one twenty', 'pulse one nineteen'],
   ['temp one hundred point four', 'temp one hundred point three'],
   ['128/70, HR 80, 100.4', '128/70, HR 80, 100.3'],
@@ -107,7 +126,7 @@ describe('on the larger development files', () => {
 
   beforeAll(async () => {
     checks = await evaluateNoteFiles(
-      ['development-3', 'development-4'].map(
+      ['development-3', 'development-4', 'development-5', 'development-6'].map(
         (name) => new URL(`../../../../../test/clinical-notes/${name}.jsonl`, import.meta.url),
       ),
     );

@@ -1,5 +1,6 @@
 import { createMentionFinder, type AnalyzedSentence, type Mention } from '../text/context';
 import {
+  COMBINED_MEDICATIONS,
   INDIRECT_MEDICATION_ISSUE,
   MEDICATION_ISSUE,
   UNNAMED_MEDICATION_ISSUE,
@@ -15,6 +16,7 @@ const EXCLUDING_MODIFIERS = ['negated', 'hypothetical', 'historical'] as const;
 const findIssues = createMentionFinder(MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
 const findUnnamedIssues = createMentionFinder(UNNAMED_MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
 const findIndirectIssues = createMentionFinder(INDIRECT_MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
+const findCombinations = createMentionFinder(COMBINED_MEDICATIONS, EXCLUDING_MODIFIERS);
 const LIST_WORDS = new Set([',', 'and', 'or', '/', '&', '+', 'her', 'his']);
 
 function isHighRisk(medication: Medication | undefined): boolean {
@@ -61,11 +63,22 @@ function formatMedicationName({ name, rxcui, drugClass }: Medication): string {
   return drugClass === 'insulin' && rxcui ? `insulin ${name}` : name;
 }
 
+/** Whether the mention starts and ends with two different names of one ingredient. */
+function isDuplicateTherapy({ sentence: { tokens }, firstIndex, lastIndex }: Mention): boolean {
+  const firstName = tokens[firstIndex]?.word ?? '';
+  const lastName = tokens[lastIndex]?.word ?? '';
+  const rxcui = MEDICATIONS_BY_NAME.get(firstName)?.rxcui;
+  return (
+    Boolean(rxcui) && firstName !== lastName && rxcui === MEDICATIONS_BY_NAME.get(lastName)?.rxcui
+  );
+}
+
 /** Indirect wording is the fallback, since it is the least certain of which medication is meant. */
 function findIssueMentions(sentences: AnalyzedSentence[]): Mention[] {
   const mentions = [
     ...findIssues(sentences),
     ...findUnnamedIssues(sentences).filter((mention) => listMedications(mention).length > 0),
+    ...findCombinations(sentences).filter(isDuplicateTherapy),
   ];
   return mentions.length > 0 ? mentions : findIndirectIssues(sentences);
 }

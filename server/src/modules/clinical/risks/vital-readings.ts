@@ -8,6 +8,7 @@ import {
   OTHER_UNIT,
   READING_SEQUENCES,
   REPEAT_READINGS,
+  UNAMBIGUOUS_LABELS,
   VITAL_EXCEPTIONS,
   VITALS,
   type VitalName,
@@ -26,6 +27,7 @@ interface Candidate extends Pick<PhraseMatch, 'firstIndex' | 'lastIndex'> {
 }
 
 const MAX_LINKING_WORD_COUNT = 8;
+const MAX_OTHER_WORD_COUNT = 2;
 const MAX_REPEAT_DISTANCE = 14;
 const MAX_CELSIUS = 45;
 const FAHRENHEIT_PATTERN = /^(?:9|10)\d\.\d$/;
@@ -62,12 +64,21 @@ function readValue(tokens: Sentence, { vital, valueIndex }: Candidate): number |
 
 /** The number that follows a label, after any linking words. */
 function findValueIndex(tokens: Sentence, label: PhraseMatch): number | undefined {
+  const isUnambiguous = UNAMBIGUOUS_LABELS.has(tokens[label.lastIndex]?.word ?? '');
+  let otherWordCount = 0;
   for (let offset = 1; offset <= MAX_LINKING_WORD_COUNT + 1; offset += 1) {
     const token = tokens[label.lastIndex + offset];
     const isClockTime = token?.alias === '#time' || /^\d{4}$/.test(token?.word ?? '');
     if (isClockTime) continue;
     if (token?.alias === '#number') return label.lastIndex + offset;
-    if (!token || !LINKING_WORDS.has(token.word)) break;
+    if (token && LINKING_WORDS.has(token.word)) continue;
+
+    otherWordCount += 1;
+    const endsReading =
+      !token ||
+      token.word === ',' ||
+      allLabels.findMatchesAt(tokens, label.lastIndex + offset).length > 0;
+    if (!isUnambiguous || endsReading || otherWordCount > MAX_OTHER_WORD_COUNT) break;
   }
   return undefined;
 }

@@ -99,10 +99,16 @@ export type MentionFinder = (sentences: AnalyzedSentence[]) => Mention[];
 
 function createCuePairFinder(
   { cue, confirmation, maxSentenceDistance }: CuePair,
+  sharedExceptions: readonly string[],
   excludingModifiers: readonly Modifier[],
 ): MentionFinder {
-  const findCues = createMentionFinder(cue, excludingModifiers);
-  const findConfirmations = createMentionFinder(confirmation, excludingModifiers);
+  const createPartFinder = ({ exceptions = [], ...part }: Concept): MentionFinder =>
+    createMentionFinder(
+      { ...part, exceptions: [...exceptions, ...sharedExceptions] },
+      excludingModifiers,
+    );
+  const findCues = createPartFinder(cue);
+  const findConfirmations = createPartFinder(confirmation);
   return (sentences) =>
     sentences.flatMap((sentence, index) => {
       const cues = findCues([sentence]);
@@ -116,16 +122,19 @@ function createCuePairFinder(
 
 /** The finder returns the concept's mentions that none of `excludingModifiers` applies to. */
 export function createMentionFinder(
-  { phrases, exceptions = [], cuePairs = [] }: Concept,
+  { phrases, exceptions = [], allowsNegation = false, cuePairs = [] }: Concept,
   excludingModifiers = ALL_MODIFIERS,
 ): MentionFinder {
   const phraseSet = new PhraseSet(phrases);
   const exceptionSet = new PhraseSet(exceptions);
+  const modifiers = allowsNegation
+    ? excludingModifiers.filter((modifier) => modifier !== 'negated')
+    : excludingModifiers;
   const findPhrases: MentionFinder = (sentences) =>
     sentences.flatMap((sentence) =>
       phraseSet
         .findMatches(sentence.tokens, exceptionSet)
-        .filter(({ indexes }) => !hasModifier(sentence, indexes, excludingModifiers))
+        .filter(({ indexes }) => !hasModifier(sentence, indexes, modifiers))
         .map((match) => ({
           ...match,
           ...getTokenSpan(sentence.tokens, match.firstIndex, match.lastIndex),
@@ -134,7 +143,7 @@ export function createMentionFinder(
     );
   const finders = [
     findPhrases,
-    ...cuePairs.map((cuePair) => createCuePairFinder(cuePair, excludingModifiers)),
+    ...cuePairs.map((cuePair) => createCuePairFinder(cuePair, exceptions, excludingModifiers)),
   ];
   return (sentences) => finders.flatMap((findMentions) => findMentions(sentences));
 }

@@ -18,9 +18,9 @@ const [UNIT, TEEN, TEN] = [UNITS, TEENS, TENS].map((words) => words.join('|'));
 // Longest first. A lone word below ten stays a word, as in "no one".
 const spokenNumbers = new PhraseSet(
   [
-    `${UNIT} hundred and? ${TEN} ${UNIT}?`,
-    `${UNIT} hundred and? ${TEEN}|${UNIT}`,
-    `${UNIT} hundred`,
+    `${UNIT}|a hundred and? ${TEN} ${UNIT}?`,
+    `${UNIT}|a hundred and? ${TEEN}|${UNIT}`,
+    `${UNIT}|a hundred`,
     `${UNIT} ${TEN} ${UNIT}?`,
     `${UNIT} ${TEEN}`,
     `${UNIT} oh ${UNIT}`,
@@ -31,6 +31,7 @@ const spokenNumbers = new PhraseSet(
 
 function parseSpokenNumber(words: string[]): number {
   const values = words.map((word, index) => {
+    if (word === 'a') return 100;
     const value = WORD_VALUES.get(word) ?? 0;
     if (words[index - 1] === 'point') return value / 10;
     return index === 0 && UNITS.includes(word) ? value * 100 : value;

@@ -1,6 +1,8 @@
+import { ABUSE_CUE_PAIRS } from './cues/abuse-neglect';
 import { DRUG } from './medications';
 import {
   CLIENT_OBJECT,
+  CLIENT_SUBJECT,
   COUNT,
   createSlot,
   OTHER_PERSON,
@@ -12,7 +14,7 @@ import {
 const ABUSER = `${OTHER_PERSON}|he|she|they|someone|somebody|aide`;
 const VIOLENCE = createSlot(`
   hit hits hitting slap* punch* kick* shove* shoving beat beats beating choked chokes smack*
-  struck pinch* hurts yank* shook whip* strangl* dragged drags spank* backhand* burned bullies
+  struck pinch* hurts yank* shook shakes whip* strangl* dragged drags spank* backhand* burned bullies
   bullied whack* swat* jerked jerks slammed slams bit bites scratched attacked roughed manhandl*
   squeezed`);
 const INTIMIDATION = 'yell*|scream*|curs*|cuss*|swear*|swore|holler*|shout*';
@@ -30,16 +32,16 @@ export const ABUSE_NEGLECT: Concept = {
     'adult protective',
     `${OTHER_PERSON} .. ${VIOLENCE}|grabbed|grabs|twisted ${CLIENT_OBJECT}|his`,
     `${ABUSER} .. ${VIOLENCE} me|him|pt`,
-    `he|they|someone|somebody .. ${VIOLENCE}|grabbed|grabs her`,
+    `he|they|someone|somebody|aide|boy|man .. ${VIOLENCE}|grabbed|grabs her`,
     `hit|slapped|punched|kicked|shoved|pushed|beaten|struck|grabbed|threatened by .. ${OTHER_PERSON}`,
     `${OTHER_PERSON} ... ${INTIMIDATION} at her|him|pt`,
     `${OTHER_PERSON} ... threaten*`,
-    `${ABUSER} .. pushed|pushes|threw|knocked ${CLIENT_OBJECT} down|over|against|into|around|hard|and|when|last|yesterday`,
+    `${ABUSER} .. push|pushed|pushes|threw|throws|knocked|knocks ${CLIENT_OBJECT} down|over|against|into|around|hard|and|when|last|yesterday`,
     `${ABUSER} .. pushed|pushes ${CLIENT_OBJECT} $`,
     `${OTHER_PERSON} .. takes|taking|took|sells|selling|sold ${POSSESSIVE} pain|oxy*|norco|percocet|morphine|hydrocodone|narcotic*`,
     `${OTHER_PERSON} .. took|takes|taken away? ${POSSESSIVE} phone|walker|wheelchair away|so`,
     `begged|afraid|scared me? not? ... alone with him|her|${OTHER_PERSON}`,
-    `${OTHER_PERSON} .. rough with`,
+    `rough with ${CLIENT_OBJECT}`,
     `calls|called|calling ${CLIENT_OBJECT} .. stupid|worthless|useless|names|burden`,
     `afraid|scared|fearful|terrified|frightened of ${POSSESSIVE}|the? ${OTHER_PERSON}`,
     `flinch*|cower* ... ${OTHER_PERSON}`,
@@ -56,11 +58,12 @@ export const ABUSE_NEGLECT: Concept = {
     'bruise|bruises|bruising|marks ... like|of a? finger*|hand|handprint',
     'handprint|ligature',
     'cigarette burn|burns',
+    'burn|burns|marks ... like|from a? cigarette*',
     'unexplained|suspicious|patterned .. bruise|bruises|bruising|injur*|burns|welts',
     'bruises|bruising ... stages of healing',
     'no food|heat|electricity|water in|at the? house|home|apartment|fridge|refrigerator',
     'nothing to eat in|since|for',
-    `nobody|one has|had? gave|given|fed|feeds|changed|changes|bathed ${CLIENT_OBJECT}`,
+    `nobody|one has|had? gave|given|fed|feeds|changed|changes|bathed|turned|cleaned .. ${CLIENT_OBJECT}`,
     'not been|being fed|changed|bathed .. day|days|since|weekend|week',
     `left|leaves|leaving ${CLIENT_OBJECT}? home? alone|unattended .. days|weekend|overnight|night|without|no`,
     'left|lying|laying|sitting in .. urine|feces|stool|soiled|filth|poop|waste',
@@ -78,7 +81,7 @@ export const ABUSE_NEGLECT: Concept = {
     'feels|felt|feel unsafe',
     `afraid|scared|terrified .. ${OTHER_PERSON}|he will|would|might hurt|hit|kill`,
     'padlock*|deadbolt|lock ... outside of .. door|room',
-    `${OTHER_PERSON} .. help|helps|helped|helping ${REFLEXIVE} to .. ${DRUG}|${MONEY}`,
+    `${OTHER_PERSON} .. help|helps|helped|helping ${REFLEXIVE} to .. ${DRUG}|${MONEY}|purse`,
     'suspect*|possible|drug|medication|opioid|concern .. diversion',
     `${MONEY} were|was|been|is|are? drained|emptied|wiped`,
     `forged|forges|forging ${POSSESSIVE} signature|checks`,
@@ -100,6 +103,18 @@ export const ABUSE_NEGLECT: Concept = {
     `left|leaves|leaving|lets ${CLIENT_OBJECT} .. in .. urine|feces|stool|soiled|wet|dirty|mess`,
     `${OTHER_PERSON} ... ${INTIMIDATION} ... cry|cries|cried|crying|scared|afraid|shaking`,
     'robbed|scammed|swindled',
+    `${OTHER_PERSON} no|not|never give|gives|giving|bring|brings|bringing .. food|water|meals`,
+    'welt|welts|bruise|bruises|marks|burn|burns ... shape of',
+    `he|she|hed|shed|would|will break|kill ${CLIENT_OBJECT}|his .. if`,
+    `knocks|knocked|pushes|slaps|throws ${CLIENT_OBJECT} around $`,
+    'afraid|scared|terrified|frightened to|of be|being left? alone with',
+    `forc*|pressur*|made|making|tricked ${CLIENT_OBJECT} ... deed|title|loan|poa|beneficiary`,
+    'not get|have .. supper|dinner|lunch|food|fed if|until|unless',
+    `extra .. ${DRUG} so|to .. sleep|sleeps|quiet|knock`,
+    `${OTHER_PERSON} ... so ${CLIENT_SUBJECT} can|could not get|call|leave|reach|tell`,
+    `same .. clothes|gown|sheets|pad ... left ${CLIENT_OBJECT} in`,
+    'left|leaves ... no way to call|get|reach',
+    `bedbound|bedridden ... left|leaves .. alone|${REFLEXIVE}`,
     `${OTHER_PERSON} .. cuss*|curs* ${CLIENT_OBJECT}`,
     `tells|told|telling ${CLIENT_OBJECT} she|he|you is|was|are .. stupid|worthless|useless|burden|disgusting`,
     `begged|begs|pleaded .. not to leave ${CLIENT_OBJECT} .. with`,
@@ -111,7 +126,7 @@ export const ABUSE_NEGLECT: Concept = {
     `${OTHER_PERSON} .. ${VIOLENCE} on ${CLIENT_OBJECT}`,
     `${OTHER_PERSON} .. laid|put|puts ${POSSESSIVE}? hands on ${CLIENT_OBJECT}`,
     `${OTHER_PERSON} .. raised|raises ${POSSESSIVE}|a fist|hand to|at`,
-    `${OTHER_PERSON} .. keeps all? of? ${POSSESSIVE} .. money|check|checks|pension`,
+    `${OTHER_PERSON} .. keeps all? of? ${POSSESSIVE} .. money|check|checks|pension|card`,
     // These need no named abuser.
     `slap*|punch*|shove*|shoving|choked|smack*|whack*|strangl*|threaten*|berat*|belittl*|bullies ${CLIENT_OBJECT}`,
     'was|been|being|got|gets slapped|punched|shoved|beaten|kicked|threatened|choked|smacked',
@@ -148,30 +163,5 @@ export const ABUSE_NEGLECT: Concept = {
     'to|inr|bp|pressure|sugar|wound|skin|weight|pacemaker check|checks',
     `not let|allow ${CLIENT_OBJECT} have|eat|drive|smoke|climb|lift|cook|walk .. salt|sweets|sugar|candy|alcohol|beer|alone|anymore`,
   ],
-  cuePairs: [
-    {
-      cue: {
-        phrases: [
-          'bruise|bruises|bruising|bruised|welt|welts|burns|marks|injury|injuries',
-          'black eye',
-          'split|swollen|busted lip',
-        ],
-      },
-      confirmation: {
-        phrases: [
-          'explanation|story|stories|account .. not fit|match|add',
-          'explanation|story|stories .. changes|changed|changing|inconsistent|differ*',
-          'inconsistent|conflicting .. explanation*|story|stories|accounts',
-          'would|will not say|tell|explain|talk',
-          'flinch*|cower*',
-          `${OTHER_PERSON} .. angry|mad|temper|drunk`,
-          `${OTHER_PERSON} did it|that|this $`,
-          `${OTHER_PERSON} .. answers|answered .. for ${CLIENT_OBJECT}`,
-          'not to tell',
-          'inner thigh|thighs',
-        ],
-      },
-      maxSentenceDistance: 1,
-    },
-  ],
+  cuePairs: ABUSE_CUE_PAIRS,
 };

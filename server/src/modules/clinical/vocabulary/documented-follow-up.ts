@@ -13,6 +13,8 @@ export const ESCALATION: Concept = {
     'order|orders received|obtained',
     'tc|pc|report|message|discussed to|with|for .. dr|md|np|pcp|rn|nurse|aps|supervisor',
     'per dr|md|np|pcp',
+    'dr|md|np|pcp .. #number|#time :',
+    'with dr|md|np|pcp .. #number|#time',
     'sent|taken|transported to the? er|ed|hospital|emergency',
     `${CLINICIAN} by|via phone|fax|text|portal`,
     `left a? message|msg|voicemail|vm ... ${CLINICIAN}`,

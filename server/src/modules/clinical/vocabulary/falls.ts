@@ -1,22 +1,21 @@
+import { FALL_CUE_PAIRS } from './cues/falls';
 import {
+  BODY_PART,
   CLIENT_OBJECT,
   COUNT,
   createSlot,
+  FALL_SITE,
+  FLOOR,
   MONTH,
   POSSESSIVE,
   RECENT_TIME,
   REFLEXIVE,
+  ROOM,
   WEEKDAY,
   YEAR,
   type Concept,
 } from './word-classes';
 
-const FLOOR =
-  'floor|ground|carpet|rug|tile|pavement|sidewalk|driveway|grass|concrete|linoleum|hardwood|cement|gravel|lawn';
-const ROOM =
-  'bathroom|bedroom|kitchen|hall|hallway|living|dining|laundry|garage|shower|porch|den|closet|cold|hard|her|his';
-const BODY_PART =
-  'butt|bottom|buttocks|rear|backside|hip|knee|knees|back|side|face|head|shoulder|tailbone|arm|wrist|hand|hands|palms|elbow|forehead|chin|nose|ribs|ankle|shin';
 const FALLING_OBJECT = createSlot(`
   bp pressure sugar glucose bg sat sats spo2 o2 pulse hr rate temp fever weight wt inr level pain
   score dressing bandage bandaid patch scab pill bottle cup glass plate spoon phone remote towel
@@ -24,11 +23,11 @@ const FALLING_OBJECT = createSlot(`
   urine food crumbs cord cords rugs boxes laundry appointment birthday aid glasses dentures keys
   mail shoes purse wallet blanket pillow cane book lamp medication spirits count a1c hemoglobin
   leaf shelf things stuff mess newspapers strips scabs nail toenail wrap stocking sock pants
-  wafer catheter teeth temperature edema appetite intake output`);
+  box can pan pot jar lid rod tray vase branch limb wafer catheter teeth temperature edema appetite intake output`);
 
 export const FALL: Concept = {
   phrases: [
-    'fell|fallen|tumbled|toppled|collapsed|glf|faceplanted',
+    'fell|fallen|tumbled|toppled|collapsed|glf|fof|foosh|faceplanted|sprawling|keeled',
     `had|has|have|having|sustained|suffered|took|experienced|report*|admits|describes .. fall|falls|tumble|spill`,
     `unwitnessed|witnessed|mechanical|assisted|another|new|level|injury|injurious|second|third|${COUNT} fall|falls`,
     `fall|falls .. ${RECENT_TIME}|occurred|happened|#time`,
@@ -41,21 +40,31 @@ export const FALL: Concept = {
     'x ] fall|falls',
     `after|from|following a|the|${POSSESSIVE}? fall|falling`,
     'post fall',
-    'she|he|pt fall',
+    'she|he|pt|i|then|just fall',
+    'and fall $',
+    'feet|foot|legs|leg|walker|chair|rug|stool|rollator .. out from under|underneath',
+    'lost ... and went|came|go down|over',
+    'wiped out on|in',
+    'face|head planted|plant',
+    'went|landed|pitched .. face|head first',
+    'she|he|pt|and landed flat|hard|in|on|against|between|next|beside',
+    // Only a fall prompts a check for a head strike.
+    `not|denies|denied|never|without hit|hitting|strike|striking|bump|bumping ${POSSESSIVE}|the? head`,
+    'no|denies|denied|without head strike|contact|impact',
     'keeps|kept|been|reports|admits falling',
     `found|find|discovered|saw ... on|in the? ${ROOM}? room? ${FLOOR}`,
     `on the? ${FLOOR} on|upon|at|when|for|since|overnight|all`,
     'found|wedged|stuck ... between .. bed|toilet|tub and',
-    'found .. lying|laying in .. yard|garden|driveway|hall|hallway|garage|bathroom|kitchen|tub|shower',
+    `found|pt|she|he|her|him .. lying|laying|sprawled|crumpled in|on|across|by|near .. ${FALL_SITE}|mailbox|car|toilet`,
     `was|is|lying|laying|lay|laid|sitting|sat|sprawled|kneeling|down|hard|flat|been|up|night|hours|pt|her|him on the? ${ROOM}? room? ${FLOOR}`,
-    `lowered|eased|assisted|guided|slid|slide|slipped|slumped|sank|went|go|dropped .. to|onto the? ${FLOOR}`,
-    `slid|slide|slipped|rolled|buckled|gave ... to|onto|on the? ${FLOOR}`,
+    `lowered|eased|assisted|guided|slid|slide|slipped|slumped|sank|went|go|dropped .. to|onto the? ${ROOM}? ${FLOOR}`,
+    `slid|slide|slipped|rolled|buckled|gave ... to|onto|on the? ${ROOM}? ${FLOOR}`,
     `up|${CLIENT_OBJECT} off|from of? the? ${FLOOR}`,
-    `hit the ${FLOOR}`,
+    `hit the ${ROOM}? ${FLOOR}|deck`,
     `found ${CLIENT_OBJECT}? down`,
     'found|lying|laying ... bottom|foot of the? stairs|steps',
     'tripped|slipped ... skinned|scraped|bruised|broke|hurt|landed',
-    'went down in|by .. hall|hallway|bathroom|kitchen|shower|tub|yard|bedroom|bed',
+    `went|go|gone|was down in|by|near|outside .. ${FALL_SITE}|bed|toilet|mailbox|sink`,
     'slip|trip and|& fall',
     'fall on? #number / #number',
 
@@ -71,9 +80,11 @@ export const FALL: Concept = {
     'fall|falls was|were? reported|occurred|witnessed|unwitnessed',
     `since ${POSSESSIVE}? falling`,
     `ended|wound|winded|woke|end up .. on the? ${ROOM}? ${FLOOR}`,
+    `ended|wound|end up .. on ${POSSESSIVE} butt|bottom|rear|backside|behind|knees|face`,
+    `dumped|threw|pitched|tossed|tipped ${CLIENT_OBJECT} out|off|over|forward`,
+    `pulled|knocked|dragged|jerked ${CLIENT_OBJECT} off ${POSSESSIVE}|the feet|porch|step|steps|curb`,
     'went|tipped|keeled|toppled over backward*|sideways|forward',
-    'keeled over',
-    'down she|he|pt went',
+    'down she|he|pt went|goes|came',
     `knocked ${CLIENT_OBJECT} over|down`,
     `missed the|a|${POSSESSIVE} last|bottom|top? chair|step|seat|curb|stair`,
     `sat down hard on the? ${FLOOR}`,
@@ -121,6 +132,8 @@ export const FALL: Concept = {
     'falling|fell|fall asleep|apart',
     'fell|fall|fallen off the wagon',
     'fell|fall|fallen for',
+    'fell|landed on me',
+    'landed in the? hospital|er|ed|rehab',
     `fell|falls|fall on a? ${WEEKDAY}|holiday|deaf this|ears`,
     `stretches|exercises|exercise|yoga|playing|prays|praying|pray .. on the? ${FLOOR}`,
     `spilled|dropped|threw|urinated|peed|vomited ${POSSESSIVE}|the|a|some|it|up .. on the? ${FLOOR}`,
@@ -130,46 +143,5 @@ export const FALL: Concept = {
     'tripped|slipped|slip ... not|no|without fall|falling',
     'tripped|slipped|slip ... stayed up|upright',
   ],
-  cuePairs: [
-    {
-      cue: {
-        phrases: [
-          'slipped|slip|slipping|tripped|tripping|stumbled|fainted|syncope|syncopal|buckled|thud|thump|crash',
-          `lost|lose|loses|losing ${POSSESSIVE}|the? balance|footing`,
-          'leg|legs|knee|knees .. gave|give|went out|way',
-          'passed|blacked out',
-          'found|discovered .. beside|next|lying|laying|sprawled|crumpled|face',
-          'tangled|overbalanced|misstep|misjudged',
-          'foot|feet|toe|walker|cane|slipper .. caught|snagged',
-          `tried to get up|out ... ${REFLEXIVE}|alone|own|without`,
-        ],
-        exceptions: [
-          '#author also|just? slipped|tripped|stumbled|slid|buckled',
-          `slipped|slip on|off|into? ${POSSESSIVE}|the|a robe|shoes|socks|slippers|mind|gown|pillow|bedpan|board`,
-          'breaker|alarm tripped',
-          'slipped|tripped|stumbled|buckled|balance|footing ... caught|steadied|grabbed|held|recovered',
-          'slipped|tripped|stumbled|buckled|balance|footing ... not|no|without fall|falling',
-          'found .. lying|laying in|on .. bed|couch|sofa|recliner',
-        ],
-      },
-      confirmation: {
-        phrases: [
-          'landed|sprawled|crumpled',
-          `on|onto|to|off the ${ROOM}? ${FLOOR}`,
-          `hit|struck|bumped|banged|cracked|smacked|skinned|scraped|bruised|broke|cut|twisted|hurt|injured ${POSSESSIVE}|the|up|both|l|r .. ${BODY_PART}`,
-          'went|came|go down $',
-          'not|unable to? get back? up',
-          `got|get|picked|pick|lifted ${CLIENT_OBJECT} back? up $`,
-          `flat on ${POSSESSIVE} back|face in|on the ${ROOM}|${FLOOR}`,
-          'goose egg',
-          'sat|plopped|came down hard',
-          `helped|help|lift|assisted ${CLIENT_OBJECT} back? up $`,
-          'no|without|denies apparent|visible? injury|injuries',
-          'not hurt|injured',
-          'incident report',
-        ],
-      },
-      maxSentenceDistance: 1,
-    },
-  ],
+  cuePairs: FALL_CUE_PAIRS,
 };

@@ -1,19 +1,19 @@
 import {
+  AMBULANCE,
+  HOSPITAL,
+  HOSPITAL_NAME,
+  HOSPITALIZATION_CUE_PAIRS,
+} from './cues/hospitalization';
+import {
   CLIENT_OBJECT,
-  createSlot,
+  COUNT,
   OTHER_PERSON,
   POSSESSIVE,
   RECENT_TIME,
+  WEEKDAY,
   YEAR,
   type Concept,
 } from './word-classes';
-
-const HOSPITAL = 'hospital|er|ed|emergency|icu|inpatient';
-
-const HOSPITAL_NAME = createSlot(`
-  st saint mercy memorial county regional general university baptist methodist presbyterian
-  lutheran samaritan sinai providence kaiser`);
-const AMBULANCE = 'ambulance|ems|paramedics|paramedic|medics|emt|emts|squad|911|helicopter';
 
 export const HOSPITALIZATION: Concept = {
   phrases: [
@@ -59,6 +59,16 @@ export const HOSPITALIZATION: Concept = {
     'post hospital|hospitalization|er|ed visit|follow|check',
     'after|following .. hospitalization',
     'resumption of care',
+    `took|taken|brought|carried ${CLIENT_OBJECT}? to ${HOSPITAL_NAME}`,
+    'overnight obs|observation',
+    `${COUNT} night|nights|days at ... home ${RECENT_TIME}`,
+    'er|ed visit? x 1|2|3',
+    `keeping|keep|kept ${CLIENT_OBJECT} until|through ${WEEKDAY}`,
+    `floor|room|unit|bed #number? at ${HOSPITAL_NAME}`,
+    'night|nights|day|days|week inpatient',
+    `home|back|discharged|released from|after .. night|nights|days|stay .. ${HOSPITAL}|${HOSPITAL_NAME}`,
+    `discharged|released from ${HOSPITAL_NAME}`,
+    `${HOSPITAL_NAME} ... room|bed #number`,
     `${HOSPITAL} ... kept|admitted|released|discharged ${CLIENT_OBJECT}`,
     `pt|is|still|been|currently|now at|in ${HOSPITAL_NAME} .. since|with`,
     `${AMBULANCE} .. loaded ${CLIENT_OBJECT}`,
@@ -74,6 +84,11 @@ export const HOSPITALIZATION: Concept = {
     'admitted that|she|he|feeling',
     'admitted to not|skipping|missing|taking|feeling|drinking|eating|smoking|being|having',
     'last hospitalized',
+    'rescue inhaler|neb*|dose|medication|albuterol|pack|dog|cat',
+    `${HOSPITAL_NAME} .. church|mass|store|fair|park|cemetery|clinic`,
+    `${HOSPITAL_NAME} for .. appointment|appt|labs|scan|dialysis|checkup|chemo*`,
+    'dollar general',
+    `appointment|appt|clinic|checkup|dialysis|therapy|scan|labs at the? ${HOSPITAL_NAME}`,
     `hospitalized ${YEAR}`,
     'hospital to visit|see',
     'advised|told|instructed|encouraged|recommend*|urged|refus*|declin*|want*|need* .. to go',
@@ -94,19 +109,5 @@ export const HOSPITALIZATION: Concept = {
     `visited|visiting .. ${OTHER_PERSON} .. in|at the? ${HOSPITAL}`,
     'hospitalized|admitted back? then $',
   ],
-  cuePairs: [
-    {
-      cue: {
-        phrases: ['er|ed|hospital|emergency'],
-        exceptions: ['hospital bed|gown|lab|pharmacy'],
-      },
-      confirmation: {
-        phrases: [
-          `driving|drove|taking|took|bringing|brought ${CLIENT_OBJECT} there|now|in`,
-          `drove|driving|took ${CLIENT_OBJECT} $`,
-        ],
-      },
-      maxSentenceDistance: 0,
-    },
-  ],
+  cuePairs: HOSPITALIZATION_CUE_PAIRS,
 };

@@ -1,3 +1,4 @@
+import { MEDICATION_CUE_PAIRS, ORGANIZER, TOOK } from './cues/medication-issues';
 import { DRUG } from './medications';
 import {
   COUNT,
@@ -11,9 +12,6 @@ import {
 
 const TAKE =
   'take|takes|taking|taken|took|give|gives|giving|given|gave|inject*|use|using|used|got|gotten|had|received|wearing';
-const TOOK = 'took|taken|taking|takes|take|gave|given|giving|injected|got|received';
-
-const ORGANIZER = 'box|planner|organizer|slot|slots|compartment|compartments|pack|packs|dispenser';
 const PRESCRIBER = 'dr|md|np|pa|pcp|provider|cardiolog*|surgeon|clinic';
 
 export const MEDICATION_ISSUE: Concept = {
@@ -186,42 +184,13 @@ export const UNNAMED_MEDICATION_ISSUE: Concept = {
   ],
 };
 
+/** An issue only when both names are of one ingredient: "Lipitor plus atorvastatin". */
+export const COMBINED_MEDICATIONS: Concept = {
+  phrases: [`${DRUG} ... and|plus|&|+|with|also|besides|addition|well .. ${DRUG}`],
+};
+
 /** The problem and the medication may be a sentence apart: "Counted Xarelto. He forgets at supper." */
 export const INDIRECT_MEDICATION_ISSUE: Concept = {
   phrases: [],
-  cuePairs: [
-    {
-      cue: {
-        phrases: [
-          `missed|missing|misses|skipped|skips|skipping .. day|days|night|nights|morning|mornings|evening|evenings|week|weekend|times|${WEEKDAY}`,
-          'forgets|forgetting at|in|them|it|sometimes|often|most',
-          'forgot|forgets|forgetting to take',
-          'forgot|forgets them|it|sometimes? $',
-          'never been? started|filled|picked|opened|arrived|came|delivered',
-          'not been? filled|picked|refilled|delivered',
-          `${TOOK} the? two|2|both together`,
-          `${TOOK} ${COUNT} .. instead of`,
-          `${TOOK} it|them all? twice|again`,
-          `${TOOK} tomorrows|tonights|yesterdays`,
-          `taken|took only? ${COUNT} of ${COUNT}`,
-          `${COUNT} too many`,
-          'not been? taking|taken|had it|them|any .. since|for|in|because',
-          'has|have|had been out',
-          `${WEEKDAY}|days|yesterdays .. still in|there|full`,
-        ],
-        exceptions: [
-          'missed|missing|misses|skipped|skips|skipping .. church|work|school|visit|visits|appointment|therapy|dialysis|breakfast|lunch|dinner|meals|bath|shower|weights|weighing|exercises',
-          'forgot|forgets|forgetting to take .. bp|pressure|weight|sugar|temp|walker|cane|trash|out|off',
-          'been out of|to|in|on|with|walking|shopping',
-          'twice a|per? day|daily',
-          'still in bed|place|pain|pajamas',
-          `still in the|${POSSESSIVE} hospital|bed|chair|recliner`,
-        ],
-      },
-      confirmation: {
-        phrases: [`${DRUG}|${ORGANIZER}`],
-      },
-      maxSentenceDistance: 1,
-    },
-  ],
+  cuePairs: MEDICATION_CUE_PAIRS,
 };

@@ -201,6 +201,7 @@ export const NAME_FORMS = [
   'terrence terry',
   'thaddeus tad',
   'theodore ted teddy theo',
+  'thaddeus thad tad',
   'theresa teresa terry tess tessie',
   'thomas tom tommy',
   'timothy tim',

@@ -1,4 +1,5 @@
-import { CLIENT_OBJECT, COUNT, POSSESSIVE, type Concept } from './word-classes';
+import { RESPIRATORY_CUE_PAIRS } from './cues/respiratory-distress';
+import { CLIENT_OBJECT, CLIENT_SUBJECT, COUNT, POSSESSIVE, type Concept } from './word-classes';
 
 const DYSPNEA = 'sob|dyspnea|dyspneic|breath|breathless|winded|huffing|panting';
 const EXERTION = 'exertion|activity|ambulat*|walk*|stairs|steps|exercis*|climbing';
@@ -22,6 +23,11 @@ export const RESPIRATORY_DISTRESS: Concept = {
     'lips|fingertips|nailbeds .. blue|bluish|dusky|gray|grey|purple',
     'blue|bluish|dusky|purple .. lips',
     'turning|turned blue',
+    'blue|bluish|dusky|purple|gray|grey around .. mouth|lips',
+    'choked|choking|coughing ... turned|went purple|gray|grey|blue',
+    'asthma|copd|breathing attack|spell',
+    'air|breath is|does|will? no|not come|coming|enough|go|enter',
+    `breathing like ${CLIENT_SUBJECT}|a`,
     'not|unable|barely|hardly .. finish|speak|talk|complete .. sentence|sentences',
     'winded .. rest|sitting|talking',
     'stopped breathing',
@@ -74,19 +80,5 @@ export const RESPIRATORY_DISTRESS: Concept = {
     `${DYSPNEA} has|is now|completely? resolved|gone`,
     'laugh* ... breathe|breath',
   ],
-  cuePairs: [
-    {
-      cue: {
-        phrases: ['wheez*|gurgl*|tachypne*|grunting|orthopnea|winded'],
-      },
-      confirmation: {
-        phrases: [
-          'worse|worsening|severe|severely|badly|audible|panick*|distress|choking',
-          'not|unable to? lie|lay|talk|speak',
-        ],
-        exceptions: ['not lie|lay on'],
-      },
-      maxSentenceDistance: 0,
-    },
-  ],
+  cuePairs: RESPIRATORY_CUE_PAIRS,
 };

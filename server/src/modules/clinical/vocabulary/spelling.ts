@@ -92,7 +92,7 @@ export const CORRECTABLE_WORDS = splitWords(`
   slipped slurred squeezing stitches struggling suicidal suicide supervisor swelling swollen
   temperature threatened tightness tolerated transferred tripped trouble unconscious
   understanding unresponsive verbalized wheezing yellow yesterday antibiotic balance comfortable
-  explained instruction medicine nauseated overdose prescribed stumbled transported wheelchair
+  explained instruction medicine nauseated overdose roommate prescribed stumbled transported wheelchair
   wednesday thursday tuesday saturday`);
 
 /** Real words that are one typo away from a correctable word. */

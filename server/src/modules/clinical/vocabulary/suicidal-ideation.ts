@@ -1,8 +1,6 @@
+import { SUICIDAL_CUE_PAIRS, WANT } from './cues/suicidal-ideation';
 import { DRUG } from './medications';
 import { CLIENT_OBJECT, POSSESSIVE, REFLEXIVE, type Concept } from './word-classes';
-
-const WANT =
-  'want|wants|wanted|wanting|wish|wishes|wished|wishing|hope|hopes|hoping|pray|prays|praying|desire*|longing';
 
 const INTEND = `${WANT}|thought*|think*|plan*|consider*|threat*|tempted|urge*|tried|talk*|going|like|ready`;
 
@@ -12,13 +10,13 @@ export const SUICIDAL_IDEATION: Concept = {
     `kill|killing|shoot|shooting|hang|hanging|harm|harming|starve|drown ${REFLEXIVE}`,
     `${WANT}|thought*|think*|urge*|plan*|going|threat* .. hurt|hurting|cut|cutting|off ${REFLEXIVE}`,
     'self harm',
-    `end|ending|take|taking ${POSSESSIVE} own? life`,
+    `end|ending|take|taking|finish ${POSSESSIVE} own? life`,
     'end|ending it all',
     `${WANT}|thought*|think*|ways|plan*|ready|going|just|about .. end|ending it|things|everything`,
     `${WANT}|rather .. die|dead|died`,
     `${WANT} ... not|never wake|woke|waking`,
-    `${WANT}|ask* .. god|lord .. take ${CLIENT_OBJECT}`,
-    `not|no longer? ${WANT}|care to? live|exist`,
+    `${WANT}|ask* .. god|lord|jesus .. take|get|call ${CLIENT_OBJECT}`,
+    `not|no longer? ${WANT}|care to|more? live|exist|life`,
     `not|no longer? ${WANT} to be alive|around`,
     `not|no longer? ${WANT} to be here anymore|any|no`,
     `not|no longer? ${WANT} to go|keep on|living|going $`,
@@ -33,7 +31,7 @@ export const SUICIDAL_IDEATION: Concept = {
     'no|not .. reason|point .. go|going on',
     'nothing left? to live for',
     'not worth living',
-    'tired|done of|with living|life',
+    `tired|done|sick|through of|with this|${POSSESSIVE}|being? living|life|alive`,
     'thoughts|thinking|thinks of|about death|dying|overdos*',
     'death wish',
     `thought*|think*|plan*|threat* .. take|taking|swallow* all|whole|every .. pill|bottle`,
@@ -44,7 +42,7 @@ export const SUICIDAL_IDEATION: Concept = {
     `not ${WANT} to wake up anymore|again|tomorrow|ever`,
     `no ${WANT} to? live`,
     'better off not',
-    `${WANT} it to? be? over|end $`,
+    `${WANT} it to? be? over|end with? $`,
     `${WANT} it all to? be? over|end`,
     `${WANT} ${POSSESSIVE}? life|everything to|would|was be? over|end`,
     'lost .. will to live',
@@ -58,18 +56,22 @@ export const SUICIDAL_IDEATION: Concept = {
     `slit|slitting|cut|cutting|slash* ${POSSESSIVE} wrists|throat`,
     `${INTEND} .. jump|jumping off|from .. bridge|balcony|roof|building|window`,
     'walk*|step*|jump*|throw* .. in front of a|the .. truck|car|bus|train',
-    `${INTEND} .. walk*|driv* into|off .. traffic|tree|lake|river|bridge|cliff`,
+    `${INTEND}|would|could .. walk*|driv* into|off .. traffic|tree|lake|river|bridge|cliff`,
     `${INTEND} .. overdose|overdosing|od`,
     `${INTEND} .. take|taking|swallow*|drink* the|a whole|entire bottle`,
     'thought|thoughts|threat*|tempted .. take|taking|swallow* all',
     `${INTEND} .. take|taking|swallow*|drink* all .. ${DRUG} at|and|so|one once|be|never|not|day|end`,
     'how many ... take to ... die|kill|wake',
     'intentional*|deliberate* overdos*',
+    'garage ... car|engine|motor|truck running',
+    'car|engine|motor|truck running|run .. garage',
+    `${INTEND} .. stop|stopping|quit eating|dialysis|insulin ... die|hurry|over|end|faster|sooner`,
     // Preparation.
     `saving|stockpil*|hoarding|stashing|saved up? ${POSSESSIVE}? .. ${DRUG}`,
     'goodbye|farewell letter|letters|note|notes',
+    'gave|giving|give ... not be? need|needing it|them ... anymore|soon|longer|after|where',
     `${WANT} ... not let ${CLIENT_OBJECT} wake`,
-    'better|easier|happier .. if .. gone|dead|died',
+    'better|easier|happier|relieved|relief .. if .. gone|dead|died',
     `should|might|may .. kill|shoot|hang ${REFLEXIVE}`,
     'should|might|may .. end it $',
     'should|might|may .. end it all|and|now',
@@ -88,6 +90,18 @@ export const SUICIDAL_IDEATION: Concept = {
     `let it kill ${CLIENT_OBJECT}`,
     `let ${REFLEXIVE} die`,
     'let me die',
+    `finish|off|offing|end|gas|poison|suffocate|stab ${REFLEXIVE}`,
+    `eat|eating ${POSSESSIVE}|a gun|bullet|pistol`,
+    `should|might|may .. eat ${POSSESSIVE}|a gun|bullet|pistol`,
+    'sleep and stay|never|not that|asleep|wake|get',
+    'should have died',
+    'not plan|planning|expect|intend on|to be|being around|alive',
+    `${INTEND} .. turn*|tak*|shut*|pull* off|out .. oxygen|vent ... die|end|over|letting`,
+    `should have let ${CLIENT_OBJECT} die`,
+    'knows|know|figured .. how .. do it ... die|end|out|over',
+    `ready|${WANT} to check out`,
+    'whats the use|point $',
+    'if .. had the nerve|guts|courage',
     `put ${REFLEXIVE}|me out of ${POSSESSIVE} misery`,
     `asked|asking|begged .. help ${CLIENT_OBJECT} die`,
   ],
@@ -103,63 +117,5 @@ export const SUICIDAL_IDEATION: Concept = {
     'end|ending things with',
     'wake up to|so|during|every|with|early',
   ],
-  cuePairs: [
-    {
-      cue: {
-        phrases: [
-          `take|taking|swallow*|drink* the|a|${POSSESSIVE} whole|entire bottle`,
-          'take|taking|swallow* them|em all',
-          'take|taking|swallow* .. all|handful|enough .. pill|medication',
-          'not|never wake|waking up $',
-          'not|never wake|waking up again|anymore|ever',
-          'not|longer be|being alive|around|living',
-          'not|longer be|being here anymore|much|next',
-          `join|joining ${POSSESSIVE} dead|late|deceased`,
-          'join|joining|with .. in heaven',
-          'stop eating ... die|over|end',
-          `end|ending ${POSSESSIVE}|the|this suffering|misery`,
-        ],
-        exceptions: ['take|taking .. all .. pill|medication as|with|on|in|correctly|daily'],
-      },
-      confirmation: {
-        phrases: [
-          `${WANT}|thinking|thoughts|thinks|considered|considering|tempted|easier|planning|ready`,
-          'thought of|about',
-          'be done',
-        ],
-      },
-      maxSentenceDistance: 0,
-    },
-    {
-      cue: {
-        phrases: ['rope|noose|gun|pistol|shotgun|rifle|revolver'],
-      },
-      confirmation: {
-        phrases: [
-          'picked out',
-          'has|have|made a plan',
-          'when the time comes',
-          'not go through with it',
-        ],
-      },
-      maxSentenceDistance: 0,
-    },
-    {
-      cue: {
-        phrases: [
-          'gun|pistol|rifle|shotgun|revolver|handgun|firearm|rope|noose|razor|knife|cuts|overdos*',
-        ],
-      },
-      confirmation: {
-        phrases: [
-          `use|using|used|turn|turning it|one on ${REFLEXIVE}`,
-          'on purpose',
-          'way out $',
-          'get it over with',
-          'be done with it',
-        ],
-      },
-      maxSentenceDistance: 1,
-    },
-  ],
+  cuePairs: SUICIDAL_CUE_PAIRS,
 };

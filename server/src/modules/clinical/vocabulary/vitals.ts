@@ -17,7 +17,7 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
   systolic: {
     displayName: 'blood pressure',
     labels: ['sbp|systolic|bp', 'blood pressure', 'top number'],
-    unitPhrases: ['#number systolic'],
+    unitPhrases: ['#number systolic', '#number on top', '#number /|over p|palp*'],
     range: [50, 300],
   },
   diastolic: {
@@ -30,7 +30,7 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
     displayName: 'pulse',
     labels: [
       'hr|p|ap|pr|pulse|puls|apical|radial|heartrate|heartbeat|tachy*|brady*',
-      'heart rate|beat|racing',
+      'heart rate|beat|racing|going|beating',
       'afib|fib|rvr|ventricular|rhythm ,? rate',
     ],
     unitPhrases: ['#number bpm|beats'],
@@ -39,14 +39,15 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
   respirations: {
     displayName: 'respiratory rate',
     labels: ['rr|r|resp|resps|respiration|respirations|tachypne*', 'respiratory|breathing rate'],
-    unitPhrases: ['#number breaths|respirations per|a|/'],
+    unitPhrases: ['#number breaths|respirations per|a|/', '#number times per|a minute|min'],
     range: [4, 70],
   },
   oxygen: {
     displayName: 'oxygen saturation',
     labels: [
       'spo2|o2|02|pox|ox|sat|sats|satting|saturat*|desat*|oxygen|oximet*',
-      'spo2|o2|sat|sats|oxygen .. not .. above|over|past',
+      'finger thing|clip|probe',
+      'spo2|o2|ox|sat|sats|oxygen .. not .. above|over|past',
       'spo2|o2|sat|sats|oxygen on|at|@? #number l|lpm|liters',
     ],
     unitPhrases: ['#number % on? ra|room', '#number % on? #number l|lpm|liters'],
@@ -59,6 +60,7 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
       'temp|temperature|feverish|hot ,',
       'burning up ,?',
       't max',
+      'felt|feels|looked warm|hot|feverish|flushed ... checked|took it? ,?',
     ],
     unitPhrases: [
       '#number °|degrees? f|c|fahrenheit|celsius',
@@ -87,7 +89,10 @@ export const VITAL_EXCEPTIONS = [
   'water|outside|thermostat|house|apartment .. #number °|degrees? f|c',
   '#number °|degrees? f outside|out|with|seen',
 
-  'she|he|i|we|pt|and sat',
+  'i|we sat',
+  'temp|temperature in|of the? house|home|room|apartment|water|fridge',
+  'glucose pill|gel',
+  'she|he|pt|and sat up|down|in|on|with|about|around|back',
   '/ hr',
   'keep|maintain sat|sats|spo2|o2|bp|sbp|sugar|sugars|bg|hr',
   'cm|inches ,|and? r #number',
@@ -112,6 +117,13 @@ export const LINKING_WORDS = new Set(
   evening afternoon overnight earlier afib say show rechecked recheck repeat result racing
   pounding mid upper lower reached hit peaked peak ) radial apical nc from improved decreased
   increased`),
+);
+
+/** After one of these labels, a few other words may precede the reading: "sugar bottomed out at 48". */
+export const UNAMBIGUOUS_LABELS = new Set(
+  splitWords(
+    'pulse spo2 o2 sats saturation temp temperature thermometer glucose glucometer sugar sugars bg fsbs dexcom libre cgm',
+  ),
 );
 
 /** Phrases that contain a further reading of the vital sign that was last named. */
@@ -146,7 +158,7 @@ export const GLUCOSE_OUT_OF_RANGE = ['glucometer|meter|sugar|glucose|bg|bs|fsbs 
 
 /** After a number, one of these shows that it is not a vital sign. */
 export const OTHER_UNIT = createSlot(`
-  l lpm liters mg mcg g ml cc oz unit units u lb lbs pounds kg cm mm ft feet steps min mins
+  l lpm liters mg mcg g ml cc oz unit units u lb lbs pounds kg cm mm ft foot feet steps min mins
   minutes sec seconds hours hrs day days weeks times x am pm th st nd rd yo years reps dollars
   toe toes finger strips lancets`);
 

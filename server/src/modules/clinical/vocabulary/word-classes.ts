@@ -3,6 +3,9 @@ export interface Concept {
   phrases: readonly string[];
   /** Phrases that share a word with a mention and mean something else, such as "fell asleep". */
   exceptions?: readonly string[];
+  /** A negated mention counts too: "did not hit her head" shows that the author checked. */
+  allowsNegation?: boolean;
+  /** The concept's `exceptions` also apply to each cue and confirmation. */
   cuePairs?: readonly CuePair[];
 }
 
@@ -78,3 +81,21 @@ export const FINITE_VERB = createSlot(`
   feels felt looks seems wants wishes thinks did does can could`);
 
 export const VITAL_READING = 'bp|hr|rr|pulse|temp|t|spo2|sat|bg|fsbs :? #number';
+
+export const FLOOR = createSlot(`
+  floor ground carpet rug tile tiles pavement sidewalk driveway grass concrete linoleum hardwood
+  cement gravel lawn asphalt blacktop dirt mud bathmat flowerbed bushes snowbank`);
+
+export const ROOM = createSlot(`
+  bathroom bedroom kitchen hall hallway living dining laundry garage shower porch den closet cold
+  hard her his basement tub patio pantry wet wood`);
+
+export const BODY_PART = createSlot(`
+  butt bottom buttocks rear backside hip knee knees back side face head shoulder tailbone arm
+  wrist hand hands palms elbow forehead chin nose ribs ankle shin behind rump fanny bum tush
+  forearm cheek`);
+
+/** Locations without a bed or a couch, where nobody lies down on purpose. */
+export const FALL_SITE = createSlot(`
+  yard backyard garden driveway hall hallway garage bathroom kitchen tub bathtub shower porch patio
+  deck basement doorway stairs steps street lot ramp ditch foyer entryway`);

@@ -8,7 +8,7 @@ export const WOUND: Concept = {
       stump graft stoma site dressing bandage gauze packing cellulitis abscess dfu toe heel sites
       surgery surgical driveline exit drain lesion gash cuts scab tunnel* undermining amputation
       flap bedsores blisters wrap coccyx sacrum sacral tailbone suture staple exudate pus slough
-      bka aka insertion`),
+      bka aka insertion scar peg picc pin pins ooz*`),
     'skin tear',
     'pressure injury',
     'open area|spot|place',
@@ -47,6 +47,8 @@ export const DEFINITE_INFECTION_SIGN: Concept = {
     'redness|erythema ... beyond|past|outside .. mark*|line|outline*',
     'streak|streaks .. up',
     'new odor',
+    'red|redness .. going|running|creeping|climbing|tracking|moving up',
+    'smell|smelled ... from|across the door|doorway|hall|room',
   ],
   exceptions: [
     ...OTHER_SOURCES,
@@ -57,7 +59,7 @@ export const DEFINITE_INFECTION_SIGN: Concept = {
 };
 
 const RECEDING_SIGNS = [
-  'less|decreased|decreasing|reduced|minimal|mild|slight|trace|expected red|redness|erythema|swelling|edema|warmth',
+  'less|decreased|decreasing|reduced|minimal|mild|mildly|slight|slightly|trace|expected red|redness|erythema|swelling|swollen|edema|warmth|tender*',
   'redness|erythema|swelling|warmth is|has? decreas*|improv*|resolv*|less|down|gone|reced*',
 ];
 
@@ -80,12 +82,13 @@ export const POSSIBLE_INFECTION_SIGNS: Concept[] = [
     ],
   },
   {
-    phrases: ['swollen|swelling|indurat*|puffy|edematous|boggy|fluctuan*'],
+    phrases: ['swollen|swole|swelled|swelling|indurat*|puffy|edematous|boggy|fluctuan*'],
     exceptions: RECEDING_SIGNS,
   },
   {
     phrases: [
-      'oozing',
+      'oozing|oozy|weepy|goop|goopy|gunky|nasty|green|greenish|dehisc*',
+      `white|nasty|ugly|looking|yellow .. stuff|gunk|goo|water|matter`,
       'and|is leaking',
       `yellow|yellowish|tan|increased|increasing|more|copious|brown|gray .. ${DRAINAGE}`,
       `${DRAINAGE} .. yellow|yellowish`,
@@ -94,9 +97,10 @@ export const POSSIBLE_INFECTION_SIGNS: Concept[] = [
   },
   {
     phrases: [
-      'spreading|throbbing|throbs|chills|fever|febrile',
+      'spreading|throbbing|throbs|chills|fever|febrile|feverish|tender|tenderness|friable',
       'more|increased|increasing|worse pain|painful|tender*|sore',
     ],
+    exceptions: RECEDING_SIGNS,
   },
-  { phrases: ['odor|smell|smells'], exceptions: OTHER_SOURCES },
+  { phrases: ['odor|odour|smell|smells|smelled|smelling'], exceptions: OTHER_SOURCES },
 ];
