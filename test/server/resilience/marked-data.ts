@@ -12,6 +12,7 @@ import { ROUTE_TABLE, sendRouteRequest } from '../route-table';
 
 const MARKER = 'Zyxwarden';
 const CLIENT_NAME = `Quorvina ${MARKER}`;
+const CLIENT_EXTERNAL_ID = `${MARKER}-00418`;
 const CLIENT_LATITUDE = 30.987654;
 
 /** Includes the client names that the factories use. */
@@ -65,7 +66,7 @@ export async function sendMarkedRouteExamples() {
 
 /** The shift is a missed visit, and the note raises an alert. */
 async function syncMarkedRecords(client) {
-  const people = { clientExternalId: 'C1', employeeExternalId: 'E1' };
+  const people = { clientExternalId: CLIENT_EXTERNAL_ID, employeeExternalId: 'E1' };
   const now = new Date();
   const recordsByKind = {
     employees: {
@@ -74,7 +75,12 @@ async function syncMarkedRecords(client) {
       discipline: 'RN',
       email: `${MARKER}@agency.example`,
     },
-    clients: { externalId: 'C1', name: CLIENT_NAME, latitude: CLIENT_LATITUDE, longitude: -97 },
+    clients: {
+      externalId: CLIENT_EXTERNAL_ID,
+      name: CLIENT_NAME,
+      latitude: CLIENT_LATITUDE,
+      longitude: -97,
+    },
     shifts: {
       externalId: 'S1',
       ...people,
