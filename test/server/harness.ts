@@ -4,9 +4,13 @@ import { createAgency, createSessionToken, createUser } from '../factories/agenc
 import { createApiClient } from '../support/api-client';
 import { getTestServer, startTestServer, stopTestServer } from '../support/test-server';
 
+// global-setup.ts builds it. It starts seconds faster than the TypeScript source.
+const BUILT_WORKER_URL = new URL('../../server/dist/worker.js', import.meta.url);
+
 /** Call once at the top of a test file. `options` are those of `startLocalServer`. */
 export function setUpTestServer(options = {}) {
-  beforeAll(() => startTestServer(inject('templateDatabaseName'), options));
+  const overrides = { workerScriptUrl: BUILT_WORKER_URL, ...options.overrides };
+  beforeAll(() => startTestServer(inject('templateDatabaseName'), { ...options, overrides }));
   afterAll(stopTestServer);
   afterEach(() => {
     vi.useRealTimers();
