@@ -14,6 +14,7 @@ import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
 import { SkeletonCard, SkeletonFrame } from '../../components/shared/Skeleton';
+import { ConnectionError } from '../../services/api-client';
 import { ColumnMappingCard } from './ColumnMappingCard';
 import { FileCard } from './FileCard';
 import { ImportIntro } from './ImportIntro';
@@ -54,16 +55,17 @@ function ImportFlow({ kind }: { kind: ImportKind }): ReactNode {
   }
 
   function renderAction(): ReactNode {
-    if (!file)
+    if (previewError instanceof ConnectionError)
+      return <ActionButton label="Try again" onPress={() => changeChoices({})} />;
+    if (!file || previewError)
       return (
         <ActionButton
-          label="Choose file"
+          label={file ? 'Choose file again' : 'Choose file'}
           icon="file-upload-outline"
           requiresConnection
           onPress={pickFile}
         />
       );
-    if (previewError) return <ActionButton label="Try again" onPress={() => changeChoices({})} />;
     return (
       <ActionButton
         label={
