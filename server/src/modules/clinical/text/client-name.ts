@@ -37,13 +37,17 @@ function listNameParts(clientName: string): string[] {
   return [...parts, ...subparts, ...joinedParts].filter((part) => !/^[a-z]?$/.test(part));
 }
 
-/** Each start of `givenName`, alone and as a diminutive: "woodrow" gives wood, woody and woodie. */
+/**
+ * Each start of `givenName`, alone and as a diminutive, and each of its endings: "woodrow" gives
+ * wood, woody and woodie, and "eleanora" gives nora.
+ */
 function listShortNames(givenName: string): string[] {
   const shortNames: string[] = [];
   for (let length = MIN_SHORT_NAME_LENGTH; length <= givenName.length; length += 1) {
     const stem = givenName.slice(0, length);
     shortNames.push(
       stem,
+      givenName.slice(-length - 1),
       ...DIMINUTIVE_SUFFIXES.flatMap((suffix) => [stem + suffix, stem + stem.slice(-1) + suffix]),
     );
   }
