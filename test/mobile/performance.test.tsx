@@ -1,5 +1,6 @@
 import { RecordRow } from '@hearthline/mobile/src/components/shared/RecordRow';
-import { createQueryClient, refetchAfterEvent } from '@hearthline/mobile/src/services/query-client';
+import { createQueryClient } from '@hearthline/mobile/src/services/query-client';
+import { refetchAfterEvent } from '@hearthline/mobile/src/services/query-invalidation';
 import { FlashList } from '@shopify/flash-list';
 import { QueryClientProvider, QueryObserver } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';

@@ -2,7 +2,7 @@ import { RESOURCE_CHANGED_EVENT, type ResourceChange } from '@hearthline/contrac
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { io, type Socket } from 'socket.io-client';
-import { getResourceFilters, refetchAfterEvent } from '../services/query-client';
+import { getResourceFilters, refetchAfterEvent } from '../services/query-invalidation';
 import { QUERY_GATE_TIMEOUT_MS, type QueryGate } from '../services/query-gate';
 import { useEnvironment } from './environment';
 import { useSession } from './session';

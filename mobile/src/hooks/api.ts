@@ -19,7 +19,7 @@ import { useIsFocused } from 'expo-router';
 import { useRef } from 'react';
 import { useFeedback } from '../context/feedback';
 import { useSession } from '../context/session';
-import { invalidateResources } from '../services/query-client';
+import { invalidateResources } from '../services/query-invalidation';
 
 interface QueryOptions {
   enabled?: boolean;

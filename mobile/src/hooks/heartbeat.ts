@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useSession, useSessionManager } from '../context/session';
 import { useSocket } from '../context/socket';
 import { monitorConnectivity } from '../services/connectivity';
-import { refreshQueries } from '../services/query-client';
+import { refreshQueries } from '../services/query-invalidation';
 
 const HEARTBEAT_INTERVAL_MS = 60_000;
 const HEARTBEAT_QUERY_KEY = ['heartbeat'];

@@ -4,8 +4,6 @@ import {
   QueryClient,
   type Query,
   type QueryCacheNotifyEvent,
-  type QueryFilters,
-  type QueryKey,
   type QueryPersister,
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -28,7 +26,7 @@ const STALE_TIME_MS = 60_000;
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) =>
-    setFocused(state === 'active'),
+    setFocused(state !== 'background'),
   );
   return () => subscription.remove();
 });
@@ -84,50 +82,4 @@ export function createPersistedQueryClient(
     .getQueryCache()
     .subscribe((event) => void persistQueryChange(queryStore, event).catch(reportStoreError));
   return queryClient;
-}
-
-/** A request from the background would keep the session alive on the server. */
-function getRefetchType(): 'active' | 'none' {
-  return AppState.currentState === 'background' ? 'none' : 'active';
-}
-
-/** Matches the queries that read one of `resources`. */
-export function getResourceFilters(resources: readonly Resource[]): QueryFilters {
-  return {
-    predicate: (query) => resources.some((resource) => query.meta?.resources.includes(resource)),
-  };
-}
-
-/** Refetches the visible queries that read one of `resources`, and marks the others stale. */
-export function invalidateResources(
-  queryClient: QueryClient,
-  resources: readonly Resource[],
-): Promise<void> {
-  return queryClient.invalidateQueries({
-    ...getResourceFilters(resources),
-    refetchType: getRefetchType(),
-  });
-}
-
-/** Refetches the query with `queryKey`, or else every visible one. A request in flight continues. */
-export function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
-  return queryClient.invalidateQueries(
-    { queryKey, refetchType: getRefetchType() },
-    { cancelRefetch: false },
-  );
-}
-
-/**
- * Refetches each matching query once its request in flight has settled, since the server may have
- * answered that request before the event. A burst of events shares one refetch.
- */
-export function refetchAfterEvent(queryClient: QueryClient, filters?: QueryFilters): void {
-  for (const query of queryClient.getQueryCache().findAll(filters)) {
-    void Promise.allSettled([query.promise]).then(() =>
-      queryClient.invalidateQueries(
-        { predicate: (candidate) => candidate === query, refetchType: getRefetchType() },
-        { cancelRefetch: false },
-      ),
-    );
-  }
 }

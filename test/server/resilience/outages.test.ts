@@ -92,7 +92,8 @@ describe('database outage', () => {
   });
 
   test('sockets are closed, so that phones refetch what they missed', async () => {
-    const { socket } = await connectSocket((await createTestAgency()).ownerClient, server.url);
+    const { ownerClient } = await createTestAgency();
+    const { socket } = await waitUntilPassing(() => connectSocket(ownerClient, server.url));
 
     await runDuringOutage();
 

@@ -25,7 +25,7 @@ import { TintedIcon } from '../../components/shared/TintedIcon';
 import { usePermission } from '../../context/account';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { useApiQuery } from '../../hooks/api';
-import { invalidateResources } from '../../services/query-client';
+import { invalidateResources } from '../../services/query-invalidation';
 import { RateMissingRow } from './RateMissingRow';
 import { RevenueBreakdownCard } from './RevenueBreakdownCard';
 import { RevenueTrendCard } from './RevenueTrendCard';

@@ -10,7 +10,7 @@ import type { ConversationDetail, Message } from '@hearthline/contracts/messagin
 import type { RouteDefinition } from '@hearthline/contracts/routes';
 import type { QueryClient, QueryKey, QueryObserverOptions } from '@tanstack/react-query';
 import type { Socket } from 'socket.io-client';
-import { refetchAfterEvent } from '../query-client';
+import { refetchAfterEvent } from '../query-invalidation';
 import { findGap, mergeMessages, syncThread, type FetchMessages } from './thread-sync';
 
 const { listConversations, getConversationCounts, getConversation, listMessages, getReceipts } =

@@ -5,7 +5,8 @@ import type { CurrentAccount, Session } from '@hearthline/contracts/auth/schemas
 import type { QueryClient } from '@tanstack/react-query';
 import type { Adapters } from '../../device/device-adapters';
 import { ApiError, ConnectionError, createApiClient, type ApiClient } from '../api-client';
-import { createPersistedQueryClient, refreshQueries } from '../query-client';
+import { createPersistedQueryClient } from '../query-client';
+import { refreshQueries } from '../query-invalidation';
 import { createQueryGate, type QueryGate } from '../query-gate';
 import type { UserStore } from '../user-store';
 import { hasTimedOut, isOfflineReadingAllowed } from './activity';
