@@ -10,7 +10,7 @@ const SERVER_DIRECTORY = fileURLToPath(new URL('../server/', import.meta.url));
 
 type Environment = Record<string, string>;
 
-interface ServerProcess {
+export interface ServerProcess {
   url: string;
   child: ChildProcess;
   /** Resolves to the exit code. */

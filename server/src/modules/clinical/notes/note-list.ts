@@ -14,6 +14,8 @@ import { matchPersonSearch } from '../../directory/search';
 
 const sortKeySchema = z.object({ reviewRank: z.int32(), writtenAt: instantSchema, id: idSchema });
 
+const REVIEW_ORDER = sql`review_rank, written_at desc, notes.id desc`;
+
 // review_rank is -1 for a failed note and 101 for a pending one. Unlike status, it can use an index.
 const FILTER_CONDITIONS: Record<NoteFilter, Expression<SqlBool>> = {
   unreviewed: sql`reviewed_at is null`,
@@ -28,8 +30,15 @@ export async function queryNotes(
   conditions: Expression<SqlBool>[],
   limit: number,
 ): Promise<(Note & { reviewRank: number })[]> {
-  const rows = await database
+  // The page is cut before the joins. Otherwise PostgreSQL may start at clients and read every note.
+  const page = database
     .selectFrom('notes')
+    .selectAll()
+    .where((builder) => builder.and(conditions))
+    .orderBy(REVIEW_ORDER)
+    .limit(limit);
+  const rows = await database
+    .selectFrom(page.as('notes'))
     .innerJoin('clients', 'clients.id', 'notes.clientId')
     .innerJoin('employees', 'employees.id', 'notes.employeeId')
     .select([
@@ -46,9 +55,7 @@ export async function queryNotes(
       'nextAttemptAt',
       'reviewRank',
     ])
-    .where((builder) => builder.and(conditions))
-    .orderBy(sql`review_rank, written_at desc, notes.id desc`)
-    .limit(limit)
+    .orderBy(REVIEW_ORDER)
     .execute();
   return rows.map(({ clientName, failedAttemptCount, ...row }) => ({
     ...row,
