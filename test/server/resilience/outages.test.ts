@@ -1,7 +1,7 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { queryServer } from '../../../dev/databases';
-import { findLatestMail, listRows } from '../../factories/agencies';
+import { findLatestMail } from '../../factories/agencies';
 import { createNote } from '../../factories/clinical';
 import { PNG_BYTES, uploadTestFile } from '../../factories/files';
 import {
