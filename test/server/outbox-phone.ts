@@ -5,6 +5,7 @@ import {
 import { createOutbox } from '@hearthline/mobile/src/services/outbox/outbox';
 import { startOutboxSender } from '@hearthline/mobile/src/services/outbox/outbox-sender';
 import { createOutboxStorage } from '@hearthline/mobile/src/services/outbox/outbox-storage';
+import { refetchAfterEvent } from '@hearthline/mobile/src/services/query-invalidation';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
@@ -82,5 +83,7 @@ export function startReceivingPhone(client, conversation, serverUrl = getTestSer
   );
   onTestFinished(observer.subscribe(() => undefined));
   onTestFinished(subscribeToChatEvents(socket, queryClient, client.user.id));
+  // As SocketProvider does in the app.
+  socket.on('connect', () => refetchAfterEvent(queryClient));
   return { socket, listBodies: () => observer.getCurrentResult().data?.map(({ body }) => body) };
 }
