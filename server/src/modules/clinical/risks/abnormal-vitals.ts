@@ -1,12 +1,11 @@
 import type { VitalThresholds } from '@hearthline/contracts/clinical/vitals';
-import { createMentionFinder, type AnalyzedSentence } from '../text/context';
+import type { AnalyzedSentence } from '../text/context';
+import type { MentionFinder } from '../text/mentions';
 import { GLUCOSE_OUT_OF_RANGE, VITALS, type VitalName } from '../vocabulary/vitals';
 import type { Detection } from './finding';
 import { findVitalReadings, type VitalReading } from './vital-readings';
 
 type Limits = Partial<Record<`${VitalName}${'Low' | 'High'}`, number>>;
-
-const findOutOfRangeGlucose = createMentionFinder({ phrases: GLUCOSE_OUT_OF_RANGE });
 
 function classifyReading(
   { vital, value }: VitalReading,
@@ -21,6 +20,7 @@ function classifyReading(
 
 export function detectAbnormalVitals(
   sentences: AnalyzedSentence[],
+  findMentions: MentionFinder,
   thresholds: VitalThresholds,
 ): Detection {
   const readings = sentences
@@ -33,7 +33,7 @@ export function detectAbnormalVitals(
     )
     .filter(({ level }) => level !== 'normal');
   const descriptions = readings.map(({ level, vital }) => `${level} ${VITALS[vital].displayName}`);
-  const meterWarnings = findOutOfRangeGlucose(sentences);
+  const meterWarnings = findMentions(GLUCOSE_OUT_OF_RANGE);
   if (meterWarnings.length > 0) descriptions.push('blood sugar beyond the meter’s range');
   const title = [...new Set(descriptions)].join(', ');
   return {

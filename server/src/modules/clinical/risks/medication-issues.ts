@@ -1,4 +1,5 @@
-import { createMentionFinder, type AnalyzedSentence, type Mention } from '../text/context';
+import type { AnalyzedSentence } from '../text/context';
+import type { Mention, MentionFinder } from '../text/mentions';
 import {
   COMBINED_MEDICATIONS,
   INDIRECT_MEDICATION_ISSUE,
@@ -8,15 +9,18 @@ import {
 import { MEDICATIONS_BY_NAME, type Medication } from '../vocabulary/medications';
 import type { Detection } from './finding';
 
+export const MEDICATION_CONCEPTS = [
+  MEDICATION_ISSUE,
+  UNNAMED_MEDICATION_ISSUE,
+  COMBINED_MEDICATIONS,
+  INDIRECT_MEDICATION_ISSUE,
+];
+
 /** How many tokens from "missed two doses" the name of its medication can be. */
 const MAX_NAME_DISTANCE = 12;
 
 // A dose that a relative forgot to give, or that is always skipped, is still the client's issue.
 const EXCLUDING_MODIFIERS = ['negated', 'hypothetical', 'historical'] as const;
-const findIssues = createMentionFinder(MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
-const findUnnamedIssues = createMentionFinder(UNNAMED_MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
-const findIndirectIssues = createMentionFinder(INDIRECT_MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
-const findCombinations = createMentionFinder(COMBINED_MEDICATIONS, EXCLUDING_MODIFIERS);
 const LIST_WORDS = new Set([',', 'and', 'or', '/', '&', '+', 'her', 'his']);
 
 function isHighRisk(medication: Medication | undefined): boolean {
@@ -74,18 +78,26 @@ function isDuplicateTherapy({ sentence: { tokens }, firstIndex, lastIndex }: Men
 }
 
 /** Indirect wording is the fallback, since it is the least certain of which medication is meant. */
-function findIssueMentions(sentences: AnalyzedSentence[]): Mention[] {
+function findIssueMentions(findMentions: MentionFinder): Mention[] {
   const mentions = [
-    ...findIssues(sentences),
-    ...findUnnamedIssues(sentences).filter((mention) => listMedications(mention).length > 0),
-    ...findCombinations(sentences).filter(isDuplicateTherapy),
+    ...findMentions(MEDICATION_ISSUE, EXCLUDING_MODIFIERS),
+    ...findMentions(UNNAMED_MEDICATION_ISSUE, EXCLUDING_MODIFIERS).filter(
+      (mention) => listMedications(mention).length > 0,
+    ),
+    ...findMentions(COMBINED_MEDICATIONS, EXCLUDING_MODIFIERS).filter(isDuplicateTherapy),
   ];
-  return mentions.length > 0 ? mentions : findIndirectIssues(sentences);
+  return mentions.length > 0
+    ? mentions
+    : findMentions(INDIRECT_MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
 }
 
-export function detectMedicationIssue(sentences: AnalyzedSentence[]): Detection {
-  const onlyMedication = findOnlyMedication(sentences);
-  const issues = findIssueMentions(sentences)
+export function detectMedicationIssue(
+  sentences: AnalyzedSentence[],
+  findMentions: MentionFinder,
+): Detection {
+  const mentions = findIssueMentions(findMentions);
+  const onlyMedication = mentions.length > 0 ? findOnlyMedication(sentences) : undefined;
+  const issues = mentions
     .flatMap((mention) => {
       const medications = listMedications(mention);
       return (medications.length > 0 ? medications : [onlyMedication]).map((medication) => ({

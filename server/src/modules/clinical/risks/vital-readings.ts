@@ -1,6 +1,12 @@
 import type { TextSpan } from '@hearthline/contracts/clinical/schemas';
 import { hasModifier, type AnalyzedSentence } from '../text/context';
-import { PhraseSet, type PhraseMatch } from '../text/phrases';
+import {
+  PhraseIndex,
+  selectMatches,
+  selectStartIndexes,
+  type MatchesByList,
+  type PhraseMatch,
+} from '../text/phrases';
 import { getTokenSpan, type Sentence } from '../text/tokens';
 import {
   BLOOD_PRESSURE_EXCEPTIONS,
@@ -26,32 +32,60 @@ interface Candidate extends Pick<PhraseMatch, 'firstIndex' | 'lastIndex'> {
   valueIndex: number;
 }
 
+interface MatchedSentence {
+  tokens: Sentence;
+  matchesByList: MatchesByList;
+  /** The tokens that start the label of any measurement. */
+  labelIndexes: Set<number>;
+  /** The numbers that have the unit of something other than a vital sign. */
+  otherQuantityIndexes: Set<number>;
+  /** The numbers in a phrase of `REPEAT_READINGS`. */
+  repeatIndexes: Set<number>;
+}
+
 const MAX_LINKING_WORD_COUNT = 8;
 const MAX_OTHER_WORD_COUNT = 2;
-const MAX_REPEAT_DISTANCE = 14;
+const MAX_REPEAT_DISTANCE = 16;
 const MAX_CELSIUS = 45;
 const FAHRENHEIT_PATTERN = /^(?:9|10)\d\.\d$/;
 const MIN_PULSE_PRESSURE = 10;
 
-const VITAL_PHRASES = (Object.keys(VITALS) as VitalName[]).map((vital) => ({
-  vital,
-  labels: new PhraseSet(VITALS[vital].labels),
-  unitPhrases: new PhraseSet(VITALS[vital].unitPhrases),
-}));
-const allLabels = new PhraseSet([
+const VITAL_NAMES = Object.keys(VITALS) as VitalName[];
+const ALL_LABELS = [
   ...Object.values(VITALS).flatMap(({ labels }) => labels),
   'bp|pressure|pain|weight|wt',
+];
+const OTHER_QUANTITIES = [`#number ${OTHER_UNIT}`, '#number /|over #number'];
+const NUMBER_PAIRS = ['#number /|over #number'];
+const BARE_NUMBERS = [', #number $'];
+
+const phraseIndex = new PhraseIndex([
+  ...Object.values(VITALS).flatMap(({ labels, unitPhrases }) => [labels, unitPhrases]),
+  ...READING_SEQUENCES.map(({ phrases }) => phrases),
+  ALL_LABELS,
+  OTHER_QUANTITIES,
+  NUMBER_PAIRS,
+  BARE_NUMBERS,
+  REPEAT_READINGS,
+  VITAL_EXCEPTIONS,
+  BLOOD_PRESSURE_EXCEPTIONS,
 ]);
-const readingSequences = READING_SEQUENCES.map(({ phrase, vitals }) => ({
-  phrases: new PhraseSet([phrase]),
-  vitals,
-}));
-const vitalExceptions = new PhraseSet(VITAL_EXCEPTIONS);
-const repeatReadings = new PhraseSet(REPEAT_READINGS);
-const otherQuantities = new PhraseSet([`#number ${OTHER_UNIT}`, '#number /|over #number']);
-const numberPairs = new PhraseSet(['#number /|over #number']);
-const bareNumbers = new PhraseSet([', #number $']);
-const bloodPressureExceptions = new PhraseSet(BLOOD_PRESSURE_EXCEPTIONS);
+
+function listNumberIndexes(tokens: Sentence, { indexes }: PhraseMatch): number[] {
+  return indexes.filter((index) => tokens[index]?.alias === '#number');
+}
+
+function matchVitalPhrases(tokens: Sentence): MatchedSentence {
+  const matchesByList = phraseIndex.findMatches(tokens);
+  const repeats = selectMatches(matchesByList, REPEAT_READINGS);
+  return {
+    tokens,
+    matchesByList,
+    labelIndexes: selectStartIndexes(matchesByList, ALL_LABELS),
+    otherQuantityIndexes: selectStartIndexes(matchesByList, OTHER_QUANTITIES),
+    repeatIndexes: new Set(repeats.flatMap((match) => listNumberIndexes(tokens, match))),
+  };
+}
 
 /** Undefined when the number cannot be a reading of that vital sign. */
 function readValue(tokens: Sentence, { vital, valueIndex }: Candidate): number | undefined {
@@ -63,7 +97,10 @@ function readValue(tokens: Sentence, { vital, valueIndex }: Candidate): number |
 }
 
 /** The number that follows a label, after any linking words. */
-function findValueIndex(tokens: Sentence, label: PhraseMatch): number | undefined {
+function findValueIndex(
+  { tokens, labelIndexes }: MatchedSentence,
+  label: PhraseMatch,
+): number | undefined {
   const isUnambiguous = UNAMBIGUOUS_LABELS.has(tokens[label.lastIndex]?.word ?? '');
   let otherWordCount = 0;
   for (let offset = 1; offset <= MAX_LINKING_WORD_COUNT + 1; offset += 1) {
@@ -74,39 +111,35 @@ function findValueIndex(tokens: Sentence, label: PhraseMatch): number | undefine
     if (token && LINKING_WORDS.has(token.word)) continue;
 
     otherWordCount += 1;
-    const endsReading =
-      !token ||
-      token.word === ',' ||
-      allLabels.findMatchesAt(tokens, label.lastIndex + offset).length > 0;
+    const endsReading = !token || token.word === ',' || labelIndexes.has(label.lastIndex + offset);
     if (!isUnambiguous || endsReading || otherWordCount > MAX_OTHER_WORD_COUNT) break;
   }
   return undefined;
 }
 
 /** Later readings that do not repeat the label: the 86 of "sat 94, dropped to 86". */
-function listRepeatIndexes(tokens: Sentence, valueIndex: number): number[] {
+function listRepeatIndexes(
+  { labelIndexes, repeatIndexes }: MatchedSentence,
+  valueIndex: number,
+): number[] {
   const indexes: number[] = [];
   for (let index = valueIndex + 1; index <= valueIndex + MAX_REPEAT_DISTANCE; index += 1) {
-    if (allLabels.findMatchesAt(tokens, index).length > 0) break;
-    for (const match of repeatReadings.findMatchesAt(tokens, index)) {
-      indexes.push(
-        ...match.indexes.filter((matchIndex) => tokens[matchIndex]?.alias === '#number'),
-      );
-    }
+    if (labelIndexes.has(index)) break;
+    if (repeatIndexes.has(index)) indexes.push(index);
   }
   return indexes;
 }
 
 function listLabelledCandidates(
-  tokens: Sentence,
+  sentence: MatchedSentence,
   vital: VitalName,
   label: PhraseMatch,
 ): Candidate[] {
-  const firstValueIndex = findValueIndex(tokens, label);
+  const firstValueIndex = findValueIndex(sentence, label);
   if (firstValueIndex === undefined) return [];
-  return [firstValueIndex, ...listRepeatIndexes(tokens, firstValueIndex)]
-    .filter((index) => otherQuantities.findMatchesAt(tokens, index).length === 0)
-    .filter((index) => vital === 'oxygen' || tokens[index + 1]?.word !== '%')
+  return [firstValueIndex, ...listRepeatIndexes(sentence, firstValueIndex)]
+    .filter((index) => !sentence.otherQuantityIndexes.has(index))
+    .filter((index) => vital === 'oxygen' || sentence.tokens[index + 1]?.word !== '%')
     .map((valueIndex) => ({
       vital,
       valueIndex,
@@ -116,10 +149,9 @@ function listLabelledCandidates(
 }
 
 /** A plausible pair such as 136/84 is a blood pressure, with or without a label. */
-function listBloodPressureCandidates(tokens: Sentence): Candidate[] {
-  return numberPairs
-    .findMatches(tokens, bloodPressureExceptions)
-    .flatMap(({ firstIndex, lastIndex }) => {
+function listBloodPressureCandidates({ tokens, matchesByList }: MatchedSentence): Candidate[] {
+  return selectMatches(matchesByList, NUMBER_PAIRS, BLOOD_PRESSURE_EXCEPTIONS).flatMap(
+    ({ firstIndex, lastIndex }) => {
       const systolic: Candidate = {
         vital: 'systolic',
         valueIndex: firstIndex,
@@ -132,14 +164,16 @@ function listBloodPressureCandidates(tokens: Sentence): Candidate[] {
       const isPlausible =
         systolicValue && diastolicValue && systolicValue - diastolicValue >= MIN_PULSE_PRESSURE;
       return isPlausible ? [systolic, diastolic] : [];
-    });
+    },
+  );
 }
 
 /** A sequence counts only if each of its numbers is plausible. */
-function listSequenceCandidates(tokens: Sentence): Candidate[] {
-  return readingSequences.flatMap(({ phrases, vitals }) =>
-    phrases.findMatches(tokens).flatMap(({ indexes, firstIndex, lastIndex }) => {
-      const numberIndexes = indexes.filter((index) => tokens[index]?.alias === '#number');
+function listSequenceCandidates({ tokens, matchesByList }: MatchedSentence): Candidate[] {
+  return READING_SEQUENCES.flatMap(({ phrases, vitals }) =>
+    selectMatches(matchesByList, phrases).flatMap((match) => {
+      const { firstIndex, lastIndex } = match;
+      const numberIndexes = listNumberIndexes(tokens, match);
       const candidates = vitals.map((vital, position) => ({
         vital,
         valueIndex: numberIndexes[position] ?? -1,
@@ -152,9 +186,8 @@ function listSequenceCandidates(tokens: Sentence): Candidate[] {
 }
 
 /** In a list of vital signs, an item that is only a number such as 98.6 is the temperature. */
-function listBareTemperatureCandidates(tokens: Sentence): Candidate[] {
-  return bareNumbers
-    .findMatches(tokens)
+function listBareTemperatureCandidates({ tokens, matchesByList }: MatchedSentence): Candidate[] {
+  return selectMatches(matchesByList, BARE_NUMBERS)
     .filter(({ lastIndex }) => FAHRENHEIT_PATTERN.test(tokens[lastIndex]?.word ?? ''))
     .map(({ lastIndex }) => ({
       vital: 'temperature',
@@ -164,21 +197,31 @@ function listBareTemperatureCandidates(tokens: Sentence): Candidate[] {
     }));
 }
 
+/** The numbers that a label or a unit marks as readings of `vital`. */
+function listNamedCandidates(sentence: MatchedSentence, vital: VitalName): Candidate[] {
+  const labels = selectMatches(sentence.matchesByList, VITALS[vital].labels, VITAL_EXCEPTIONS);
+  const units = selectMatches(sentence.matchesByList, VITALS[vital].unitPhrases, VITAL_EXCEPTIONS);
+  return [
+    ...labels.flatMap((label) => listLabelledCandidates(sentence, vital, label)),
+    ...units.map(({ firstIndex, lastIndex }) => ({
+      vital,
+      valueIndex: firstIndex,
+      firstIndex,
+      lastIndex,
+    })),
+  ];
+}
+
 function listCandidates(tokens: Sentence): Candidate[] {
   if (!tokens.some(({ alias }) => alias === '#number')) return [];
-  const bloodPressures = listBloodPressureCandidates(tokens);
+  const sentence = matchVitalPhrases(tokens);
+  if (sentence.matchesByList.size === 0) return [];
+  const bloodPressures = listBloodPressureCandidates(sentence);
   return [
     ...bloodPressures,
-    ...(bloodPressures.length > 0 ? listBareTemperatureCandidates(tokens) : []),
-    ...listSequenceCandidates(tokens),
-    ...VITAL_PHRASES.flatMap(({ vital, labels, unitPhrases }) => [
-      ...labels
-        .findMatches(tokens, vitalExceptions)
-        .flatMap((label) => listLabelledCandidates(tokens, vital, label)),
-      ...unitPhrases
-        .findMatches(tokens, vitalExceptions)
-        .map((match) => ({ ...match, vital, valueIndex: match.firstIndex })),
-    ]),
+    ...(bloodPressures.length > 0 ? listBareTemperatureCandidates(sentence) : []),
+    ...listSequenceCandidates(sentence),
+    ...VITAL_NAMES.flatMap((vital) => listNamedCandidates(sentence, vital)),
   ];
 }
 

@@ -1,7 +1,9 @@
 import type { RubricElementKey } from '@hearthline/contracts/clinical/rules';
 import type { ScoringRequest } from '../../../infrastructure/note-scorer';
 import { findVitalReadings } from '../risks/vital-readings';
-import { createMentionFinder, type AnalyzedSentence } from '../text/context';
+import type { AnalyzedSentence } from '../text/context';
+import { createConceptSearch } from '../text/mentions';
+import type { Concept } from '../vocabulary/concept';
 import type { Modifier } from '../vocabulary/context-rule';
 import { CARE, RESPONSE, SAFETY_MEASURE, TEACHING } from '../vocabulary/documented-care';
 import { MEASUREMENT, OBSERVATION, VISIT_TIME } from '../vocabulary/documented-findings';
@@ -11,7 +13,6 @@ import {
   ESCALATION,
   UNDATED_PLAN,
 } from '../vocabulary/documented-follow-up';
-import type { Concept } from '../vocabulary/word-classes';
 
 type AuthorType = ScoringRequest['authorType'];
 
@@ -70,26 +71,19 @@ const REQUIRED_COUNTS = {
   aide: { measurements: 2, assessment: 2, care: 4 },
 };
 
-/** The counter returns how many of the concept's phrases occur. */
-function createEvidenceCounter(
-  concept: Concept,
-  excludingModifiers: Modifier[] = [],
-): (sentences: AnalyzedSentence[]) => number {
-  const findMentions = createMentionFinder(concept, excludingModifiers);
-  return (sentences) => new Set(findMentions(sentences).map(({ phrase }) => phrase)).size;
-}
-
-const countMeasurements = createEvidenceCounter(MEASUREMENT);
-const countVisitTimes = createEvidenceCounter(VISIT_TIME);
-const countObservations = createEvidenceCounter(OBSERVATION);
-const countCareActions = createEvidenceCounter(CARE, ['negated']);
-const countResponses = createEvidenceCounter(RESPONSE);
-const countTeaching = createEvidenceCounter(TEACHING);
-const countSafetyMeasures = createEvidenceCounter(SAFETY_MEASURE);
-const countEscalations = createEvidenceCounter(ESCALATION);
-const countDatedPlans = createEvidenceCounter(DATED_PLAN);
-const countClosingDays = createEvidenceCounter(CLOSING_DAY);
-const countUndatedPlans = createEvidenceCounter(UNDATED_PLAN);
+const searchEvidence = createConceptSearch([
+  MEASUREMENT,
+  VISIT_TIME,
+  OBSERVATION,
+  CARE,
+  RESPONSE,
+  TEACHING,
+  SAFETY_MEASURE,
+  ESCALATION,
+  DATED_PLAN,
+  CLOSING_DAY,
+  UNDATED_PLAN,
+]);
 
 function countVitalSigns(sentences: AnalyzedSentence[]): number {
   const vitals = sentences.flatMap(findVitalReadings).map(({ vital }) => vital);
@@ -105,25 +99,32 @@ export function computeCredits(
   sentences: AnalyzedSentence[],
   { authorType, riskSeverity }: ScoringRequest,
 ): Record<RubricElementKey, number> {
+  const findMentions = searchEvidence(sentences);
+  const countPhrases = (concept: Concept, excludingModifiers: Modifier[] = []): number =>
+    new Set(findMentions(concept, excludingModifiers).map(({ phrase }) => phrase)).size;
+
   const isAide = authorType === 'aide';
   const requiredCounts = REQUIRED_COUNTS[authorType];
   const measurementCount =
     countVitalSigns(sentences) +
-    countMeasurements(sentences) +
-    (isAide ? getCredit(countVisitTimes(sentences)) : 0);
+    countPhrases(MEASUREMENT) +
+    (isAide ? getCredit(countPhrases(VISIT_TIME)) : 0);
   const measurements = getCredit(measurementCount, requiredCounts.measurements);
   const assessment = getCredit(
-    countObservations(sentences) + (riskSeverity ? 1 : 0),
+    countPhrases(OBSERVATION) + (riskSeverity ? 1 : 0),
     requiredCounts.assessment,
   );
-  const teaching = getCredit(
-    countTeaching(sentences) + (isAide ? countSafetyMeasures(sentences) : 0),
-  );
-  const escalation = getCredit(countEscalations(sentences));
+  const teaching = getCredit(countPhrases(TEACHING) + (isAide ? countPhrases(SAFETY_MEASURE) : 0));
+  const escalation = getCredit(countPhrases(ESCALATION));
   // Teaching and reporting to a clinician are care too.
-  const care = getCredit(countCareActions(sentences) + teaching + escalation, requiredCounts.care);
-  const hasDatedPlan = countDatedPlans(sentences) + countClosingDays(sentences.slice(-1)) > 0;
-  const plan = hasDatedPlan ? 1 : getCredit(countUndatedPlans(sentences)) / 2;
+  const care = getCredit(
+    countPhrases(CARE, ['negated']) + teaching + escalation,
+    requiredCounts.care,
+  );
+  const hasDatedPlan =
+    countPhrases(DATED_PLAN) > 0 ||
+    findMentions(CLOSING_DAY, []).some(({ sentence }) => sentence === sentences.at(-1));
+  const plan = hasDatedPlan ? 1 : getCredit(countPhrases(UNDATED_PLAN)) / 2;
 
   // Action words count only as far as the note has facts about the client.
   const support = getCredit(measurements + assessment);
@@ -131,7 +132,7 @@ export function computeCredits(
     measurements,
     assessment,
     care: care * support,
-    response: getCredit(countResponses(sentences)) * support,
+    response: getCredit(countPhrases(RESPONSE)) * support,
     teaching: teaching * support,
     // Nothing abnormal earns these points only as far as the note shows that the author checked.
     follow_up: riskSeverity ? escalation : Math.min(measurements, assessment),

@@ -1,6 +1,7 @@
 import { RUBRIC_ELEMENT_KEYS, RUBRIC_SCORER_NAME } from '@hearthline/contracts/clinical/rules';
 import type { NoteScore, NoteScorer, ScoringRequest } from '../../../infrastructure/note-scorer';
-import { analyzeText, createMentionFinder, type AnalyzedSentence } from '../text/context';
+import { analyzeText, type AnalyzedSentence } from '../text/context';
+import { createConceptSearch } from '../text/mentions';
 import {
   DO_NOT_USE_ABBREVIATIONS,
   JUDGMENTAL_PHRASE,
@@ -29,28 +30,31 @@ const UNREPORTED_RISK: Deduction = {
 
 const WORDING_RULES = [
   {
-    findMentions: createMentionFinder(TEMPLATE_PLACEHOLDER, []),
+    concept: TEMPLATE_PLACEHOLDER,
     points: 10,
     maxCount: 1,
     advice: 'Fill in the template',
   },
   {
-    findMentions: createMentionFinder(JUDGMENTAL_PHRASE, []),
+    concept: JUDGMENTAL_PHRASE,
     points: 5,
     maxCount: 2,
     advice: 'Describe behavior without judging it',
   },
   {
-    findMentions: createMentionFinder(VAGUE_PHRASE, []),
+    concept: VAGUE_PHRASE,
     points: 4,
     maxCount: 5,
     advice: 'Say exactly what you saw',
   },
 ];
 
+const searchWording = createConceptSearch(WORDING_RULES.map(({ concept }) => concept));
+
 function listWordingDeductions(text: string, sentences: AnalyzedSentence[]): Deduction[] {
-  return WORDING_RULES.flatMap(({ findMentions, points, maxCount, advice }) => {
-    const quotes = findMentions(sentences)
+  const findMentions = searchWording(sentences);
+  return WORDING_RULES.flatMap(({ concept, points, maxCount, advice }) => {
+    const quotes = findMentions(concept, [])
       .filter(({ start }, index, mentions) => start >= (mentions[index - 1]?.end ?? 0))
       .map(({ start, end }) => text.slice(start, end));
     return [...new Set(quotes)]

@@ -1,6 +1,6 @@
-import { normalizeText } from '@hearthline/contracts/search';
 import { NAME_FORMS, WORDS_LIKE_SHORT_NAMES } from '../vocabulary/nicknames';
-import { listMisspellings } from './spelling';
+import { normalizeWord } from './normalize-word';
+import { isMisspelling } from './spelling';
 
 /** Takes one word as it was typed. */
 export type NameMatcher = (word: string) => boolean;
@@ -9,7 +9,7 @@ export type NameMatcher = (word: string) => boolean;
 const MIN_MISSPELLED_NAME_LENGTH = 5;
 
 const MIN_SHORT_NAME_LENGTH = 3;
-const DIMINUTIVE_SUFFIXES = ['y', 'ie', 'ita', 'ito'];
+const DIMINUTIVE_SUFFIX = /(?:y|ie|ita|ito)$/;
 
 /** Letters that Unicode does not decompose, as a US keyboard types them. */
 const TRANSLITERATIONS: Record<string, string> = {
@@ -22,8 +22,15 @@ const TRANSLITERATIONS: Record<string, string> = {
   ı: 'i',
 };
 
+const NICKNAMES_BY_NAME = new Map(
+  NAME_FORMS.flat().map((name) => [
+    name,
+    NAME_FORMS.filter((forms) => forms.includes(name)).flat(),
+  ]),
+);
+
 function foldName(text: string): string {
-  return normalizeText(text).replace(/[^a-z ]/gu, (letter) => TRANSLITERATIONS[letter] ?? letter);
+  return normalizeWord(text).replace(/[^a-z ]/gu, (letter) => TRANSLITERATIONS[letter] ?? letter);
 }
 
 /** "Ida Mae D'Angelo" gives ida, mae, dangelo, angelo, and adjacent parts joined, such as idamae. */
@@ -38,36 +45,37 @@ function listNameParts(clientName: string): string[] {
 }
 
 /**
- * Each start of `givenName`, alone and as a diminutive, and each of its endings: "woodrow" gives
- * wood, woody and woodie, and "eleanora" gives nora.
+ * Whether `word` is a start of `givenName`, alone or as a diminutive, or one of its endings:
+ * "woodrow" gives wood, woody and woodie, and "eleanora" gives nora.
  */
-function listShortNames(givenName: string): string[] {
-  const shortNames: string[] = [];
-  for (let length = MIN_SHORT_NAME_LENGTH; length <= givenName.length; length += 1) {
-    const stem = givenName.slice(0, length);
-    shortNames.push(
-      stem,
-      givenName.slice(-length - 1),
-      ...DIMINUTIVE_SUFFIXES.flatMap((suffix) => [stem + suffix, stem + stem.slice(-1) + suffix]),
-    );
-  }
-  return shortNames.filter((shortName) => !WORDS_LIKE_SHORT_NAMES.has(shortName));
+function isShortName(word: string, givenName: string): boolean {
+  const stem = word.replace(DIMINUTIVE_SUFFIX, '');
+  const stems = stem === word ? [word] : [word, stem, stem.replace(/(.)\1$/, '$1')];
+  const isStart = stems.some(
+    (start) => start.length >= MIN_SHORT_NAME_LENGTH && givenName.startsWith(start),
+  );
+  const isEnding = word.length > MIN_SHORT_NAME_LENGTH && givenName.endsWith(word);
+  return (isStart || isEnding) && !WORDS_LIKE_SHORT_NAMES.has(word);
 }
 
 /** Matches each part of the name in any case or accent, as a possessive, a nickname or with one typo. */
 export function createNameMatcher(clientName: string): NameMatcher {
   const parts = [...new Set(listNameParts(clientName))];
-  const nicknames = NAME_FORMS.filter((forms) => parts.some((part) => forms.includes(part))).flat();
-  const misspellings = parts
-    .filter((part) => part.length >= MIN_MISSPELLED_NAME_LENGTH)
-    .flatMap(listMisspellings);
-  const spellings = new Set([...parts, ...nicknames, ...misspellings]);
-  const shortNames = new Set(listShortNames(parts[0] ?? ''));
+  const givenName = parts[0] ?? '';
+  const names = new Set(parts.flatMap((part) => NICKNAMES_BY_NAME.get(part) ?? part));
+  const longParts = parts.filter((part) => part.length >= MIN_MISSPELLED_NAME_LENGTH);
+  // A derived short name may be an ordinary word, so it counts only when capitalized.
+  const isName = (word: string, isCapitalized: boolean): boolean =>
+    names.has(word) ||
+    longParts.some((part) => isMisspelling(word, part)) ||
+    (isCapitalized && isShortName(word, givenName));
+
   return (word) => {
     const foldedWord = foldName(word);
-    // A derived short name may be an ordinary word, so it counts only when capitalized.
-    return [foldedWord, foldedWord.replace(/s$/, '')].some(
-      (form) => spellings.has(form) || (shortNames.has(form) && /^\p{Lu}\p{Ll}/u.test(word)),
+    const isCapitalized = /^\p{Lu}\p{Ll}/u.test(word);
+    return (
+      isName(foldedWord, isCapitalized) ||
+      (foldedWord.endsWith('s') && isName(foldedWord.slice(0, -1), isCapitalized))
     );
   };
 }

@@ -1,84 +1,80 @@
+import { FREQUENT_WORDS } from '../vocabulary/word-classes';
+import { MIN_PREFIX_LENGTH, parsePhrase, type Slot, type WordSlot } from './phrase-syntax';
 import type { Sentence, Token } from './tokens';
 
-/*
- * The vocabulary tables hold phrases: slots separated by spaces, matched within one sentence.
- *
- *   fell|fallen   one of these words          the?   an optional slot
- *   confus*       a word with this prefix     ..     up to 3 tokens, none of them a comma
- *   #number       any number                  ...    up to 8 tokens
- *   #time         a clock time or a date      $      the end of a clause
- *   #author       the author's "I"            #past  a word that ends in -ed
- *
- * A phrase starts with a required word slot, and a prefix has three letters or more. Gaps are
- * bounded, so matching takes linear time.
- */
-
-interface WordSlot {
-  type: 'word';
-  words: Set<string>;
-  prefixes: string[];
-  isOptional: boolean;
-}
-
-type Slot = WordSlot | { type: 'gap'; maxLength: number; allowsComma: boolean } | { type: 'end' };
-
-interface ParsedPhrase {
-  phrase: string;
-  slots: Slot[];
-}
+/** An array of phrases from the vocabulary. Its identity is the key of its matches. */
+export type PhraseList = readonly string[];
 
 export interface PhraseMatch {
   phrase: string;
-  /** The tokens that word slots matched. Tokens in gaps are not listed. */
+  /** The tokens that word slots matched, in order. Tokens in gaps are not listed. */
   indexes: number[];
   firstIndex: number;
   lastIndex: number;
 }
 
-const NO_MATCHES: readonly PhraseMatch[] = [];
-const CLAUSE_END_SYMBOLS = new Set([',', ')', ']', '-', '–', '—']);
-const SPECIAL_SLOTS = new Map<string, Slot>([
-  ['..', { type: 'gap', maxLength: 3, allowsComma: false }],
-  ['...', { type: 'gap', maxLength: 8, allowsComma: true }],
-  ['$', { type: 'end' }],
-]);
+/** A phrase is looked up by its most selective slot, the anchor, and matched outward from there. */
+interface AnchoredPhrase {
+  list: PhraseList;
+  phrase: string;
+  anchor: WordSlot;
+  /** Nearest to the anchor first. */
+  slotsBefore: Slot[];
+  slotsAfter: Slot[];
+}
 
-function parseWordSlot(source: string): WordSlot {
-  const isOptional = source.endsWith('?');
-  const options = (isOptional ? source.slice(0, -1) : source).split('|');
+const CLAUSE_END_SYMBOLS = new Set([',', ')', ']', '-', '–', '—']);
+
+function countFrequentWords(slot: WordSlot): number {
+  return FREQUENT_WORDS.filter((word) => slot.words.has(word)).length;
+}
+
+function anchorPhrase(list: PhraseList, phrase: string): AnchoredPhrase {
+  const slots = parsePhrase(phrase);
+  const anchor = slots
+    .filter((slot): slot is WordSlot => slot.type === 'word' && !slot.isOptional)
+    .reduce((best, slot) => (countFrequentWords(slot) < countFrequentWords(best) ? slot : best));
+  const anchorIndex = slots.indexOf(anchor);
   return {
-    type: 'word',
-    words: new Set(options.filter((option) => !option.endsWith('*'))),
-    prefixes: options.filter((option) => option.endsWith('*')).map((option) => option.slice(0, -1)),
-    isOptional,
+    list,
+    phrase,
+    anchor,
+    slotsBefore: slots.slice(0, anchorIndex).reverse(),
+    slotsAfter: slots.slice(anchorIndex + 1),
   };
 }
 
-function matchesWordSlot(slot: WordSlot, token: Token): boolean {
+function matchesWordSlot({ words, prefixes }: WordSlot, { word, alias }: Token): boolean {
   return (
-    slot.words.has(token.word) ||
-    (token.alias !== undefined && slot.words.has(token.alias)) ||
-    slot.prefixes.some((prefix) => token.word.startsWith(prefix))
+    words.has(word) ||
+    (alias !== undefined && words.has(alias)) ||
+    prefixes.some((prefix) => word.startsWith(prefix))
   );
 }
 
-/** The indexes of the tokens that the word slots from `slotIndex` on match, starting at `tokenIndex`. */
+/**
+ * Matches the slots from `slotIndex` on against the tokens from `tokenIndex` on, in the direction
+ * of `step`. Returns the indexes of the tokens that word slots matched.
+ */
 function matchSlots(
   slots: Slot[],
   slotIndex: number,
   sentence: Sentence,
   tokenIndex: number,
+  step: 1 | -1,
 ): number[] | undefined {
   const slot = slots[slotIndex];
   if (!slot) return [];
+  if (tokenIndex < 0) return undefined;
   const token = sentence[tokenIndex];
-  const nextSlotIndex = slotIndex + 1;
 
   if (slot.type === 'end') return !token || CLAUSE_END_SYMBOLS.has(token.word) ? [] : undefined;
 
   if (slot.type === 'gap') {
-    for (let index = tokenIndex; index <= tokenIndex + slot.maxLength; index += 1) {
-      const rest = matchSlots(slots, nextSlotIndex, sentence, index);
+    for (let gapLength = 0; gapLength <= slot.maxLength; gapLength += 1) {
+      const index = tokenIndex + gapLength * step;
+      if (index < 0 || index > sentence.length) break;
+      const rest = matchSlots(slots, slotIndex + 1, sentence, index, step);
       if (rest) return rest;
       if (!slot.allowsComma && sentence[index]?.word === ',') break;
     }
@@ -86,65 +82,95 @@ function matchSlots(
   }
 
   if (token && matchesWordSlot(slot, token)) {
-    const rest = matchSlots(slots, nextSlotIndex, sentence, tokenIndex + 1);
+    const rest = matchSlots(slots, slotIndex + 1, sentence, tokenIndex + step, step);
     if (rest) return [tokenIndex, ...rest];
   }
-  return slot.isOptional ? matchSlots(slots, nextSlotIndex, sentence, tokenIndex) : undefined;
+  return slot.isOptional ? matchSlots(slots, slotIndex + 1, sentence, tokenIndex, step) : undefined;
 }
 
-/** A hash of the first three characters. This runs per token and phrase set, so it allocates nothing. */
-function getIndexKey(word: string): number {
-  return (word.charCodeAt(0) << 14) ^ (word.charCodeAt(1) << 7) ^ word.charCodeAt(2);
+function matchPhrase(
+  { phrase, slotsBefore, slotsAfter }: AnchoredPhrase,
+  sentence: Sentence,
+  anchorIndex: number,
+): PhraseMatch | undefined {
+  const indexesBefore = matchSlots(slotsBefore, 0, sentence, anchorIndex - 1, -1);
+  const indexesAfter = indexesBefore && matchSlots(slotsAfter, 0, sentence, anchorIndex + 1, 1);
+  if (!indexesAfter) return undefined;
+  return {
+    phrase,
+    indexes: [...indexesBefore.toReversed(), anchorIndex, ...indexesAfter],
+    firstIndex: indexesBefore.at(-1) ?? anchorIndex,
+    lastIndex: indexesAfter.at(-1) ?? anchorIndex,
+  };
 }
 
-/** Phrases, indexed by the first letters of the words that can start them. */
-export class PhraseSet {
-  readonly #entriesByKey = new Map<number, ParsedPhrase[]>();
+export function appendValue<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
+  const values = map.get(key);
+  if (values) values.push(value);
+  else map.set(key, [value]);
+}
 
-  constructor(phrases: readonly string[]) {
-    for (const phrase of phrases) {
-      const slots = phrase.split(' ').map((slot) => SPECIAL_SLOTS.get(slot) ?? parseWordSlot(slot));
-      const [firstSlot] = slots;
-      if (firstSlot?.type !== 'word' || firstSlot.isOptional) {
-        throw new Error(`Phrase "${phrase}" must start with a required word slot`);
+/** The matches in one sentence. A list without matches has no entry. */
+export type MatchesByList = Map<PhraseList, PhraseMatch[]>;
+
+/** Matches any number of phrase lists in one pass over a sentence. */
+export class PhraseIndex {
+  readonly #phrasesByWord = new Map<string, AnchoredPhrase[]>();
+  readonly #phrasesByPrefix = new Map<string, AnchoredPhrase[]>();
+  /** By their first `MIN_PREFIX_LENGTH` letters. */
+  readonly #prefixesByStart = new Map<string, string[]>();
+
+  constructor(lists: PhraseList[]) {
+    for (const list of new Set(lists)) {
+      for (const phrase of list.map((source) => anchorPhrase(list, source))) {
+        const { words, prefixes } = phrase.anchor;
+        for (const word of words) appendValue(this.#phrasesByWord, word, phrase);
+        for (const prefix of prefixes) appendValue(this.#phrasesByPrefix, prefix, phrase);
       }
-      for (const key of new Set([...firstSlot.words, ...firstSlot.prefixes].map(getIndexKey))) {
-        this.#entriesByKey.set(key, [...(this.#entriesByKey.get(key) ?? []), { phrase, slots }]);
+    }
+    for (const prefix of this.#phrasesByPrefix.keys()) {
+      appendValue(this.#prefixesByStart, prefix.slice(0, MIN_PREFIX_LENGTH), prefix);
+    }
+  }
+
+  findMatches(sentence: Sentence): MatchesByList {
+    const matchesByList: MatchesByList = new Map();
+    const addMatches = (phrases: AnchoredPhrase[] | undefined, anchorIndex: number): void => {
+      if (!phrases) return;
+      for (const phrase of phrases) {
+        const match = matchPhrase(phrase, sentence, anchorIndex);
+        if (match) appendValue(matchesByList, phrase.list, match);
       }
-    }
+    };
+    sentence.forEach(({ word, alias }, index) => {
+      addMatches(this.#phrasesByWord.get(word), index);
+      if (alias) addMatches(this.#phrasesByWord.get(alias), index);
+      for (const prefix of this.#prefixesByStart.get(word.slice(0, MIN_PREFIX_LENGTH)) ?? []) {
+        if (word.startsWith(prefix)) addMatches(this.#phrasesByPrefix.get(prefix), index);
+      }
+    });
+    return matchesByList;
   }
+}
 
-  findMatchesAt(sentence: Sentence, firstIndex: number): readonly PhraseMatch[] {
-    const candidates = this.#findCandidates(sentence[firstIndex]);
-    if (!candidates) return NO_MATCHES;
-
-    const matches: PhraseMatch[] = [];
-    for (const { phrase, slots } of candidates) {
-      const indexes = matchSlots(slots, 0, sentence, firstIndex);
-      if (indexes) matches.push({ phrase, indexes, firstIndex, lastIndex: Math.max(...indexes) });
-    }
-    return matches;
+/** In order of position. A match that shares a token with a match of `exceptionLists` is dropped. */
+export function selectMatches(
+  matchesByList: MatchesByList,
+  list: PhraseList,
+  ...exceptionLists: PhraseList[]
+): PhraseMatch[] {
+  let matches = matchesByList.get(list);
+  if (!matches) return [];
+  for (const exceptionList of exceptionLists) {
+    const exceptions = matchesByList.get(exceptionList);
+    if (!exceptions) continue;
+    const exceptedIndexes = new Set(exceptions.flatMap(({ indexes }) => indexes));
+    matches = matches.filter(({ indexes }) => !indexes.some((index) => exceptedIndexes.has(index)));
   }
+  return matches.length > 1 ? matches.toSorted((a, b) => a.firstIndex - b.firstIndex) : matches;
+}
 
-  /** In order of position. A match that shares a token with a match of `exceptions` is dropped. */
-  findMatches(sentence: Sentence, exceptions?: PhraseSet): PhraseMatch[] {
-    const matches: PhraseMatch[] = [];
-    for (let index = 0; index < sentence.length; index += 1) {
-      for (const match of this.findMatchesAt(sentence, index)) matches.push(match);
-    }
-    if (!exceptions || matches.length === 0) return matches;
-
-    const exceptedIndexes = new Set(
-      exceptions.findMatches(sentence).flatMap(({ indexes }) => indexes),
-    );
-    return matches.filter(({ indexes }) => !indexes.some((index) => exceptedIndexes.has(index)));
-  }
-
-  #findCandidates(token: Token | undefined): ParsedPhrase[] | undefined {
-    const wordEntries = token && this.#entriesByKey.get(getIndexKey(token.word));
-    const aliasEntries = token?.alias && this.#entriesByKey.get(getIndexKey(token.alias));
-    return wordEntries && aliasEntries
-      ? [...wordEntries, ...aliasEntries]
-      : (wordEntries ?? aliasEntries);
-  }
+/** The indexes of the tokens at which a phrase of `list` starts. */
+export function selectStartIndexes(matchesByList: MatchesByList, list: PhraseList): Set<number> {
+  return new Set(matchesByList.get(list)?.map(({ firstIndex }) => firstIndex));
 }

@@ -1,5 +1,5 @@
 import { REPORTING_VERB } from '../vocabulary/word-classes';
-import { PhraseSet } from './phrases';
+import { PhraseIndex, selectMatches } from './phrases';
 import type { Sentence } from './tokens';
 
 const FEMALE_RELATIVE = 'wife|girlfriend|daughter|sister|mother|mom|niece|aunt|granddaughter';
@@ -10,28 +10,33 @@ const ANTECEDENTS_BY_PRONOUN = new Map([
   [
     'she',
     {
-      antecedents: new PhraseSet([`his ${FEMALE_RELATIVE}`]),
-      exceptions: new PhraseSet([`${MALE_RELATIVE} ... his`]),
+      antecedents: [`his ${FEMALE_RELATIVE}`],
+      exceptions: [`${MALE_RELATIVE} ... his`],
     },
   ],
   [
     'he',
     {
-      antecedents: new PhraseSet([`her ${MALE_RELATIVE}`]),
-      exceptions: new PhraseSet([`${FEMALE_RELATIVE} ... her`]),
+      antecedents: [`her ${MALE_RELATIVE}`],
+      exceptions: [`${FEMALE_RELATIVE} ... her`],
     },
   ],
 ]);
+
+const phraseIndex = new PhraseIndex(
+  [...ANTECEDENTS_BY_PRONOUN.values()].flatMap((rule) => [rule.antecedents, rule.exceptions]),
+);
 
 const SPEECH_MARKERS = new Set([':', ...REPORTING_VERB.split('|')]);
 
 /** In "His wife is ill. She fell", the pronoun cannot be the client, so it is read as "relative". */
 function resolveSubject(sentence: Sentence, previousSentence: Sentence): Sentence {
-  const [subject, ...rest] = sentence;
+  const [subject] = sentence;
   const rule = subject && ANTECEDENTS_BY_PRONOUN.get(subject.word);
-  const hasAntecedent =
-    rule && rule.antecedents.findMatches(previousSentence, rule.exceptions).length > 0;
-  return hasAntecedent ? [{ ...subject, word: 'relative' }, ...rest] : sentence;
+  if (!rule) return sentence;
+  const matchesByList = phraseIndex.findMatches(previousSentence);
+  const hasAntecedent = selectMatches(matchesByList, rule.antecedents, rule.exceptions).length > 0;
+  return hasAntecedent ? sentence.with(0, { ...subject, word: 'relative' }) : sentence;
 }
 
 /** Reported speech starts at a colon or a reporting verb. An "I" before that is the author. */

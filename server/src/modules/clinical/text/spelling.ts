@@ -6,7 +6,7 @@ const VOWELS = [...'aeiouy'];
 const MIN_CORRECTABLE_MEDICATION_LENGTH = 7;
 
 /** `word` with one letter after the first dropped, doubled or swapped, or one vowel changed or added. */
-export function listMisspellings(word: string): string[] {
+function listMisspellings(word: string): string[] {
   const misspellings: string[] = [];
   for (let index = 1; index < word.length; index += 1) {
     const head = word.slice(0, index);
@@ -21,6 +21,14 @@ export function listMisspellings(word: string): string[] {
     );
   }
   return misspellings;
+}
+
+export function isMisspelling(candidate: string, word: string): boolean {
+  return (
+    candidate[0] === word[0] &&
+    Math.abs(candidate.length - word.length) <= 1 &&
+    listMisspellings(word).includes(candidate)
+  );
 }
 
 function buildCorrections(): Map<string, string> {

@@ -1,5 +1,5 @@
 import { splitWords } from '../vocabulary/word-classes';
-import { PhraseSet } from './phrases';
+import { PhraseIndex, selectMatches } from './phrases';
 import type { Sentence } from './tokens';
 
 const UNITS = splitWords('one two three four five six seven eight nine');
@@ -15,19 +15,18 @@ const WORD_VALUES = new Map([
 
 const [UNIT, TEEN, TEN] = [UNITS, TEENS, TENS].map((words) => words.join('|'));
 
-// Longest first. A lone word below ten stays a word, as in "no one".
-const spokenNumbers = new PhraseSet(
-  [
-    `${UNIT}|a hundred and? ${TEN} ${UNIT}?`,
-    `${UNIT}|a hundred and? ${TEEN}|${UNIT}`,
-    `${UNIT}|a hundred`,
-    `${UNIT} ${TEN} ${UNIT}?`,
-    `${UNIT} ${TEEN}`,
-    `${UNIT} oh ${UNIT}`,
-    `${TEN} ${UNIT}?`,
-    `${TEEN}`,
-  ].flatMap((phrase) => [`${phrase} point ${UNIT}`, phrase]),
-);
+// A lone word below ten stays a word, as in "no one".
+const SPOKEN_NUMBERS = [
+  `${UNIT}|a hundred and? ${TEN} ${UNIT}?`,
+  `${UNIT}|a hundred and? ${TEEN}|${UNIT}`,
+  `${UNIT}|a hundred`,
+  `${UNIT} ${TEN} ${UNIT}?`,
+  `${UNIT} ${TEEN}`,
+  `${UNIT} oh ${UNIT}`,
+  `${TEN} ${UNIT}?`,
+  `${TEEN}`,
+].flatMap((phrase) => [`${phrase} point ${UNIT}`, phrase]);
+const phraseIndex = new PhraseIndex([SPOKEN_NUMBERS]);
 
 function parseSpokenNumber(words: string[]): number {
   const values = words.map((word, index) => {
@@ -41,11 +40,18 @@ function parseSpokenNumber(words: string[]): number {
 
 /** Replaces each dictated number, such as "one thirty eight", with one number token. */
 export function mergeSpokenNumbers(sentence: Sentence): Sentence {
+  const matches = selectMatches(phraseIndex.findMatches(sentence), SPOKEN_NUMBERS);
+  if (matches.length === 0) return sentence;
+  // Of the matches that start at one token, the longest is set last.
+  const matchesByFirstIndex = new Map(
+    matches.toSorted((a, b) => a.lastIndex - b.lastIndex).map((match) => [match.firstIndex, match]),
+  );
+
   const tokens: Sentence = [];
   let nextIndex = 0;
   for (const [index, token] of sentence.entries()) {
     if (index < nextIndex) continue;
-    const [match] = spokenNumbers.findMatchesAt(sentence, index);
+    const match = matchesByFirstIndex.get(index);
     if (!match) {
       tokens.push(token);
       continue;

@@ -1,5 +1,4 @@
 import type { TextSpan } from '@hearthline/contracts/clinical/schemas';
-import { normalizeText } from '@hearthline/contracts/search';
 import {
   ANSWER_WORDS,
   CONTINUATION_WORDS,
@@ -7,6 +6,7 @@ import {
   STANDARD_FORMS,
 } from '../vocabulary/spelling';
 import type { NameMatcher } from './client-name';
+import { normalizeWord } from './normalize-word';
 import { resolvePronouns } from './pronouns';
 import { correctSpelling } from './spelling';
 import { mergeSpokenNumbers } from './spoken-numbers';
@@ -60,7 +60,7 @@ function listTokens(text: string, isClientName: NameMatcher): Token[] {
     if (time || number) {
       tokens.push({ word: source, alias: time ? '#time' : '#number', start, end });
     } else if (shorthand || letters) {
-      const words = listStandardWords(shorthand ? source.toLowerCase() : normalizeText(source));
+      const words = listStandardWords(shorthand ? source.toLowerCase() : normalizeWord(source));
       const isName = isClientName(source);
       for (const word of words) {
         tokens.push({ word, alias: isName ? 'pt' : getTenseAlias(word), start, end });

@@ -1,4 +1,5 @@
-import { ABUSE_CUE_PAIRS } from './cues/abuse-neglect';
+import type { Concept } from './concept';
+import { ABUSE_CUE_RULES } from './cues/abuse-neglect';
 import { DRUG } from './medications';
 import {
   CLIENT_OBJECT,
@@ -8,7 +9,6 @@ import {
   OTHER_PERSON,
   POSSESSIVE,
   REFLEXIVE,
-  type Concept,
 } from './word-classes';
 
 const ABUSER = `${OTHER_PERSON}|he|she|they|someone|somebody|aide`;
@@ -163,5 +163,5 @@ export const ABUSE_NEGLECT: Concept = {
     'to|inr|bp|pressure|sugar|wound|skin|weight|pacemaker check|checks',
     `not let|allow ${CLIENT_OBJECT} have|eat|drive|smoke|climb|lift|cook|walk .. salt|sweets|sugar|candy|alcohol|beer|alone|anymore`,
   ],
-  cuePairs: ABUSE_CUE_PAIRS,
+  cueRules: ABUSE_CUE_RULES,
 };

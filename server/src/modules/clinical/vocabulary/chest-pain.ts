@@ -1,5 +1,6 @@
-import { CHEST_PAIN_CUE_PAIRS, CHEST_SYMPTOM } from './cues/chest-pain';
-import { CLIENT_OBJECT, COUNT, POSSESSIVE, type Concept } from './word-classes';
+import type { Concept } from './concept';
+import { CHEST_PAIN_CUE_RULES, CHEST_SYMPTOM } from './cues/chest-pain';
+import { CLIENT_OBJECT, COUNT, POSSESSIVE } from './word-classes';
 
 export const CHEST_PAIN: Concept = {
   phrases: [
@@ -45,5 +46,5 @@ export const CHEST_PAIN: Concept = {
     'cp|pain|angina :|- 0',
     `cold|congestion|rattle|mucus|phlegm|rash|bruise in|on ${POSSESSIVE}|the chest`,
   ],
-  cuePairs: CHEST_PAIN_CUE_PAIRS,
+  cueRules: CHEST_PAIN_CUE_RULES,
 };

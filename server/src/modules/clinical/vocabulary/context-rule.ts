@@ -1,5 +1,12 @@
 /** `habitual` is the client's usual state, as in "confused at baseline". */
-export type Modifier = 'negated' | 'hypothetical' | 'historical' | 'habitual' | 'otherPerson';
+export const MODIFIERS = [
+  'negated',
+  'hypothetical',
+  'historical',
+  'habitual',
+  'otherPerson',
+] as const;
+export type Modifier = (typeof MODIFIERS)[number];
 
 export interface ContextRule {
   modifier: Modifier;

@@ -1,4 +1,5 @@
-import { POSSESSIVE, type Concept } from './word-classes';
+import type { Concept } from './concept';
+import { POSSESSIVE } from './word-classes';
 
 export const VAGUE_PHRASE: Concept = {
   phrases: [

@@ -1,3 +1,4 @@
+import type { Concept } from './concept';
 import {
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
@@ -7,7 +8,6 @@ import {
   REFLEXIVE,
   REPORTING_VERB,
   splitWords,
-  type Concept,
 } from './word-classes';
 
 /** Each verb or task is a separate piece of evidence. */
@@ -120,7 +120,7 @@ export const RESPONSE: Concept = {
     `got|answered all|${COUNT} of|right|correct`,
     `#number .. after ${COUNT} min|mins|minutes|hour|hours`,
   ],
-  cuePairs: [
+  cueRules: [
     // What the learner did next to any teaching.
     {
       cue: {
@@ -129,7 +129,7 @@ export const RESPONSE: Concept = {
           `${LEARNER} ${REPORTING_VERB}|denied|called|notified|instructed|educated|advised|encouraged|reminded|informed|tolerated`,
         ],
       },
-      confirmation: TEACHING,
+      confirmations: [TEACHING],
       maxSentenceDistance: 1,
     },
   ],

@@ -1,4 +1,5 @@
-import { COUNT, createSlot, POSSESSIVE, splitWords, type Concept } from './word-classes';
+import type { Concept } from './concept';
+import { COUNT, createSlot, POSSESSIVE, splitWords } from './word-classes';
 
 // Evidence for the rubric's elements. A phrase counts once however often it occurs, and it needs a
 // value, a description or an action: the name of a topic is not evidence.

@@ -1,4 +1,5 @@
-import { CLINICIAN, COUNT, createSlot, WEEKDAY, type Concept } from './word-classes';
+import type { Concept } from './concept';
+import { CLINICIAN, COUNT, createSlot, WEEKDAY } from './word-classes';
 
 const NOTIFIED = createSlot(`
   called call calling phoned paged texted messaged faxed notified informed contacted reached

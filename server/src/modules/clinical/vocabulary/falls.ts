@@ -1,4 +1,5 @@
-import { FALL_CUE_PAIRS } from './cues/falls';
+import type { Concept } from './concept';
+import { FALL_CUE_RULES } from './cues/falls';
 import {
   BODY_PART,
   CLIENT_OBJECT,
@@ -13,7 +14,6 @@ import {
   ROOM,
   WEEKDAY,
   YEAR,
-  type Concept,
 } from './word-classes';
 
 const FALLING_OBJECT = createSlot(`
@@ -143,5 +143,5 @@ export const FALL: Concept = {
     'tripped|slipped|slip ... not|no|without fall|falling',
     'tripped|slipped|slip ... stayed up|upright',
   ],
-  cuePairs: FALL_CUE_PAIRS,
+  cueRules: FALL_CUE_RULES,
 };

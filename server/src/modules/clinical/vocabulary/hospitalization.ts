@@ -1,8 +1,9 @@
+import type { Concept } from './concept';
 import {
   AMBULANCE,
   HOSPITAL,
   HOSPITAL_NAME,
-  HOSPITALIZATION_CUE_PAIRS,
+  HOSPITALIZATION_CUE_RULES,
 } from './cues/hospitalization';
 import {
   CLIENT_OBJECT,
@@ -12,7 +13,6 @@ import {
   RECENT_TIME,
   WEEKDAY,
   YEAR,
-  type Concept,
 } from './word-classes';
 
 export const HOSPITALIZATION: Concept = {
@@ -109,5 +109,5 @@ export const HOSPITALIZATION: Concept = {
     `visited|visiting .. ${OTHER_PERSON} .. in|at the? ${HOSPITAL}`,
     'hospitalized|admitted back? then $',
   ],
-  cuePairs: HOSPITALIZATION_CUE_PAIRS,
+  cueRules: HOSPITALIZATION_CUE_RULES,
 };

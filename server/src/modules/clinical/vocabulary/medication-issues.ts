@@ -1,4 +1,5 @@
-import { MEDICATION_CUE_PAIRS, ORGANIZER, TOOK } from './cues/medication-issues';
+import type { Concept } from './concept';
+import { MEDICATION_CUE_RULES, ORGANIZER, TOOK } from './cues/medication-issues';
 import { DRUG } from './medications';
 import {
   COUNT,
@@ -7,7 +8,6 @@ import {
   POSSESSIVE,
   REFLEXIVE,
   WEEKDAY,
-  type Concept,
 } from './word-classes';
 
 const TAKE =
@@ -192,5 +192,5 @@ export const COMBINED_MEDICATIONS: Concept = {
 /** The problem and the medication may be a sentence apart: "Counted Xarelto. He forgets at supper." */
 export const INDIRECT_MEDICATION_ISSUE: Concept = {
   phrases: [],
-  cuePairs: MEDICATION_CUE_PAIRS,
+  cueRules: MEDICATION_CUE_RULES,
 };

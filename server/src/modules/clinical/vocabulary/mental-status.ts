@@ -1,4 +1,5 @@
-import { MENTAL_STATUS_CUE_PAIRS } from './cues/mental-status';
+import type { Concept } from './concept';
+import { MENTAL_STATUS_CUE_RULES } from './cues/mental-status';
 import {
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
@@ -7,7 +8,6 @@ import {
   POSSESSIVE,
   REFLEXIVE,
   YEAR,
-  type Concept,
 } from './word-classes';
 
 export const MENTAL_STATUS_CHANGE: Concept = {
@@ -125,5 +125,5 @@ export const MENTAL_STATUS_CHANGE: Concept = {
     'it|that|this|instructions|label|bill|letter does|do|did not make',
     'oriented to the? new',
   ],
-  cuePairs: MENTAL_STATUS_CUE_PAIRS,
+  cueRules: MENTAL_STATUS_CUE_RULES,
 };

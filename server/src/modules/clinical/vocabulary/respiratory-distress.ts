@@ -1,5 +1,6 @@
-import { RESPIRATORY_CUE_PAIRS } from './cues/respiratory-distress';
-import { CLIENT_OBJECT, CLIENT_SUBJECT, COUNT, POSSESSIVE, type Concept } from './word-classes';
+import type { Concept } from './concept';
+import { RESPIRATORY_CUE_RULES } from './cues/respiratory-distress';
+import { CLIENT_OBJECT, CLIENT_SUBJECT, COUNT, POSSESSIVE } from './word-classes';
 
 const DYSPNEA = 'sob|dyspnea|dyspneic|breath|breathless|winded|huffing|panting';
 const EXERTION = 'exertion|activity|ambulat*|walk*|stairs|steps|exercis*|climbing';
@@ -80,5 +81,5 @@ export const RESPIRATORY_DISTRESS: Concept = {
     `${DYSPNEA} has|is now|completely? resolved|gone`,
     'laugh* ... breathe|breath',
   ],
-  cuePairs: RESPIRATORY_CUE_PAIRS,
+  cueRules: RESPIRATORY_CUE_RULES,
 };

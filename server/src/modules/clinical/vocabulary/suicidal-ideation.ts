@@ -1,6 +1,7 @@
-import { SUICIDAL_CUE_PAIRS, WANT } from './cues/suicidal-ideation';
+import type { Concept } from './concept';
+import { SUICIDAL_CUE_RULES, WANT } from './cues/suicidal-ideation';
 import { DRUG } from './medications';
-import { CLIENT_OBJECT, POSSESSIVE, REFLEXIVE, type Concept } from './word-classes';
+import { CLIENT_OBJECT, POSSESSIVE, REFLEXIVE } from './word-classes';
 
 const INTEND = `${WANT}|thought*|think*|plan*|consider*|threat*|tempted|urge*|tried|talk*|going|like|ready`;
 
@@ -117,5 +118,5 @@ export const SUICIDAL_IDEATION: Concept = {
     'end|ending things with',
     'wake up to|so|during|every|with|early',
   ],
-  cuePairs: SUICIDAL_CUE_PAIRS,
+  cueRules: SUICIDAL_CUE_RULES,
 };

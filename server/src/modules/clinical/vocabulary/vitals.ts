@@ -1,3 +1,4 @@
+import type { Concept } from './concept';
 import { createSlot, splitWords } from './word-classes';
 
 export type VitalName =
@@ -134,27 +135,29 @@ export const REPEAT_READINGS = [
 ];
 
 /** Unlabelled readings in a customary order: the vital sign of each number in the phrase. */
-export const READING_SEQUENCES: { phrase: string; vitals: VitalName[] }[] = [
+export const READING_SEQUENCES: { phrases: string[]; vitals: VitalName[] }[] = [
   {
-    phrase: 'tpr :? #number ,|-|/? #number ,|-|/? #number',
+    phrases: ['tpr :? #number ,|-|/? #number ,|-|/? #number'],
     vitals: ['temperature', 'pulse', 'respirations'],
   },
   {
-    phrase: '#number / #number ,|-? #number ,|-? #number',
+    phrases: ['#number / #number ,|-? #number ,|-? #number'],
     vitals: ['systolic', 'diastolic', 'pulse', 'respirations'],
   },
   {
-    phrase: '#number / #number ,|-? #number ,|-? #number ,|-? #number ,|-? #number %',
+    phrases: ['#number / #number ,|-? #number ,|-? #number ,|-? #number ,|-? #number %'],
     vitals: ['systolic', 'diastolic', 'pulse', 'respirations', 'temperature', 'oxygen'],
   },
   {
-    phrase: '#number ,|- #number ,|- #number ,|-? #number / #number',
+    phrases: ['#number ,|- #number ,|- #number ,|-? #number / #number'],
     vitals: ['temperature', 'pulse', 'respirations', 'systolic', 'diastolic'],
   },
 ];
 
 /** A glucose meter shows HI or LO beyond its range. */
-export const GLUCOSE_OUT_OF_RANGE = ['glucometer|meter|sugar|glucose|bg|bs|fsbs .. hi|lo'];
+export const GLUCOSE_OUT_OF_RANGE: Concept = {
+  phrases: ['glucometer|meter|sugar|glucose|bg|bs|fsbs .. hi|lo'],
+};
 
 /** After a number, one of these shows that it is not a vital sign. */
 export const OTHER_UNIT = createSlot(`

@@ -1,22 +1,3 @@
-/** The phrase syntax is described in text/phrases.ts. Words are in the forms of spelling.ts. */
-export interface Concept {
-  phrases: readonly string[];
-  /** Phrases that share a word with a mention and mean something else, such as "fell asleep". */
-  exceptions?: readonly string[];
-  /** A negated mention counts too: "did not hit her head" shows that the author checked. */
-  allowsNegation?: boolean;
-  /** The concept's `exceptions` also apply to each cue and confirmation. */
-  cuePairs?: readonly CuePair[];
-}
-
-/** Indirect wording. A cue ("lost her balance") counts only near a confirmation ("hit her head"). */
-export interface CuePair {
-  cue: Concept;
-  confirmation: Concept;
-  /** In either direction. 0 requires the same sentence. */
-  maxSentenceDistance: number;
-}
-
 export function splitWords(words: string): string[] {
   return words.trim().split(/\s+/);
 }
@@ -25,6 +6,10 @@ export function splitWords(words: string): string[] {
 export function createSlot(words: string): string {
   return splitWords(words).join('|');
 }
+
+/** The most frequent tokens in notes. The phrase index avoids them as keys. */
+export const FREQUENT_WORDS = splitWords(`
+  , : / #number #past the a and to of in on at for with is was no not she he her his him pt it i`);
 
 export const OTHER_PERSON = createSlot(`
   wife husband spouse partner boyfriend girlfriend daughter son stepson stepdaughter law mother

@@ -1,6 +1,7 @@
-import { createSlot, POSSESSIVE, type Concept } from './word-classes';
+import type { Concept } from './concept';
+import { createSlot, POSSESSIVE } from './word-classes';
 
-export const WOUND: Concept = {
+const WOUND: Concept = {
   phrases: [
     createSlot(`
       wound wounds periwound ulcer ulcers incision incisional sore sores bedsore decub*
@@ -15,6 +16,7 @@ export const WOUND: Concept = {
     `place|spot|area|hole on ${POSSESSIVE}`,
   ],
   exceptions: ['sore throat'],
+  allowedModifiers: ['negated', 'hypothetical', 'historical', 'habitual'],
 };
 
 const DRAINAGE =
@@ -24,8 +26,7 @@ const OTHER_SOURCES = [
   'foul|purulent|green|yellow|cloudy|smelly smelling? urine|sputum|phlegm|mucus|stool',
 ];
 
-/** Any one of these near a wound raises the alert. */
-export const DEFINITE_INFECTION_SIGN: Concept = {
+const DEFINITE_INFECTION_SIGN: Concept = {
   phrases: [
     'purulent|purulence|seropurulent|mucopurulent|pus|infected|cellulitis|abscess|malodor*|festering|putrid',
     'wound|site|incision|incisional|skin infection',
@@ -63,8 +64,7 @@ const RECEDING_SIGNS = [
   'redness|erythema|swelling|warmth is|has? decreas*|improv*|resolv*|less|down|gone|reced*',
 ];
 
-/** Signs from two of these groups near a wound raise the alert. */
-export const POSSIBLE_INFECTION_SIGNS: Concept[] = [
+const POSSIBLE_INFECTION_SIGNS: Concept[] = [
   {
     phrases: ['red|redder|redness|reddened|erythema*|inflamed|angry'],
     exceptions: [
@@ -104,3 +104,11 @@ export const POSSIBLE_INFECTION_SIGNS: Concept[] = [
   },
   { phrases: ['odor|odour|smell|smells|smelled|smelling'], exceptions: OTHER_SOURCES },
 ];
+
+export const WOUND_INFECTION: Concept = {
+  phrases: [],
+  cueRules: [
+    { cue: DEFINITE_INFECTION_SIGN, confirmations: [WOUND], maxSentenceDistance: 2 },
+    { cue: WOUND, confirmations: POSSIBLE_INFECTION_SIGNS, minCount: 2, maxSentenceDistance: 2 },
+  ],
+};

@@ -1,18 +1,11 @@
-import {
-  CLIENT_OBJECT,
-  COUNT,
-  OTHER_PERSON,
-  POSSESSIVE,
-  WEEKDAY,
-  type Concept,
-  type CuePair,
-} from '../word-classes';
+import type { Concept, CueRule } from '../concept';
+import { CLIENT_OBJECT, COUNT, OTHER_PERSON, POSSESSIVE, WEEKDAY } from '../word-classes';
 
 const HOUSEHOLD_MEMBER: Concept = {
   phrases: [OTHER_PERSON, `${POSSESSIVE}|pt boy|girl|kids|children|man`, 'poa|guardian'],
 };
 
-export const ABUSE_CUE_PAIRS: CuePair[] = [
+export const ABUSE_CUE_RULES: CueRule[] = [
   {
     cue: {
       phrases: [
@@ -21,27 +14,29 @@ export const ABUSE_CUE_PAIRS: CuePair[] = [
         'split|swollen|busted lip',
       ],
     },
-    confirmation: {
-      phrases: [
-        'explanation|story|stories|account .. not fit|match|add',
-        'explanation|story|stories .. changes|changed|changing|inconsistent|differ*',
-        'inconsistent|conflicting .. explanation*|story|stories|accounts',
-        'would|will not say|tell|explain|talk',
-        'flinch*|cower*',
-        `${OTHER_PERSON} .. angry|mad|temper|drunk`,
-        `${OTHER_PERSON} did it|that|this`,
-        `${OTHER_PERSON} .. answers|answered .. for ${CLIENT_OBJECT}`,
-        'not to tell',
-        `ask ${POSSESSIVE} ${OTHER_PERSON}`,
-        `looked|glanced at .. ${OTHER_PERSON}`,
-        'changed the subject',
-        'not mean to|it',
-        'my fault',
-        'not consistent with',
-        `${OTHER_PERSON} .. grabbed|grabs|rough|held`,
-        'inner thigh|thighs',
-      ],
-    },
+    confirmations: [
+      {
+        phrases: [
+          'explanation|story|stories|account .. not fit|match|add',
+          'explanation|story|stories .. changes|changed|changing|inconsistent|differ*',
+          'inconsistent|conflicting .. explanation*|story|stories|accounts',
+          'would|will not say|tell|explain|talk',
+          'flinch*|cower*',
+          `${OTHER_PERSON} .. angry|mad|temper|drunk`,
+          `${OTHER_PERSON} did it|that|this`,
+          `${OTHER_PERSON} .. answers|answered .. for ${CLIENT_OBJECT}`,
+          'not to tell',
+          `ask ${POSSESSIVE} ${OTHER_PERSON}`,
+          `looked|glanced at .. ${OTHER_PERSON}`,
+          'changed the subject',
+          'not mean to|it',
+          'my fault',
+          'not consistent with',
+          `${OTHER_PERSON} .. grabbed|grabs|rough|held`,
+          'inner thigh|thighs',
+        ],
+      },
+    ],
     maxSentenceDistance: 1,
   },
   {
@@ -62,7 +57,7 @@ export const ABUSE_CUE_PAIRS: CuePair[] = [
         'charges|withdrawals|purchases ... not|never make|made|recognize|authorize*|know',
       ],
     },
-    confirmation: HOUSEHOLD_MEMBER,
+    confirmations: [HOUSEHOLD_MEMBER],
     maxSentenceDistance: 0,
   },
   {
@@ -78,17 +73,19 @@ export const ABUSE_CUE_PAIRS: CuePair[] = [
         'gauze|saline|dressing|dentures .. soaked|soiled',
       ],
     },
-    confirmation: {
-      phrases: [
-        'nobody|noone .. came|come|been|checked|home|helps|helped',
-        'no one .. came|come|been|checked|home|helps|helped',
-        `left|leaves|leaving ${CLIENT_OBJECT}? alone|unattended|there`,
-        `${OTHER_PERSON} .. left|gone|away|went .. days|weekend|week|casino|vacation|since|${WEEKDAY}`,
-        `${OTHER_PERSON} .. not|never .. come|came|been|shown|show|bother*|buy|bought`,
-        `${OTHER_PERSON} .. drunk|ignor*`,
-        `alone for|since|all ${COUNT}|${WEEKDAY}|weekend|days`,
-      ],
-    },
+    confirmations: [
+      {
+        phrases: [
+          'nobody|noone .. came|come|been|checked|home|helps|helped',
+          'no one .. came|come|been|checked|home|helps|helped',
+          `left|leaves|leaving ${CLIENT_OBJECT}? alone|unattended|there`,
+          `${OTHER_PERSON} .. left|gone|away|went .. days|weekend|week|casino|vacation|since|${WEEKDAY}`,
+          `${OTHER_PERSON} .. not|never .. come|came|been|shown|show|bother*|buy|bought`,
+          `${OTHER_PERSON} .. drunk|ignor*`,
+          `alone for|since|all ${COUNT}|${WEEKDAY}|weekend|days`,
+        ],
+      },
+    ],
     maxSentenceDistance: 1,
   },
 ];

@@ -1,4 +1,5 @@
-import { createSlot, POSSESSIVE, type Concept, type CuePair } from '../word-classes';
+import type { Concept, CueRule } from '../concept';
+import { createSlot, POSSESSIVE } from '../word-classes';
 
 export const CHEST_SYMPTOM = createSlot(`
   pain pressure tightness tight heaviness heavy discomfort hurt hurts hurting ache aches aching
@@ -19,20 +20,22 @@ const CHEST: Concept = {
   ],
 };
 
-export const CHEST_PAIN_CUE_PAIRS: CuePair[] = [
+export const CHEST_PAIN_CUE_RULES: CueRule[] = [
   {
     cue: {
       phrases: [`${CHEST_SYMPTOM}`],
       exceptions: ['blood pressure', 'pain :? 0|free'],
     },
-    confirmation: {
-      phrases: [
-        `down|into|to ${POSSESSIVE}|the? left|l arm ... jaw|sweat*|diaphore*|nause*|nitro`,
-        'took|used|gave|given|needed .. nitro|nitros|ntg|nitroglycerin',
-        'relieved|eased|resolved .. nitro|nitros|ntg|nitroglycerin',
-      ],
-      exceptions: ['nitro|ntg|nitroglycerin patch|paste|bottle'],
-    },
+    confirmations: [
+      {
+        phrases: [
+          `down|into|to ${POSSESSIVE}|the? left|l arm ... jaw|sweat*|diaphore*|nause*|nitro`,
+          'took|used|gave|given|needed .. nitro|nitros|ntg|nitroglycerin',
+          'relieved|eased|resolved .. nitro|nitros|ntg|nitroglycerin',
+        ],
+        exceptions: ['nitro|ntg|nitroglycerin patch|paste|bottle'],
+      },
+    ],
     maxSentenceDistance: 0,
   },
   {
@@ -43,37 +46,41 @@ export const CHEST_PAIN_CUE_PAIRS: CuePair[] = [
         'rash|washed|lotion|patch|shingles ... chest',
       ],
     },
-    confirmation: {
-      phrases: [
-        'radiat*|spreading|shooting|going|goes|went|moving .. arm|jaw|neck|shoulder',
-        'elephant|vise|crushing|squeezing',
-        'it|that .. hurt|hurts|hurting|aches',
-      ],
-    },
+    confirmations: [
+      {
+        phrases: [
+          'radiat*|spreading|shooting|going|goes|went|moving .. arm|jaw|neck|shoulder',
+          'elephant|vise|crushing|squeezing',
+          'it|that .. hurt|hurts|hurting|aches',
+        ],
+      },
+    ],
     maxSentenceDistance: 0,
   },
   {
     cue: CHEST,
-    confirmation: {
-      phrases: [
-        CHEST_SYMPTOM,
-        'clutch*|grabb*|fist|grimac*|winc*|sweat*|clammy|diaphore*|ashen|indigestion|heartburn|belt|band|knife|rock|ton|funny|weird',
-        'feels|felt|feel|feeling like',
-        '#number / 10',
-      ],
-    },
+    confirmations: [
+      {
+        phrases: [
+          CHEST_SYMPTOM,
+          'clutch*|grabb*|fist|grimac*|winc*|sweat*|clammy|diaphore*|ashen|indigestion|heartburn|belt|band|knife|rock|ton|funny|weird',
+          'feels|felt|feel|feeling like',
+          '#number / 10',
+        ],
+      },
+    ],
     maxSentenceDistance: 0,
   },
   {
     cue: CHEST,
-    confirmation: { phrases: ['nitro|nitros|ntg|nitroglycerin|911|chewed', 'under .. tongue'] },
+    confirmations: [{ phrases: ['nitro|nitros|ntg|nitroglycerin|911|chewed', 'under .. tongue'] }],
     maxSentenceDistance: 1,
   },
   {
     cue: {
       phrases: ['jaw|indigestion|heartburn|epigastric', `down|into ${POSSESSIVE}|the? left|l arm`],
     },
-    confirmation: { phrases: ['sweat*|clammy|diaphore*|ashen|nitro|ntg|nitroglycerin'] },
+    confirmations: [{ phrases: ['sweat*|clammy|diaphore*|ashen|nitro|ntg|nitroglycerin'] }],
     maxSentenceDistance: 0,
   },
 ];

@@ -1,3 +1,4 @@
+import type { Concept, CueRule } from '../concept';
 import { ESCALATION } from '../documented-follow-up';
 import {
   BODY_PART,
@@ -8,8 +9,6 @@ import {
   POSSESSIVE,
   REFLEXIVE,
   ROOM,
-  type Concept,
-  type CuePair,
 } from '../word-classes';
 
 const LOSS_OF_FOOTING: Concept = {
@@ -138,7 +137,7 @@ const HEAD_CHECK: Concept = {
     'head strike|injury|trauma',
     'neuro check|checks',
   ],
-  allowsNegation: true,
+  allowedModifiers: ['negated'],
 };
 
 const INJURY_CHECK: Concept = {
@@ -150,7 +149,7 @@ const INJURY_CHECK: Concept = {
     'shortening|deformity',
   ],
   exceptions: ['pressure|tissue|cord|brain|kidney injury|injuries'],
-  allowsNegation: true,
+  allowedModifiers: ['negated'],
 };
 
 const RESCUE_CREW: Concept = {
@@ -159,22 +158,22 @@ const RESCUE_CREW: Concept = {
 
 const FALL_WORD: Concept = { phrases: ['fall|falling|tumble'] };
 
-export const FALL_CUE_PAIRS: CuePair[] = [
-  { cue: LOSS_OF_FOOTING, confirmation: ON_THE_FLOOR, maxSentenceDistance: 1 },
-  { cue: LOSS_OF_FOOTING, confirmation: LANDING, maxSentenceDistance: 1 },
-  { cue: LOSS_OF_FOOTING, confirmation: HELPED_UP, maxSentenceDistance: 1 },
-  { cue: LOSS_OF_FOOTING, confirmation: INJURY, maxSentenceDistance: 1 },
-  { cue: LOSS_OF_FOOTING, confirmation: INJURY_CHECK, maxSentenceDistance: 2 },
-  { cue: LOSS_OF_FOOTING, confirmation: ESCALATION, maxSentenceDistance: 1 },
-  { cue: RESCUE_CREW, confirmation: HELPED_UP, maxSentenceDistance: 0 },
-  { cue: ON_THE_FLOOR, confirmation: DESCENT, maxSentenceDistance: 0 },
-  { cue: ON_THE_FLOOR, confirmation: HELPED_UP, maxSentenceDistance: 1 },
-  { cue: ON_THE_FLOOR, confirmation: INJURY, maxSentenceDistance: 1 },
-  { cue: ON_THE_FLOOR, confirmation: INJURY_CHECK, maxSentenceDistance: 2 },
-  { cue: ON_THE_FLOOR, confirmation: ESCALATION, maxSentenceDistance: 1 },
-  { cue: HELPED_UP, confirmation: HEAD_CHECK, maxSentenceDistance: 1 },
-  { cue: FALL_WORD, confirmation: HELPED_UP, maxSentenceDistance: 1 },
-  { cue: FALL_WORD, confirmation: INJURY, maxSentenceDistance: 1 },
-  { cue: FALL_WORD, confirmation: INJURY_CHECK, maxSentenceDistance: 1 },
-  { cue: FALL_WORD, confirmation: LOSS_OF_FOOTING, maxSentenceDistance: 0 },
+export const FALL_CUE_RULES: CueRule[] = [
+  { cue: LOSS_OF_FOOTING, confirmations: [ON_THE_FLOOR], maxSentenceDistance: 1 },
+  { cue: LOSS_OF_FOOTING, confirmations: [LANDING], maxSentenceDistance: 1 },
+  { cue: LOSS_OF_FOOTING, confirmations: [HELPED_UP], maxSentenceDistance: 1 },
+  { cue: LOSS_OF_FOOTING, confirmations: [INJURY], maxSentenceDistance: 1 },
+  { cue: LOSS_OF_FOOTING, confirmations: [INJURY_CHECK], maxSentenceDistance: 2 },
+  { cue: LOSS_OF_FOOTING, confirmations: [ESCALATION], maxSentenceDistance: 1 },
+  { cue: RESCUE_CREW, confirmations: [HELPED_UP], maxSentenceDistance: 0 },
+  { cue: ON_THE_FLOOR, confirmations: [DESCENT], maxSentenceDistance: 0 },
+  { cue: ON_THE_FLOOR, confirmations: [HELPED_UP], maxSentenceDistance: 1 },
+  { cue: ON_THE_FLOOR, confirmations: [INJURY], maxSentenceDistance: 1 },
+  { cue: ON_THE_FLOOR, confirmations: [INJURY_CHECK], maxSentenceDistance: 2 },
+  { cue: ON_THE_FLOOR, confirmations: [ESCALATION], maxSentenceDistance: 1 },
+  { cue: HELPED_UP, confirmations: [HEAD_CHECK], maxSentenceDistance: 1 },
+  { cue: FALL_WORD, confirmations: [HELPED_UP], maxSentenceDistance: 1 },
+  { cue: FALL_WORD, confirmations: [INJURY], maxSentenceDistance: 1 },
+  { cue: FALL_WORD, confirmations: [INJURY_CHECK], maxSentenceDistance: 1 },
+  { cue: FALL_WORD, confirmations: [LOSS_OF_FOOTING], maxSentenceDistance: 0 },
 ];

@@ -1,13 +1,6 @@
+import type { Concept, CueRule } from '../concept';
 import { DRUG } from '../medications';
-import {
-  CLIENT_OBJECT,
-  CLIENT_SUBJECT,
-  COUNT,
-  createSlot,
-  POSSESSIVE,
-  type Concept,
-  type CuePair,
-} from '../word-classes';
+import { CLIENT_OBJECT, CLIENT_SUBJECT, COUNT, createSlot, POSSESSIVE } from '../word-classes';
 
 export const HOSPITAL = 'hospital|er|ed|emergency|icu|inpatient';
 
@@ -67,9 +60,9 @@ const HOSPITAL_CARE: Concept = {
   ],
 };
 
-export const HOSPITALIZATION_CUE_PAIRS: CuePair[] = [
-  { cue: EMERGENCY_DESTINATION, confirmation: TRANSPORT, maxSentenceDistance: 1 },
-  { cue: EMERGENCY_DESTINATION, confirmation: HOSPITAL_CARE, maxSentenceDistance: 0 },
-  { cue: EMERGENCY_DESTINATION, confirmation: EMERGENCY_CREW, maxSentenceDistance: 0 },
-  { cue: EMERGENCY_CREW, confirmation: TRANSPORT, maxSentenceDistance: 1 },
+export const HOSPITALIZATION_CUE_RULES: CueRule[] = [
+  { cue: EMERGENCY_DESTINATION, confirmations: [TRANSPORT], maxSentenceDistance: 1 },
+  { cue: EMERGENCY_DESTINATION, confirmations: [HOSPITAL_CARE], maxSentenceDistance: 0 },
+  { cue: EMERGENCY_DESTINATION, confirmations: [EMERGENCY_CREW], maxSentenceDistance: 0 },
+  { cue: EMERGENCY_CREW, confirmations: [TRANSPORT], maxSentenceDistance: 1 },
 ];

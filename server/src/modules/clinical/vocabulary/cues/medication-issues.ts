@@ -1,3 +1,4 @@
+import type { Concept, CueRule } from '../concept';
 import { DRUG } from '../medications';
 import {
   CLIENT_SUBJECT,
@@ -8,8 +9,6 @@ import {
   REFLEXIVE,
   WEEKDAY,
   YEAR,
-  type Concept,
-  type CuePair,
 } from '../word-classes';
 
 export const TOOK = 'took|taken|taking|takes|take|gave|given|giving|injected|got|received';
@@ -31,7 +30,7 @@ const MEDICATION_WORD: Concept = {
     'cough drops',
     'my|agency|work pill',
   ],
-  allowsNegation: true,
+  allowedModifiers: ['negated'],
 };
 
 const DOSING_PROBLEM: Concept = {
@@ -169,7 +168,7 @@ const DOSING_PROBLEM: Concept = {
   ],
 };
 
-export const MEDICATION_CUE_PAIRS: CuePair[] = [
+export const MEDICATION_CUE_RULES: CueRule[] = [
   {
     cue: {
       phrases: [
@@ -198,10 +197,12 @@ export const MEDICATION_CUE_PAIRS: CuePair[] = [
         `still in the|${POSSESSIVE} hospital|bed|chair|recliner`,
       ],
     },
-    confirmation: {
-      phrases: [`${DRUG}|${ORGANIZER}`],
-    },
+    confirmations: [
+      {
+        phrases: [`${DRUG}|${ORGANIZER}`],
+      },
+    ],
     maxSentenceDistance: 1,
   },
-  { cue: DOSING_PROBLEM, confirmation: MEDICATION_WORD, maxSentenceDistance: 0 },
+  { cue: DOSING_PROBLEM, confirmations: [MEDICATION_WORD], maxSentenceDistance: 0 },
 ];

@@ -1,14 +1,6 @@
+import type { Concept, CueRule } from '../concept';
 import { ESCALATION } from '../documented-follow-up';
-import {
-  CLIENT_OBJECT,
-  OTHER_PERSON,
-  POSSESSIVE,
-  REFLEXIVE,
-  WEEKDAY,
-  YEAR,
-  type Concept,
-  type CuePair,
-} from '../word-classes';
+import { CLIENT_OBJECT, OTHER_PERSON, POSSESSIVE, REFLEXIVE, WEEKDAY, YEAR } from '../word-classes';
 
 const ALTERED_BEHAVIOR: Concept = {
   phrases: [
@@ -116,7 +108,7 @@ const CHANGE_FROM_BASELINE: Concept = {
   ],
 };
 
-export const MENTAL_STATUS_CUE_PAIRS: CuePair[] = [
-  { cue: ALTERED_BEHAVIOR, confirmation: CHANGE_FROM_BASELINE, maxSentenceDistance: 2 },
-  { cue: ALTERED_BEHAVIOR, confirmation: ESCALATION, maxSentenceDistance: 1 },
+export const MENTAL_STATUS_CUE_RULES: CueRule[] = [
+  { cue: ALTERED_BEHAVIOR, confirmations: [CHANGE_FROM_BASELINE], maxSentenceDistance: 2 },
+  { cue: ALTERED_BEHAVIOR, confirmations: [ESCALATION], maxSentenceDistance: 1 },
 ];

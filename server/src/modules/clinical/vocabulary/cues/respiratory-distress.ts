@@ -1,5 +1,6 @@
+import type { Concept, CueRule } from '../concept';
 import { ESCALATION } from '../documented-follow-up';
-import { createSlot, type Concept, type CuePair } from '../word-classes';
+import { createSlot } from '../word-classes';
 
 const BREATHING: Concept = {
   phrases: ['breath|breaths|breathe|breathes|breathing|respirations|air|wind'],
@@ -13,34 +14,38 @@ const BREATHING: Concept = {
   ],
 };
 
-export const RESPIRATORY_CUE_PAIRS: CuePair[] = [
+export const RESPIRATORY_CUE_RULES: CueRule[] = [
   {
     cue: {
       phrases: ['wheez*|gurgl*|tachypne*|grunting|orthopnea|winded'],
     },
-    confirmation: {
-      phrases: [
-        'worse|worsening|severe|severely|badly|audibl*|loud|loudly|terribl*|awful|panick*|distress|choking',
-        'not|unable to? lie|lay|talk|speak',
-      ],
-      exceptions: ['not lie|lay on'],
-    },
+    confirmations: [
+      {
+        phrases: [
+          'worse|worsening|severe|severely|badly|audibl*|loud|loudly|terribl*|awful|panick*|distress|choking',
+          'not|unable to? lie|lay|talk|speak',
+        ],
+        exceptions: ['not lie|lay on'],
+      },
+    ],
     maxSentenceDistance: 0,
   },
   {
     cue: BREATHING,
-    confirmation: {
-      phrases: [
-        createSlot(`
+    confirmations: [
+      {
+        phrases: [
+          createSlot(`
       struggl* fight* fought strain* heav* gulp* suck* straw belly retract* panic* frantic* terrible awful worse worsening
       rattl* gurgl* whistl* choking barely hardly harder faster effort distress* scared
       frighten* rough noisy`),
-        'very|so|real|really|too fast|hard|bad|quick|loud',
-        'not|no .. enough',
-        'can|could not .. get|pull|draw|take|talk|speak|lie|lay',
-        'leaning|hunched|bent forward|over',
-      ],
-    },
+          'very|so|real|really|too fast|hard|bad|quick|loud',
+          'not|no .. enough',
+          'can|could not .. get|pull|draw|take|talk|speak|lie|lay',
+          'leaning|hunched|bent forward|over',
+        ],
+      },
+    ],
     maxSentenceDistance: 0,
   },
   {
@@ -52,7 +57,7 @@ export const RESPIRATORY_CUE_PAIRS: CuePair[] = [
         'not|barely|hardly .. get .. word|words|sentence out',
       ],
     },
-    confirmation: ESCALATION,
+    confirmations: [ESCALATION],
     maxSentenceDistance: 1,
   },
 ];

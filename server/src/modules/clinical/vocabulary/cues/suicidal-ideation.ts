@@ -1,11 +1,10 @@
+import type { Concept, CueRule } from '../concept';
 import {
   CLIENT_OBJECT,
   OTHER_PERSON,
   OTHER_PERSON_POSSESSIVE,
   POSSESSIVE,
   REFLEXIVE,
-  type Concept,
-  type CuePair,
 } from '../word-classes';
 
 export const WANT =
@@ -35,7 +34,7 @@ const DEATH: Concept = {
   ],
 };
 
-export const SUICIDAL_CUE_PAIRS: CuePair[] = [
+export const SUICIDAL_CUE_RULES: CueRule[] = [
   {
     cue: {
       phrases: [
@@ -53,32 +52,36 @@ export const SUICIDAL_CUE_PAIRS: CuePair[] = [
       ],
       exceptions: ['take|taking .. all .. pill|medication as|with|on|in|correctly|daily'],
     },
-    confirmation: {
-      phrases: [
-        `${WANT}|thinking|thoughts|thinks|considered|considering|tempted|easier|planning|ready`,
-        'thought of|about',
-        'be done',
-      ],
-    },
+    confirmations: [
+      {
+        phrases: [
+          `${WANT}|thinking|thoughts|thinks|considered|considering|tempted|easier|planning|ready`,
+          'thought of|about',
+          'be done',
+        ],
+      },
+    ],
     maxSentenceDistance: 0,
   },
   {
     cue: {
       phrases: ['rope|noose|gun|pistol|shotgun|rifle|revolver'],
     },
-    confirmation: {
-      phrases: [
-        'picked out',
-        'not|never come|coming back',
-        'one of these days',
-        'bad enough',
-        'thinks|think|thinking|thought about|of .. using|the|his|her',
-        'looking at it',
-        'has|have|made a plan',
-        'when the time comes',
-        'not go through with it',
-      ],
-    },
+    confirmations: [
+      {
+        phrases: [
+          'picked out',
+          'not|never come|coming back',
+          'one of these days',
+          'bad enough',
+          'thinks|think|thinking|thought about|of .. using|the|his|her',
+          'looking at it',
+          'has|have|made a plan',
+          'when the time comes',
+          'not go through with it',
+        ],
+      },
+    ],
     maxSentenceDistance: 0,
   },
   {
@@ -87,33 +90,37 @@ export const SUICIDAL_CUE_PAIRS: CuePair[] = [
         'gun|pistol|rifle|shotgun|revolver|handgun|firearm|rope|noose|razor|knife|cuts|overdos*',
       ],
     },
-    confirmation: {
-      phrases: [
-        `use|using|used|turn|turning it|one on ${REFLEXIVE}`,
-        'on purpose',
-        'way out $',
-        'get it over with',
-        'be done with it',
-      ],
-    },
+    confirmations: [
+      {
+        phrases: [
+          `use|using|used|turn|turning it|one on ${REFLEXIVE}`,
+          'on purpose',
+          'way out $',
+          'get it over with',
+          'be done with it',
+        ],
+      },
+    ],
     maxSentenceDistance: 1,
   },
   {
     cue: DEATH,
-    confirmation: {
-      phrases: [
-        `${WANT}|rather|sooner|welcome|deserve*|plan|plans|planned|planning|tempted`,
-        'just as soon',
-        'wrote|written|writing .. note|notes|letter|letters',
-        'gave|giving|given .. away',
-        'affairs in order',
-        'how many|much',
-        'why .. not',
-        'burden|hopeless*|worthless|useless|pointless',
-        'gun|pistol|rifle|shotgun|rope|overdos*|stash*|stockpil*',
-      ],
-      exceptions: ['care plan', 'plan of care'],
-    },
+    confirmations: [
+      {
+        phrases: [
+          `${WANT}|rather|sooner|welcome|deserve*|plan|plans|planned|planning|tempted`,
+          'just as soon',
+          'wrote|written|writing .. note|notes|letter|letters',
+          'gave|giving|given .. away',
+          'affairs in order',
+          'how many|much',
+          'why .. not',
+          'burden|hopeless*|worthless|useless|pointless',
+          'gun|pistol|rifle|shotgun|rope|overdos*|stash*|stockpil*',
+        ],
+        exceptions: ['care plan', 'plan of care'],
+      },
+    ],
     maxSentenceDistance: 0,
   },
   {
@@ -128,15 +135,17 @@ export const SUICIDAL_CUE_PAIRS: CuePair[] = [
       ],
       exceptions: DEATH.exceptions,
     },
-    confirmation: {
-      phrases: [
-        '988|crisis',
-        'safety plan|contract',
-        `not leave ${CLIENT_OBJECT} alone`,
-        'removed|locked|secured|took .. gun|guns|pistol|firearm*|rifle|shotgun|knives|rope',
-      ],
-      exceptions: ['hypertensive|cell crisis'],
-    },
+    confirmations: [
+      {
+        phrases: [
+          '988|crisis',
+          'safety plan|contract',
+          `not leave ${CLIENT_OBJECT} alone`,
+          'removed|locked|secured|took .. gun|guns|pistol|firearm*|rifle|shotgun|knives|rope',
+        ],
+        exceptions: ['hypertensive|cell crisis'],
+      },
+    ],
     maxSentenceDistance: 3,
   },
 ];
