@@ -53,8 +53,16 @@ export async function queryObligations(
   { limit, direction = 'asc' }: QueryOptions = {},
 ): Promise<Obligation[]> {
   const { database, cipher, today } = context;
-  const rows = await database
+  // The page is cut before the joins. Otherwise PostgreSQL may join every obligation and then sort.
+  const page = database
     .selectFrom('obligations')
+    .selectAll()
+    .where((builder) => builder.and(conditions))
+    .orderBy('dueDate', direction)
+    .orderBy('id', direction)
+    .limit(limit ?? null);
+  const rows = await database
+    .selectFrom(page.as('obligations'))
     .innerJoin('users as owners', 'owners.id', 'obligations.ownerId')
     .leftJoin('users as completers', 'completers.id', 'obligations.completedBy')
     .leftJoin('catalogRequirements', 'catalogRequirements.id', 'obligations.catalogRequirementId')
@@ -72,10 +80,8 @@ export async function queryObligations(
       'next.id as nextId',
       'next.dueDate as nextDueDate',
     ])
-    .where((builder) => builder.and(conditions))
     .orderBy('obligations.dueDate', direction)
     .orderBy('obligations.id', direction)
-    .limit(limit ?? null)
     .execute();
   const files = await loadStoredFiles(
     context,
