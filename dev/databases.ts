@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { rename, rm } from 'node:fs/promises';
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { createPool } from '@hearthline/server/infrastructure/database/connection';
+import { createSystemPool } from '@hearthline/server/infrastructure/database/connection';
 import { migrateDatabase } from '@hearthline/server/infrastructure/database/migrate';
 import { createLogger } from '@hearthline/server/infrastructure/logger';
 import { SettingsError } from '@hearthline/server/settings';
@@ -67,7 +67,7 @@ export async function createTemporaryDatabase(templateName?: string): Promise<st
 export async function createTemplateDatabase(): Promise<string> {
   const databaseName = await createTemporaryDatabase();
   const logger = createLogger('error');
-  const pool = createPool(getDatabaseUrl(databaseName), logger);
+  const pool = createSystemPool(getDatabaseUrl(databaseName), logger);
   await migrateDatabase(pool, logger).finally(() => pool.end());
   return databaseName;
 }

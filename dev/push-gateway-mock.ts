@@ -1,8 +1,10 @@
 import { fastify } from 'fastify';
 
 const MASK = '*'.repeat(10);
+const MAX_NOTIFICATION_COUNT = 100;
 
 interface GatewayNotification {
+  notif_id?: string;
   tokens: string[];
 }
 
@@ -19,17 +21,21 @@ export async function startPushGatewayMock(): Promise<PushGatewayMock> {
   const notifications: GatewayNotification[] = [];
   const errorsByToken = new Map<string, string>();
   const app = fastify();
-  app.post<{ Body: { notifications: GatewayNotification[] } }>('/api/push', ({ body }) => {
+  app.post<{ Body: { notifications: GatewayNotification[] } }>('/api/push', ({ body }, reply) => {
+    if (body.notifications.length > MAX_NOTIFICATION_COUNT) return reply.code(400).send();
     notifications.push(...body.notifications);
-    const tokens = body.notifications.flatMap((notification) => notification.tokens);
-    const logs = tokens
-      .filter((token) => errorsByToken.has(token))
-      .map((token) => ({
+    const targets = body.notifications.flatMap(({ notif_id, tokens }) =>
+      tokens.map((token) => ({ notif_id, token })),
+    );
+    const logs = targets
+      .filter(({ token }) => errorsByToken.has(token))
+      .map(({ notif_id, token }) => ({
+        notif_id,
         type: 'failed-push',
         token: MASK + token.slice(MASK.length, -MASK.length) + MASK,
         error: errorsByToken.get(token),
       }));
-    return { success: 'ok', counts: tokens.length, logs };
+    return { success: 'ok', counts: targets.length, logs };
   });
   return {
     url: await app.listen({ host: '127.0.0.1', port: 0 }),

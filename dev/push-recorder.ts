@@ -6,7 +6,7 @@ import {
 
 export interface PushRecorder extends PushSender {
   /** Every send, oldest first, whether or not its user has registered a token. */
-  pushes: Omit<Push, 'id'>[];
+  pushes: Omit<Push, 'id' | 'tokens'>[];
 }
 
 /** Records sends in memory. Tokens are stored as in production. */
@@ -15,8 +15,9 @@ export function createPushRecorder(): PushRecorder {
   return {
     pushes,
     register: savePushToken,
-    async send(_scope, { userId, title, body, priority, path, threadId }) {
+    async send({ userId, title, body, priority, path, threadId }) {
       pushes.push({ userId, title, body, priority, path, threadId });
+      return { deadTokens: [] };
     },
     unregister: deletePushToken,
   };

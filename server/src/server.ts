@@ -8,6 +8,7 @@ import { startJobRunner } from './infrastructure/jobs/runner';
 import type { JobRunner } from './infrastructure/jobs/supervised-runner';
 import { startSocketServer } from './infrastructure/realtime/socket-server';
 import { authenticator } from './modules/auth/authenticator';
+import { startPushDispatcher } from './modules/notifications/push-dispatcher';
 import { SERVER_MODULES } from './modules/registry';
 
 export async function prepareDatabase(dependencies: Dependencies): Promise<void> {
@@ -35,10 +36,16 @@ export async function buildServer(
   return app;
 }
 
-export function startJobs(dependencies: Dependencies): Promise<JobRunner> {
-  return startJobRunner(
+export async function startJobs(dependencies: Dependencies): Promise<JobRunner> {
+  const jobRunner = await startJobRunner(
     dependencies,
     SERVER_MODULES.flatMap((module) => module.jobs ?? []),
     SERVER_MODULES.flatMap((module) => module.scheduledJobs ?? []),
   );
+  const pushDispatcher = startPushDispatcher(dependencies);
+  return {
+    async stop(): Promise<void> {
+      await Promise.all([jobRunner.stop(), pushDispatcher.stop()]);
+    },
+  };
 }

@@ -5,11 +5,24 @@ import {
   listDueAgencies,
 } from '@hearthline/server/infrastructure/jobs/runner';
 import { createLogger } from '@hearthline/server/infrastructure/logger';
+import {
+  claimDueDeliveries,
+  sendDeliveries,
+} from '@hearthline/server/modules/notifications/push-dispatcher';
 import { SERVER_MODULES } from '@hearthline/server/modules/registry';
 import { runOnce } from 'graphile-worker';
 import { getTestServer } from '../support/test-server';
 
-/** Runs every queued job that is due, including those that these jobs enqueue. */
+export async function sendDuePushes() {
+  const { dependencies } = getTestServer();
+  for (;;) {
+    const deliveries = await claimDueDeliveries(dependencies);
+    if (deliveries.length === 0) return;
+    await sendDeliveries(dependencies, deliveries);
+  }
+}
+
+/** Runs every queued job that is due, including those that these jobs enqueue, then sends due pushes. */
 export async function runDueJobs() {
   const { dependencies } = getTestServer();
   await runOnce({
@@ -22,6 +35,7 @@ export async function runDueJobs() {
     noHandleSignals: true,
     useNodeTime: true,
   });
+  await sendDuePushes();
 }
 
 /** One tick of the job for `agency`, which is skipped, as in production, unless it is due. */

@@ -1,7 +1,7 @@
 import { notifyUsers } from '@hearthline/server/modules/notifications/notify-users';
-import { sendDeliveries } from '@hearthline/server/modules/notifications/push-deliveries';
 import { getTestServer } from '../support/test-server';
-import { createAgencyScope, runInAgency } from './agencies';
+import { runInAgency } from './agencies';
+import { sendDuePushes } from './jobs';
 
 export function createNotification(agency, user, overrides = {}) {
   const notification = {
@@ -17,14 +17,14 @@ export function createNotification(agency, user, overrides = {}) {
 
 /** Sends the agency's waiting pushes at once, and returns all that `user` has been sent. */
 export async function listPushes(agency, user) {
-  const deliveries = await runInAgency(agency, ({ database, now }) =>
+  await runInAgency(agency, ({ database, now }) =>
     database
       .updateTable('pushDeliveries')
       .set({ nextAttemptAt: now })
       .where('attemptCount', '=', 0)
-      .returning('id')
+      .where('nextAttemptAt', '>', now)
       .execute(),
   );
-  for (const { id } of deliveries) await sendDeliveries(createAgencyScope(agency), [id]);
+  await sendDuePushes();
   return getTestServer().pushRecorder.pushes.filter(({ userId }) => userId === user.id);
 }

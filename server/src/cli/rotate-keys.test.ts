@@ -60,6 +60,31 @@ test('records, audit reasons and files are readable with the old key removed', a
   expect((await client.get(file.url)).body).toEqual(PNG_BYTES);
 });
 
+async function syncClient({ token }) {
+  const records = [{ externalId: '00412', name: 'Ruth Vance' }];
+  return (await createTestClient(token).put('/sync/clients', { records })).body;
+}
+
+test('a sync during a rotation matches a client who was synced with the old key', async () => {
+  const { ownerClient } = await createTestAgency();
+  await syncClient(ownerClient);
+
+  await restartServer(BOTH_KEYS);
+
+  expect(await syncClient(ownerClient)).toMatchObject({ createdCount: 0, unchangedCount: 1 });
+});
+
+test('a sync after a rotation matches a client who was synced with the old key', async () => {
+  const { ownerClient } = await createTestAgency();
+  await syncClient(ownerClient);
+  await restartServer(BOTH_KEYS);
+
+  await rotateKeys();
+  await restartServer([NEW_KEY]);
+
+  expect(await syncClient(ownerClient)).toMatchObject({ createdCount: 0, unchangedCount: 1 });
+});
+
 test('is refused while a server encrypts with the old key', async () => {
   await expect(rotateKeys()).rejects.toThrow('A running server has a different first key');
 });

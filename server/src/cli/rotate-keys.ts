@@ -10,6 +10,7 @@ import {
 } from '../infrastructure/encryption/key-registry';
 import { getStoragePath } from '../infrastructure/storage/encrypted-files';
 import { reencryptStoredFiles } from '../infrastructure/storage/reencrypt-files';
+import { clearExternalIdHashes } from '../modules/directory/external-ids';
 import { SettingsError } from '../settings';
 import { createCommandAction } from './command-action';
 import { getOperatorScope } from './operator-scope';
@@ -38,6 +39,7 @@ async function rotateKeys(dependencies: Dependencies): Promise<string> {
   await requireFileVolume(dependencies);
   const valueCount = await reencryptColumns(dependencies);
   const fileCount = await reencryptStoredFiles(dependencies);
+  await clearExternalIdHashes(dependencies);
   // A server may have started with outdated settings in the meantime.
   await requireServersOnCurrentKey(dependencies);
   await unregisterOldKeys(dependencies);

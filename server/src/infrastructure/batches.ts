@@ -5,7 +5,7 @@ const BATCH_SIZE = 1000;
 /** Yields to the event loop between batches, so a long loop does not stall other requests. */
 export async function* iterateBatches<Item>(items: readonly Item[]): AsyncGenerator<Item[]> {
   for (let index = 0; index < items.length; index += BATCH_SIZE) {
+    if (index > 0) await yieldToEventLoop();
     yield items.slice(index, index + BATCH_SIZE);
-    await yieldToEventLoop();
   }
 }

@@ -1,6 +1,7 @@
 import type { Agency } from '@hearthline/contracts/agencies/schemas';
 import type { SessionUser } from '@hearthline/contracts/auth/schemas';
 import { hasPermission, type Permission } from '@hearthline/contracts/permissions';
+import type { CompiledQuery } from 'kysely';
 import type { Database } from './database/connection';
 import type { Dependencies } from './dependencies';
 import type { Cipher } from './encryption/cipher';
@@ -33,6 +34,11 @@ export type UserScope = AgencyScope & UserPrincipal;
 /** A principal inside a transaction. `today` is the agency's date at `now`. */
 export type TransactionContext<Scope extends AgencyScope> = Omit<Scope, 'dependencies'> & {
   database: Database;
+  /**
+   * Sends a statement whose result is not needed, without a round trip of its own. Later statements
+   * see its effects, and its failure fails the transaction.
+   */
+  queueStatement: (statement: CompiledQuery) => void;
   cipher: Cipher;
   now: Date;
   today: string;

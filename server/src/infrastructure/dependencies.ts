@@ -1,7 +1,12 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { ConcurrencyLimiter } from './concurrency-limiter';
-import { createDatabase, createPool, type Database } from './database/connection';
+import {
+  createAgencyPool,
+  createDatabase,
+  createSystemPool,
+  type Database,
+} from './database/connection';
 import { Cipher } from './encryption/cipher';
 import { createMailer, type Mailer } from './mail';
 import type { NoteScorer } from './note-scorer';
@@ -25,8 +30,11 @@ const BULK_ROUTE_LIMIT = {
 /** Everything outside the process's own logic. Each entry point builds these and passes them in. */
 export interface Dependencies {
   logger: Logger;
+  /** `pool` and `database` bypass row-level security. */
   pool: pg.Pool;
   database: Database;
+  /** For `runAgencyTransaction` only. */
+  agencyPool: pg.Pool;
   cipher: Cipher;
   mailer: Mailer;
   workerPool: WorkerPool;
@@ -52,11 +60,12 @@ export interface DependencyOptions {
 }
 
 export function createDependencies(options: DependencyOptions): Dependencies {
-  const pool = createPool(options.databaseUrl, options.logger);
+  const pool = createSystemPool(options.databaseUrl, options.logger);
   return {
     logger: options.logger,
     pool,
     database: createDatabase(pool),
+    agencyPool: createAgencyPool(options.databaseUrl, options.logger),
     cipher: new Cipher(options.encryptionKeys),
     mailer: createMailer(options.smtpUrl, options.mailFrom, options.logger),
     workerPool: createWorkerPool(options.workerScriptUrl),
@@ -71,5 +80,5 @@ export function createDependencies(options: DependencyOptions): Dependencies {
 
 export async function closeDependencies(dependencies: Dependencies): Promise<void> {
   await dependencies.workerPool.close();
-  await dependencies.pool.end();
+  await Promise.all([dependencies.pool.end(), dependencies.agencyPool.end()]);
 }

@@ -1,5 +1,5 @@
 import type { PushPriority, PushToken } from '@hearthline/contracts/notifications/schemas';
-import type { AgencyContext, AgencyScope, UserContext } from './context';
+import type { AgencyContext, UserContext } from './context';
 
 /** Passes through Apple or Google to a lock screen: no client name, message text or group name. */
 export interface PushContent {
@@ -16,11 +16,13 @@ export interface Push extends PushContent {
   /** The same in every attempt, so a repeated delivery replaces the first one on the phone. */
   id: string;
   userId: string;
+  /** One for each of the user's phones. */
+  tokens: PushToken[];
 }
 
 export interface PushSender {
   register(context: UserContext, pushToken: PushToken): Promise<void>;
-  /** Sends to every phone of `push.userId`. Rejects when the send should be retried. */
-  send(scope: AgencyScope, push: Push): Promise<void>;
+  /** Resolves to the tokens that can never work again. Rejects when the send should be retried. */
+  send(push: Push): Promise<{ deadTokens: string[] }>;
   unregister(context: AgencyContext, token: string): Promise<void>;
 }

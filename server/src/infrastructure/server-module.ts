@@ -22,10 +22,7 @@ export interface Authenticator {
     token: string,
     route: RouteDefinition,
   ): Promise<Principal | undefined>;
-  authenticateSession(
-    dependencies: Dependencies,
-    token: string,
-  ): Promise<UserPrincipal | undefined>;
+  authenticateSocket(dependencies: Dependencies, token: string): Promise<UserPrincipal | undefined>;
   /** The principals of those sessions that are still valid, by session id. */
   loadSessionPrincipals(
     dependencies: Dependencies,

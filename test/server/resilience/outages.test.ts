@@ -44,6 +44,13 @@ async function skipRetryDelay(table) {
   );
 }
 
+/** Returns a getter for what the server logs from now on. */
+function recordServerLog() {
+  let log = '';
+  server.child.stdout.on('data', (chunk) => (log += chunk));
+  return () => log;
+}
+
 function waitForNoteStatus(client, note, status) {
   return waitUntilPassing(async () =>
     expect(await client.get(`/notes/${note.id}`)).toMatchObject({ body: { status } }),
@@ -119,12 +126,11 @@ describe('database outage', () => {
     await waitUntilPassing(() =>
       expect(deployment.modelServer.noteTexts).toContain('Interrupted visit.'),
     );
-    let log = '';
-    server.child.stdout.on('data', (chunk) => (log += chunk));
+    const getLog = recordServerLog();
 
     await runDuringOutage(() => {
       resumeReplies();
-      return waitUntilPassing(() => expect(log).toContain('"job":"score_note"'));
+      return waitUntilPassing(() => expect(getLog()).toContain('"job":"score_note"'));
     });
 
     await waitForNoteStatus(ownerClient, await createNote(agency), 'scored');
@@ -164,15 +170,10 @@ test('a push that failed during a gateway outage is sent afterwards', async () =
   const { agency, adminClient, staffClient } = await createTestAgency();
   const conversation = await createDirectConversation(agency, adminClient.user, staffClient.user);
   const listPushes = await registerPhone(deployment, server.createClient(staffClient));
+  const getLog = recordServerLog();
   deployment.proxies.pushGateway.startOutage();
   await createMessage(agency, conversation, adminClient.user);
-  await waitUntilPassing(async () => {
-    const retryJobs = await queryDatabase(
-      `select from graphile_worker.jobs where task_identifier = 'send_pushes' and run_at > $1`,
-      [new Date()],
-    );
-    expect(retryJobs).not.toEqual([]);
-  });
+  await waitUntilPassing(() => expect(getLog()).toContain('push failed'));
 
   deployment.proxies.pushGateway.endOutage();
   await skipRetryDelay('push_deliveries');

@@ -1,15 +1,20 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SettingsError } from '../../settings';
 import { isLoopbackHost } from '../network';
-import { withPreparedStatements } from './prepared-statements';
+import { runPreparedStatement } from './prepared-statements';
 import type { DB } from './schema.generated';
 
 export type Database = Kysely<DB>;
 
-const POOL_SIZE = 10;
+const SYSTEM_POOL_SIZE = 4;
+const AGENCY_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection has to parse and plan every statement again.
+const IDLE_TIMEOUT_MS = 600_000;
+
+const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
 /** Converts `2027-01-08 08:00:00-06` to `2027-01-08T08:00:00-06:00`. */
 function toIsoInstant(text: string): string {
@@ -40,15 +45,16 @@ function requireRemoteTls(databaseUrl: string): string {
   return url.href;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+function createPool(databaseUrl: string, logger: Logger, config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionString: requireRemoteTls(databaseUrl),
-    max: POOL_SIZE,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     // JIT compilation, or starting parallel workers, takes longer than the application's queries.
     options: '-c jit=off -c max_parallel_workers_per_gather=0 -c datestyle=ISO',
     types: createTypeParsers(),
+    ...config,
   });
   // Without these listeners a dropped connection, idle or checked out, would end the process.
   const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
@@ -57,9 +63,44 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+/** Its connections bypass row-level security. */
+export function createSystemPool(databaseUrl: string, logger: Logger): pg.Pool {
+  return createPool(databaseUrl, logger, { max: SYSTEM_POOL_SIZE });
+}
+
+/** Its connections send a statement without waiting for the result of the previous one. */
+export function createAgencyPool(databaseUrl: string, logger: Logger): pg.Pool {
+  return createPool(databaseUrl, logger, {
+    max: AGENCY_POOL_SIZE,
+    pipeline: true,
+    // A statement that is pipelined behind a failed BEGIN then has no agency and sees no rows.
+    onConnect: (client): unknown =>
+      client.query(`set role hearthline_app; set statement_timeout = '2min'`),
   });
+}
+
+/** The cast drops the cursor overload of `query`, which only Kysely's `stream()` calls. */
+function toKyselyClient(client: pg.PoolClient, release: () => void): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    runPreparedStatement(client, text, values);
+  return { query, release } as unknown as PostgresPoolClient;
+}
+
+function createKysely(connect: () => Promise<PostgresPoolClient>): Database {
+  // The owner of the pool ends it.
+  const pool = { connect, end: (): Promise<void> => Promise.resolve() };
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [camelCasePlugin] });
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return createKysely(async () => {
+    const client = await pool.connect();
+    return toKyselyClient(client, client.release.bind(client));
+  });
+}
+
+/** Runs every query on `client`. Unlike Kysely's `connection()`, it lets concurrent ones pipeline. */
+export function createClientDatabase(client: pg.PoolClient): Database {
+  const kyselyClient = toKyselyClient(client, () => undefined);
+  return createKysely(() => Promise.resolve(kyselyClient));
 }

@@ -3,12 +3,56 @@ import pg from 'pg';
 import type { AgencyScope, TransactionContext } from '../context';
 import type { Dependencies } from '../dependencies';
 import { getZonedDate } from '../time-zones';
-import type { Database } from './connection';
+import { createClientDatabase, type Database } from './connection';
+import { runPreparedStatement } from './prepared-statements';
 
-async function commitTransaction(database: Database): Promise<void> {
-  const { rows } = await database.executeQuery<{ command: string }>(CompiledQuery.raw('commit'));
-  // PostgreSQL answers COMMIT with ROLLBACK when a statement failed and its error was caught.
-  if (rows[0]?.command === 'ROLLBACK') throw new Error('COMMIT rolled back an aborted transaction');
+type TransactionCallback<Scope extends AgencyScope, Result> = (
+  context: TransactionContext<Scope>,
+) => Result | Promise<Result>;
+
+/** A multi-statement query takes no parameters, hence the escaped literals. */
+function buildBeginStatement({ agency }: AgencyScope): CompiledQuery {
+  return CompiledQuery.raw(
+    `begin; set local role hearthline_app;
+     set local hearthline.agency_id = ${pg.escapeLiteral(agency.id)};
+     set local time zone ${pg.escapeLiteral(agency.timezone)}`,
+  );
+}
+
+async function runTransaction<Scope extends AgencyScope, Result>(
+  client: pg.PoolClient,
+  scope: Scope,
+  callback: TransactionCallback<Scope, Result>,
+): Promise<Result> {
+  let queuedStatementError: unknown;
+  function queueStatement({ sql, parameters }: CompiledQuery): void {
+    runPreparedStatement(client, sql, parameters).catch((error: unknown) => {
+      queuedStatementError ??= error;
+    });
+  }
+
+  const { dependencies, ...principal } = scope;
+  try {
+    queueStatement(buildBeginStatement(scope));
+    const now = new Date();
+    const result = await callback({
+      ...principal,
+      database: createClientDatabase(client),
+      queueStatement,
+      cipher: dependencies.cipher,
+      now,
+      today: getZonedDate(now, scope.agency.timezone),
+    });
+    // PostgreSQL answers COMMIT with ROLLBACK when a statement of the transaction has failed.
+    const { command } = await client.query('commit');
+    if (command === 'ROLLBACK') throw new Error('COMMIT rolled back an aborted transaction');
+    return result;
+  } catch (error) {
+    // Each statement after a failed one fails too, so the earliest error is the cause.
+    const cause = queuedStatementError ?? error;
+    await client.query('rollback');
+    throw cause;
+  }
 }
 
 /**
@@ -17,35 +61,17 @@ async function commitTransaction(database: Database): Promise<void> {
  */
 export function runAgencyTransaction<Scope extends AgencyScope, Result>(
   scope: Scope,
-  callback: (context: TransactionContext<Scope>) => Promise<Result>,
+  callback: TransactionCallback<Scope, Result>,
 ): Promise<Result> {
-  const { dependencies, ...principal } = scope;
-  const { id, timezone } = scope.agency;
-  // One round trip. A multi-statement query takes no parameters, hence the escaped literals.
-  const beginQuery = CompiledQuery.raw(
-    `begin; set local role hearthline_app; set local statement_timeout = '2min';
-     set local hearthline.agency_id = ${pg.escapeLiteral(id)};
-     set local time zone ${pg.escapeLiteral(timezone)}`,
-  );
-
-  async function runTransaction(database: Database): Promise<Result> {
+  const { agencyPool, transactionLimiter } = scope.dependencies;
+  return transactionLimiter.runCallback(scope.agency.id, async () => {
+    const client = await agencyPool.connect();
     try {
-      await database.executeQuery(beginQuery);
-      const now = new Date();
-      const today = getZonedDate(now, timezone);
-      const { cipher } = dependencies;
-      const result = await callback({ ...principal, database, cipher, now, today });
-      await commitTransaction(database);
-      return result;
-    } catch (error) {
-      await database.executeQuery(CompiledQuery.raw('rollback'));
-      throw error;
+      return await runTransaction(client, scope, callback);
+    } finally {
+      client.release();
     }
-  }
-
-  return dependencies.transactionLimiter.runCallback(id, () =>
-    dependencies.database.connection().execute(runTransaction),
-  );
+  });
 }
 
 /** Bypasses row-level security. Only for authentication, operator commands and the job runner. */

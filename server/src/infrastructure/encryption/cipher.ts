@@ -102,7 +102,12 @@ export class Cipher {
     return computeHmac(this.#currentKey, text);
   }
 
+  /** One hash for each key, because a stored hash can be from any of them. */
+  listKeyedHashes(text: string): Buffer[] {
+    return this.#keys.map((key) => computeHmac(key, text));
+  }
+
   matchesKeyedHash(text: string, hash: Buffer): boolean {
-    return this.#keys.some((key) => timingSafeEqual(computeHmac(key, text), hash));
+    return this.listKeyedHashes(text).some((candidate) => timingSafeEqual(candidate, hash));
   }
 }

@@ -1,5 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ImportPreview, RecordCounts, RowError } from '@hearthline/contracts/sync/schemas';
+import type {
+  ImportOptions,
+  ImportPreview,
+  RecordCounts,
+  RowError,
+} from '@hearthline/contracts/sync/schemas';
+
+export interface PlanOptions extends ImportOptions {
+  /** The source need not list every record, so the plan may skip the others and count none as absent. */
+  isPartial?: boolean;
+}
 
 /** What an import would do. A preview reports it; an import or a sync also calls `apply`. */
 export interface ImportPlan extends Partial<

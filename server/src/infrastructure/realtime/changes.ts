@@ -28,9 +28,9 @@ export function publishChange(
   context: AgencyContext,
   resource: Resource,
   userIds?: readonly string[],
-): Promise<void> {
+): void {
   const isAddressed = userIds !== undefined && userIds.length <= MAX_EVENT_ID_COUNT;
-  return publishEvent(context, resourceChangedEvent, {
+  publishEvent(context, resourceChangedEvent, {
     resource,
     userIds: isAddressed ? userIds : undefined,
   });

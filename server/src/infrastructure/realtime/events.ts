@@ -45,14 +45,14 @@ export interface EventEnvelope {
   payload: unknown;
 }
 
-/** `payload` passes through NOTIFY unencrypted: ids only, and under 8,000 bytes. */
-export async function publishEvent<Payload>(
+/** `payload` passes through NOTIFY as it is: only ids and encrypted values, under 8,000 bytes. */
+export function publishEvent<Payload>(
   context: AgencyContext,
   event: ServerEvent<Payload>,
   payload: Payload,
-): Promise<void> {
+): void {
   const envelope: EventEnvelope = { name: event.name, agencyId: context.agency.id, payload };
-  await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(envelope)})`.execute(
-    context.database,
+  context.queueStatement(
+    sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(envelope)})`.compile(context.database),
   );
 }

@@ -103,10 +103,10 @@ export async function startSocketServer({
     onDisconnect: () => forceReconnect(listAllSockets()),
   });
 
-  async function authenticateSocket(socket: UserSocket): Promise<Error | undefined> {
+  async function checkHandshake(socket: UserSocket): Promise<Error | undefined> {
     const token: unknown = socket.handshake.auth.token;
     const principal =
-      typeof token === 'string' && (await authenticator.authenticateSession(dependencies, token));
+      typeof token === 'string' && (await authenticator.authenticateSocket(dependencies, token));
     if (!principal) return new Error('unauthenticated');
     await dependencies.requestLimiter.countRequest(principal);
     if (!listener.isConnected()) return new Error('unavailable');
@@ -115,7 +115,7 @@ export async function startSocketServer({
   }
 
   io.use((socket, next) => {
-    authenticateSocket(socket).then(next, () => next(new Error('unavailable')));
+    checkHandshake(socket).then(next, () => next(new Error('unavailable')));
   });
   io.on('connection', (socket) => {
     void socket.join([socket.data.agency.id, socket.data.user.id]);

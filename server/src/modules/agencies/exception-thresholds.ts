@@ -26,13 +26,13 @@ export async function saveExceptionThresholds(
 
   for (const setting of THRESHOLD_NAMES) {
     if (thresholds[setting] === oldThresholds[setting]) continue;
-    await recordAuditEvent(context, {
+    recordAuditEvent(context, {
       action: 'update',
       entity: 'agency',
       entityId: context.agency.id,
       details: { setting, oldValue: oldThresholds[setting], newValue: thresholds[setting] },
     });
   }
-  await publishChange(context, 'agency');
+  publishChange(context, 'agency');
   return thresholds;
 }

@@ -8,7 +8,7 @@ export async function insertAgency(context: AgencyContext): Promise<void> {
     .insertInto('agencies')
     .values({ ...context.agency, createdAt: context.now })
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'create',
     entity: 'agency',
     entityId: context.agency.id,
@@ -25,10 +25,10 @@ export async function setAgencySuspended(
     .set({ suspended })
     .where('id', '=', context.agency.id)
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: suspended ? 'suspend' : 'resume',
     entity: 'agency',
     entityId: context.agency.id,
   });
-  await publishChange(context, 'agency');
+  publishChange(context, 'agency');
 }

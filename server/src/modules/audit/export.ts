@@ -66,7 +66,7 @@ export async function exportAuditEvents(
   } while (cursor);
 
   const { entity, ...otherFilters } = filter;
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'export',
     entity: 'audit_log',
     details: { rowCount: rows.length, ...otherFilters, ...(entity && { records: entity }) },

@@ -1,4 +1,5 @@
 import type { AuditAction, AuditEntity } from '@hearthline/contracts/audit/vocabulary';
+import type { CompiledQuery } from 'kysely';
 import { iterateBatches } from '../../infrastructure/batches';
 import type { AgencyContext } from '../../infrastructure/context';
 
@@ -12,28 +13,32 @@ export interface AuditEntry {
   reason?: string;
 }
 
-/** Writes the events in the caller's transaction, so they exist exactly when the change does. */
+function compileInsert(context: AgencyContext, entries: AuditEntry[]): CompiledQuery {
+  const { actor } = context;
+  const rows = entries.map((entry) => ({
+    actorType: actor.type,
+    userId: actor.type === 'user' ? actor.user.id : null,
+    actorName: 'name' in actor ? actor.name : null,
+    action: entry.action,
+    entity: entry.entity,
+    entityId: entry.entityId ?? null,
+    details: entry.details ?? null,
+    reason: context.cipher.encryptText(entry.reason),
+    at: context.now,
+  }));
+  return context.database.insertInto('auditEvents').values(rows).compile();
+}
+
+/** Writes the event in the caller's transaction, so it exists exactly when the change does. */
+export function recordAuditEvent(context: AgencyContext, entry: AuditEntry): void {
+  context.queueStatement(compileInsert(context, [entry]));
+}
+
 export async function recordAuditEvents(
   context: AgencyContext,
   entries: readonly AuditEntry[],
 ): Promise<void> {
-  const { actor } = context;
   for await (const batch of iterateBatches(entries)) {
-    const rows = batch.map((entry) => ({
-      actorType: actor.type,
-      userId: actor.type === 'user' ? actor.user.id : null,
-      actorName: 'name' in actor ? actor.name : null,
-      action: entry.action,
-      entity: entry.entity,
-      entityId: entry.entityId ?? null,
-      details: entry.details ?? null,
-      reason: context.cipher.encryptText(entry.reason),
-      at: context.now,
-    }));
-    await context.database.insertInto('auditEvents').values(rows).execute();
+    await context.database.executeQuery(compileInsert(context, batch));
   }
-}
-
-export function recordAuditEvent(context: AgencyContext, entry: AuditEntry): Promise<void> {
-  return recordAuditEvents(context, [entry]);
 }

@@ -43,8 +43,8 @@ export async function createApiKey(context: AgencyContext, name: string): Promis
     })
     .returning(API_KEY_COLUMNS)
     .executeTakeFirstOrThrow();
-  await recordAuditEvent(context, { action: 'create', entity: 'api_key', entityId: apiKey.id });
-  await publishChange(context, 'apiKeys');
+  recordAuditEvent(context, { action: 'create', entity: 'api_key', entityId: apiKey.id });
+  publishChange(context, 'apiKeys');
   return { ...apiKey, key };
 }
 
@@ -57,8 +57,8 @@ export async function revokeApiKey(context: AgencyContext, apiKeyId: string): Pr
     .executeTakeFirst();
   if (numUpdatedRows === 0n) throw new NotFoundError('API key');
 
-  await recordAuditEvent(context, { action: 'revoke', entity: 'api_key', entityId: apiKeyId });
-  await publishChange(context, 'apiKeys');
+  recordAuditEvent(context, { action: 'revoke', entity: 'api_key', entityId: apiKeyId });
+  publishChange(context, 'apiKeys');
 }
 
 /** Looks across all agencies, and records the use of a valid key. */

@@ -14,8 +14,10 @@ import { accountJson } from './accounts';
 import { API_KEY_PREFIX, authenticateApiKey } from './api-keys';
 import { SESSION_IDLE_TIMEOUT_MINUTES, SESSION_LIFETIME_HOURS } from './sessions';
 
-// Requests within this interval of the last recorded one do not write to the session's row.
-const LAST_SEEN_RESOLUTION_MS = 10_000;
+// Activity within these intervals of the last recorded one does not write to the session's row.
+// The second exceeds the app's heartbeat interval, so a phone's socket events never write it.
+const REQUEST_RESOLUTION_MS = 10_000;
+const SOCKET_RESOLUTION_MS = 90_000;
 
 interface SessionRow {
   id: string;
@@ -49,6 +51,7 @@ function toPrincipal({ id, account: { user, agency } }: SessionRow): UserPrincip
 async function authenticateSession(
   dependencies: Dependencies,
   token: string,
+  lastSeenResolutionMs: number,
 ): Promise<UserPrincipal | undefined> {
   const [session] = await listValidSessions(
     dependencies,
@@ -56,7 +59,7 @@ async function authenticateSession(
   );
   if (!session) return undefined;
 
-  if (Date.now() - Date.parse(session.lastSeenAt) > LAST_SEEN_RESOLUTION_MS) {
+  if (Date.now() - Date.parse(session.lastSeenAt) > lastSeenResolutionMs) {
     await dependencies.database
       .updateTable('sessions')
       .set({ lastSeenAt: new Date() })
@@ -89,7 +92,9 @@ async function authenticateRequest(
   token: string,
   route: RouteDefinition,
 ): Promise<Principal | undefined> {
-  if (!token.startsWith(API_KEY_PREFIX)) return authenticateSession(dependencies, token);
+  if (!token.startsWith(API_KEY_PREFIX)) {
+    return authenticateSession(dependencies, token, REQUEST_RESOLUTION_MS);
+  }
 
   const principal = await authenticateApiKey(dependencies, token);
   if (principal && !route.acceptsApiKey) {
@@ -101,7 +106,8 @@ async function authenticateRequest(
 
 export const authenticator: Authenticator = {
   authenticateRequest,
-  authenticateSession,
+  authenticateSocket: (dependencies, token) =>
+    authenticateSession(dependencies, token, SOCKET_RESOLUTION_MS),
   loadSessionPrincipals,
   recordAccessDenied,
 };

@@ -136,7 +136,7 @@ async function consumeCode(
     .set({ attemptCount: challenge.attemptCount + 1 })
     .where('id', '=', challengeId)
     .execute();
-  await auditFailedSignIn(context, challenge.userId);
+  auditFailedSignIn(context, challenge.userId);
   return false;
 }
 
@@ -146,7 +146,7 @@ async function enrollSecondFactor(context: AgencyContext, userId: string): Promi
     .set({ mfaEnrolled: true })
     .where('userId', '=', userId)
     .execute();
-  await recordAuditEvent(context, { action: 'mfa_enroll', entity: 'user', entityId: userId });
+  recordAuditEvent(context, { action: 'mfa_enroll', entity: 'user', entityId: userId });
 }
 
 export async function answerChallenge(

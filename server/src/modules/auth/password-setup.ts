@@ -56,8 +56,8 @@ export async function setPasswordWithToken(
 
     await savePasswordHash(context, userId, passwordHash);
     await revokeUserDevices(context, userId);
-    await recordAuditEvent(context, { action: 'password_set', entity: 'user', entityId: userId });
-    await publishChange(context, 'users');
+    recordAuditEvent(context, { action: 'password_set', entity: 'user', entityId: userId });
+    publishChange(context, 'users');
   });
   // Guesses at a forgotten password must not lock out the new one.
   await resetAccountAttempts(dependencies, email);

@@ -25,7 +25,7 @@ export async function startSession(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await recordAuditEvent(context, { action: 'sign_in', entity: 'session', entityId: session.id });
+  recordAuditEvent(context, { action: 'sign_in', entity: 'session', entityId: session.id });
   return { token, ...toCurrentAccount(account) };
 }
 

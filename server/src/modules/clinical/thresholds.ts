@@ -48,12 +48,12 @@ async function saveLimits(
     .onConflict((conflict) => conflict.columns(['agencyId', 'clientId']).doUpdateSet({ limits }))
     .execute();
   // A client's limits describe the client, so only the agency's go into the audit details.
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'vital_threshold',
     details: clientId ? { clientId } : values,
   });
-  await publishChange(context, 'clinicalSettings');
+  publishChange(context, 'clinicalSettings');
   return getThresholdSettings(context);
 }
 

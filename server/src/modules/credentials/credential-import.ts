@@ -137,7 +137,10 @@ export async function planCredentialImport(
   rows: SourceRow<IncomingCredential>[],
 ): Promise<ImportPlan> {
   await lockAgencyCredentials(context);
-  const employeeIndex = await loadEmployeeIndex(context);
+  const employeeIndex = await loadEmployeeIndex(
+    context,
+    rows.map(({ values }) => values.employee),
+  );
   const resolveType = createTypeResolver(await listAgencyTypes(context));
   const storedCredentials = await loadCredentials(context);
   const credentialIndex = indexCredentials(storedCredentials);

@@ -88,7 +88,7 @@ async function deleteRow(
 ): Promise<void> {
   await context.database.deleteFrom('credentials').where('id', '=', id).execute();
   if (documentId) await detachFile(context, documentId);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'delete',
     entity: 'credential',
     entityId: id,
@@ -119,7 +119,7 @@ export async function createCredential(
     .values({ ...columns, id, employeeId, approval, createdAt: context.now })
     .execute();
   await markCurrentCredentials(context, [employeeId]);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: earlierCredentials.some((earlier) => earlier.isCurrent && earlier.expiresOn < expiresOn)
       ? 'renew'
       : 'create',
@@ -127,7 +127,7 @@ export async function createCredential(
     entityId: id,
     details: { employeeId, expiresOn, approval },
   });
-  await publishChange(context, 'credentials');
+  publishChange(context, 'credentials');
 
   const credential = await getCredentialDetail(context, id);
   if (approval === 'pending') await requestReview(context, credential);
@@ -151,13 +151,13 @@ export async function updateCredential(
     await detachFile(context, previousDocumentId);
   await markCurrentCredentials(context, [employeeId]);
   const expiryChange = { oldExpiresOn: previous.expiresOn, newExpiresOn: columns.expiresOn };
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'credential',
     entityId: id,
     details: { employeeId, ...(columns.expiresOn !== previous.expiresOn && expiryChange) },
   });
-  await publishChange(context, 'credentials');
+  publishChange(context, 'credentials');
   return getCredentialDetail(context, id);
 }
 
@@ -168,5 +168,5 @@ export async function deleteCredential(context: UserContext, credentialId: strin
 
   await deleteRow(context, credential);
   await markCurrentCredentials(context, [credential.employeeId]);
-  await publishChange(context, 'credentials');
+  publishChange(context, 'credentials');
 }

@@ -44,12 +44,12 @@ export async function setRequirements(
       .values(types.map((type) => ({ disciplineKey, type })))
       .execute();
   }
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'credential_requirement',
     // The discipline and the types are free text, so they go in the encrypted column.
     reason: `${body.discipline}: ${types.join(', ') || 'none'}`,
   });
-  await publishChange(context, 'credentials');
+  publishChange(context, 'credentials');
   return { discipline: body.discipline, types };
 }

@@ -55,14 +55,14 @@ export async function reviewCredential(
     .where('id', '=', id)
     .execute();
   await markCurrentCredentials(context, [employeeId]);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: approval === 'approved' ? 'approve' : 'reject',
     entity: 'credential',
     entityId: id,
     details: { employeeId },
     reason,
   });
-  await publishChange(context, 'credentials');
+  publishChange(context, 'credentials');
 
   const { userId } = await getEmployee(context, employeeId);
   if (userId) {

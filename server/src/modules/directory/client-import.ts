@@ -1,9 +1,9 @@
-import type { ImportOptions } from '@hearthline/contracts/sync/schemas';
+import type { Expression, SqlBool } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { upsertRows } from '../../infrastructure/database/bulk-upsert';
-import { acquireAgencyLock } from '../../infrastructure/database/locks';
-import type { ImportPlan } from '../../infrastructure/imports/plans';
+import type { ImportPlan, PlanOptions } from '../../infrastructure/imports/plans';
 import type { SourceRow } from '../../infrastructure/imports/rows';
+import { hashExternalId } from './external-ids';
 import { planPersonImport, type IncomingPerson, type StoredPerson } from './person-import';
 import type { Coordinates } from './person-index';
 
@@ -17,8 +17,11 @@ interface ClientFields {
 export type IncomingClient = IncomingPerson<ClientFields>;
 type StoredClient = StoredPerson<ClientFields>;
 
-async function loadClients({ database, cipher }: AgencyContext): Promise<StoredClient[]> {
-  const rows = await database.selectFrom('clients').selectAll().execute();
+async function loadClients(
+  { database, cipher }: AgencyContext,
+  condition: Expression<SqlBool>,
+): Promise<StoredClient[]> {
+  const rows = await database.selectFrom('clients').selectAll().where(condition).execute();
   return rows.map((row) => ({
     id: row.id,
     externalId: cipher.decryptText(row.externalId),
@@ -34,6 +37,7 @@ function saveClients(context: AgencyContext, clients: StoredClient[]): Promise<v
   return upsertRows(context, 'clients', clients, (client) => ({
     id: client.id,
     externalId: context.cipher.encryptText(client.externalId),
+    externalIdHash: hashExternalId(context.cipher, context.agency.id, client.externalId),
     name: context.cipher.encryptText(client.name),
     status: client.active ? ('active' as const) : ('discharged' as const),
     location: client.location && context.cipher.encryptJson(client.location),
@@ -42,16 +46,16 @@ function saveClients(context: AgencyContext, clients: StoredClient[]): Promise<v
   }));
 }
 
-export async function planClientImport(
+export function planClientImport(
   context: AgencyContext,
   rows: SourceRow<IncomingClient>[],
-  options: ImportOptions,
+  options: PlanOptions,
 ): Promise<ImportPlan> {
-  await acquireAgencyLock(context, 'directory');
   return planPersonImport<ClientFields>(
+    context,
     {
       personType: 'client',
-      people: await loadClients(context),
+      loadPeople: (condition) => loadClients(context, condition),
       defaultFields: { name: '', active: true, location: null },
       savePeople: (clients) => saveClients(context, clients),
     },

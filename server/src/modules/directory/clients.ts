@@ -49,7 +49,7 @@ async function getClient({ database, cipher }: AgencyContext, clientId: string):
 
 export async function viewClient(context: AgencyContext, clientId: string): Promise<Client> {
   const client = await getClient(context, clientId);
-  await recordAuditEvent(context, { action: 'view', entity: 'client', entityId: clientId });
+  recordAuditEvent(context, { action: 'view', entity: 'client', entityId: clientId });
   return client;
 }
 
@@ -59,8 +59,8 @@ export async function createClient(context: AgencyContext, body: ClientBody): Pr
     .values({ name: context.cipher.encryptText(body.name), status: body.status })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await recordAuditEvent(context, { action: 'create', entity: 'client', entityId: id });
-  await publishChange(context, 'directory');
+  recordAuditEvent(context, { action: 'create', entity: 'client', entityId: id });
+  publishChange(context, 'directory');
   return getClient(context, id);
 }
 
@@ -79,12 +79,12 @@ export async function updateClient(
     .set({ name: context.cipher.encryptText(name), status })
     .where('id', '=', clientId)
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'client',
     entityId: clientId,
     details: status === client.status ? undefined : { oldStatus: client.status, newStatus: status },
   });
-  await publishChange(context, 'directory');
+  publishChange(context, 'directory');
   return getClient(context, clientId);
 }

@@ -1,9 +1,9 @@
-import type { ImportOptions } from '@hearthline/contracts/sync/schemas';
+import type { Expression, SqlBool } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { upsertRows } from '../../infrastructure/database/bulk-upsert';
-import { acquireAgencyLock } from '../../infrastructure/database/locks';
-import type { ImportPlan } from '../../infrastructure/imports/plans';
+import type { ImportPlan, PlanOptions } from '../../infrastructure/imports/plans';
 import type { SourceRow } from '../../infrastructure/imports/rows';
+import { hashExternalId } from './external-ids';
 import { planPersonImport, type IncomingPerson, type StoredPerson } from './person-import';
 
 interface EmployeeFields {
@@ -17,8 +17,11 @@ interface EmployeeFields {
 export type IncomingEmployee = IncomingPerson<EmployeeFields>;
 type StoredEmployee = StoredPerson<EmployeeFields>;
 
-async function loadEmployees({ database, cipher }: AgencyContext): Promise<StoredEmployee[]> {
-  const rows = await database.selectFrom('employees').selectAll().execute();
+async function loadEmployees(
+  { database, cipher }: AgencyContext,
+  condition: Expression<SqlBool>,
+): Promise<StoredEmployee[]> {
+  const rows = await database.selectFrom('employees').selectAll().where(condition).execute();
   return rows.map((row) => ({
     ...row,
     phone: cipher.decryptText(row.phone),
@@ -32,6 +35,7 @@ function saveEmployees(context: AgencyContext, employees: StoredEmployee[]): Pro
   return upsertRows(context, 'employees', employees, (employee) => ({
     id: employee.id,
     externalId: employee.externalId,
+    externalIdHash: hashExternalId(context.cipher, context.agency.id, employee.externalId),
     name: employee.name,
     discipline: employee.discipline,
     phone: context.cipher.encryptText(employee.phone),
@@ -42,16 +46,16 @@ function saveEmployees(context: AgencyContext, employees: StoredEmployee[]): Pro
   }));
 }
 
-export async function planEmployeeImport(
+export function planEmployeeImport(
   context: AgencyContext,
   rows: SourceRow<IncomingEmployee>[],
-  options: ImportOptions,
+  options: PlanOptions,
 ): Promise<ImportPlan> {
-  await acquireAgencyLock(context, 'directory');
   return planPersonImport<EmployeeFields>(
+    context,
     {
       personType: 'employee',
-      people: await loadEmployees(context),
+      loadPeople: (condition) => loadEmployees(context, condition),
       defaultFields: { name: '', discipline: '', phone: null, email: null, active: true },
       savePeople: (employees) => saveEmployees(context, employees),
     },

@@ -90,8 +90,8 @@ export async function createEmployee(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await recordAuditEvent(context, { action: 'create', entity: 'employee', entityId: id });
-  await publishChange(context, 'directory');
+  recordAuditEvent(context, { action: 'create', entity: 'employee', entityId: id });
+  publishChange(context, 'directory');
   return getEmployee(context, id);
 }
 
@@ -116,12 +116,12 @@ export async function updateEmployee(
     })
     .where('id', '=', employeeId)
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'employee',
     entityId: employeeId,
     details: active === employee.active ? undefined : { active },
   });
-  await publishChange(context, 'directory');
+  publishChange(context, 'directory');
   return getEmployee(context, employeeId);
 }

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeText } from '@hearthline/contracts/search';
-import type { ImportOptions, RowError } from '@hearthline/contracts/sync/schemas';
+import type { RowError } from '@hearthline/contracts/sync/schemas';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { AgencyContext } from '../../infrastructure/context';
+import { acquireAgencyLock } from '../../infrastructure/database/locks';
 import {
   countOutcomes,
   getChangedFields,
   type ImportPlan,
+  type PlanOptions,
   type RowOutcome,
 } from '../../infrastructure/imports/plans';
 import {
@@ -13,14 +17,20 @@ import {
   quoteValue,
   type SourceRow,
 } from '../../infrastructure/imports/rows';
-import { normalizeExternalId, PersonIndex, type IndexedPerson } from './person-index';
+import { matchReferencedPeople, normalizeExternalId } from './external-ids';
+import { PersonIndex, type IndexedPerson } from './person-index';
 
 interface PersonFields {
   name: string;
   active: boolean;
 }
 
-export type IncomingPerson<Fields> = Partial<Fields> & { externalId?: string | null; name: string };
+export type IncomingPerson<Fields> = Partial<Fields> & {
+  externalId?: string | null;
+  /** The person's ids in other systems, such as an MRN. They are compared and never stored. */
+  otherIds?: string[];
+  name: string;
+};
 
 export type StoredPerson<Fields> = Fields &
   IndexedPerson & {
@@ -33,23 +43,25 @@ export type StoredPerson<Fields> = Fields &
 /** What differs between the employee and the client import. */
 interface PersonStore<Fields> {
   personType: 'employee' | 'client';
-  people: StoredPerson<Fields>[];
   defaultFields: Fields;
+  loadPeople(condition: Expression<SqlBool>): Promise<StoredPerson<Fields>[]>;
   savePeople(people: StoredPerson<Fields>[]): Promise<void>;
 }
 
 function matchPerson<Fields>(
   index: PersonIndex<StoredPerson<Fields>>,
-  { externalId, name }: IncomingPerson<Fields>,
+  { externalId, otherIds = [], name }: IncomingPerson<Fields>,
 ): StoredPerson<Fields> | undefined {
   if (!externalId) return index.findByName(name);
 
-  // An unknown id still belongs to a namesake who was imported without one, or with another spelling of it.
+  // An unknown id still belongs to a namesake who was imported without one, with another spelling
+  // of it, or with one of `otherIds`.
+  const normalizedIds = [externalId, ...otherIds].map(normalizeExternalId);
   const namesakes = index
     .listByName(name)
     .filter((person) =>
       person.externalId
-        ? normalizeExternalId(person.externalId) === normalizeExternalId(externalId)
+        ? normalizedIds.includes(normalizeExternalId(person.externalId))
         : person.isSynced,
     );
   return index.findByExternalId(externalId) ?? (namesakes.length === 1 ? namesakes[0] : undefined);
@@ -57,7 +69,7 @@ function matchPerson<Fields>(
 
 function mergePerson<Fields extends PersonFields>(
   stored: StoredPerson<Fields>,
-  { externalId, ...incomingFields }: IncomingPerson<Fields>,
+  { externalId, otherIds, ...incomingFields }: IncomingPerson<Fields>,
 ): { person: StoredPerson<Fields>; outcome: RowOutcome } {
   const { wasAbsent, ...lastImported } = stored.lastImported;
   const active = incomingFields.active ?? (wasAbsent ? true : undefined);
@@ -87,11 +99,19 @@ function markAbsent<Fields extends PersonFields>(
 }
 
 export async function planPersonImport<Fields extends PersonFields>(
+  context: AgencyContext,
   store: PersonStore<Fields>,
   rows: SourceRow<IncomingPerson<Fields>>[],
-  options: ImportOptions,
+  options: PlanOptions,
 ): Promise<ImportPlan> {
-  const index = new PersonIndex(store.personType, store.people);
+  await acquireAgencyLock(context, 'directory');
+  const references = rows.flatMap(({ values: { externalId, otherIds = [] } }) =>
+    [externalId, ...otherIds].map((id) => ({ externalId: id })),
+  );
+  const people = await store.loadPeople(
+    options.isPartial ? await matchReferencedPeople(context, references) : sql`true`,
+  );
+  const index = new PersonIndex(store.personType, people);
   const seenKeys = new Set<string>();
   const errors: RowError[] = [];
 
@@ -117,7 +137,7 @@ export async function planPersonImport<Fields extends PersonFields>(
   });
 
   const changes = changeRows.map((row) => row.values);
-  const absentPeople = store.people.filter(
+  const absentPeople = people.filter(
     (person) => person.isSynced && person.active && !seenKeys.has(person.id),
   );
   return {

@@ -2,6 +2,7 @@ import { normalizeText } from '@hearthline/contracts/search';
 import { groupBy } from '../../infrastructure/collections';
 import type { AgencyContext } from '../../infrastructure/context';
 import { InvalidRowError, quoteValue } from '../../infrastructure/imports/rows';
+import { matchReferencedPeople, normalizeExternalId } from './external-ids';
 
 export interface Coordinates {
   latitude: number;
@@ -20,10 +21,6 @@ export interface IndexedPerson {
   id: string;
   externalId: string | null;
   name: string;
-}
-
-export function normalizeExternalId(externalId: string): string {
-  return externalId.toLowerCase().replace(/^0+(?=\d+$)/, '');
 }
 
 /** Undefined when the source has no coordinates; null when they are empty, or the 0, 0 of a missing GPS fix. */
@@ -97,23 +94,29 @@ export class PersonIndex<Person extends IndexedPerson> {
   }
 }
 
-export async function loadEmployeeIndex({
-  database,
-}: AgencyContext): Promise<PersonIndex<IndexedPerson>> {
-  const employees = await database
+/** The index can resolve `references`, and may lack everyone else. */
+export async function loadEmployeeIndex(
+  context: AgencyContext,
+  references: PersonReference[],
+): Promise<PersonIndex<IndexedPerson>> {
+  const employees = await context.database
     .selectFrom('employees')
     .select(['id', 'externalId', 'name'])
+    .where(await matchReferencedPeople(context, references))
     .execute();
   return new PersonIndex('employee', employees);
 }
 
-export async function loadClientIndex({
-  database,
-  cipher,
-}: AgencyContext): Promise<PersonIndex<IndexedPerson & { location: Coordinates | null }>> {
+/** The index can resolve `references`, and may lack everyone else. */
+export async function loadClientIndex(
+  context: AgencyContext,
+  references: PersonReference[],
+): Promise<PersonIndex<IndexedPerson & { location: Coordinates | null }>> {
+  const { database, cipher } = context;
   const rows = await database
     .selectFrom('clients')
     .select(['id', 'externalId', 'name', 'location'])
+    .where(await matchReferencedPeople(context, references))
     .execute();
   const clients = rows.map((row) => ({
     ...row,

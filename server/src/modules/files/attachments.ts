@@ -87,7 +87,7 @@ export function deleteUnattachedFiles(scope: AgencyScope): Promise<void> {
     // Before the commit, so that a failure keeps the rows for the next run.
     for (const { id } of files) await deleteEncryptedFile(getStoragePath(scope, id));
     if (files.length === 0) return;
-    await recordAuditEvent(context, {
+    recordAuditEvent(context, {
       action: 'delete',
       entity: 'file',
       details: { fileCount: files.length },

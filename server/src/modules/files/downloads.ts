@@ -47,7 +47,7 @@ async function authorizeDownload(context: UserContext, fileId: string): Promise<
       : file.uploadedBy === context.user.id;
   if (!canRead) throw new NotPermittedError();
 
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'view',
     entity: 'file',
     entityId: fileId,

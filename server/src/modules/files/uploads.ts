@@ -71,7 +71,7 @@ async function storeChunks(
       .set({ sizeBytes: size })
       .where('id', '=', id)
       .execute();
-    await recordAuditEvent(context, {
+    recordAuditEvent(context, {
       action: 'create',
       entity: 'file',
       entityId: id,

@@ -43,7 +43,7 @@ export async function setBudget(
     context,
     body.months.map((line) => ({ ...line, categoryId: category.id })),
   );
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'budget',
     entityId: category.id,
@@ -78,7 +78,7 @@ export async function copyBudgetFromActuals(
   }
 
   await saveLineChanges(context, changes);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'budget',
     details: { ...body, lineCount: changes.length },

@@ -102,5 +102,5 @@ export async function saveLineChanges(
     lines.filter((line) => !isEmptyLine(line)),
     (line) => line,
   );
-  await publishChange(context, 'pnl');
+  publishChange(context, 'pnl');
 }

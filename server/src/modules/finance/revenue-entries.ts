@@ -134,11 +134,11 @@ export async function deleteRevenueEntries(
     .where('date', '<=', to)
     .executeTakeFirstOrThrow();
   const deletedCount = Number(numDeletedRows);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'delete',
     entity: 'revenue',
     details: { from, to, deletedCount },
   });
-  await publishChange(context, 'revenue');
+  publishChange(context, 'revenue');
   return deletedCount;
 }

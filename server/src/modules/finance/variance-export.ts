@@ -53,7 +53,7 @@ export async function exportVariance(context: AgencyContext, query: PnlQuery): P
     );
   }
 
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'export',
     entity: 'pnl',
     details: { from, to, lineCount: lines.length },

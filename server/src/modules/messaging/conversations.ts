@@ -37,7 +37,7 @@ async function insertMembers(
       })),
     )
     .execute();
-  await publishNewConversation(context, id, userIds);
+  publishNewConversation(context, id, userIds);
 }
 
 async function getDirectConversation(
@@ -77,7 +77,7 @@ export async function createConversation(
   if (!conversation) return getDirectConversation(context, directKey);
 
   await insertMembers(context, conversation, memberIds);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'create',
     entity: 'conversation',
     entityId: conversation.id,
@@ -108,8 +108,8 @@ export async function renameGroup(
     .set({ name: context.cipher.encryptText(name) })
     .where('id', '=', group.id)
     .execute();
-  await recordAuditEvent(context, { action: 'update', entity: 'conversation', entityId: group.id });
-  await publishChange(context, 'conversations', group.memberIds);
+  recordAuditEvent(context, { action: 'update', entity: 'conversation', entityId: group.id });
+  publishChange(context, 'conversations', group.memberIds);
   return getConversation(context, group.id);
 }
 
@@ -124,13 +124,13 @@ export async function addMembers(
   requireMemberCountWithinLimit(group.memberIds.length + newMemberIds.length);
 
   await insertMembers(context, group, newMemberIds);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'add_member',
     entity: 'conversation',
     entityId: group.id,
     details: { userIds: newMemberIds.join(',') },
   });
-  await publishChange(context, 'conversations', group.memberIds);
+  publishChange(context, 'conversations', group.memberIds);
   return getConversation(context, group.id);
 }
 
@@ -153,11 +153,11 @@ export async function removeMember(
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: userId === context.user.id ? 'leave' : 'remove_member',
     entity: 'conversation',
     entityId: group.id,
     details: { userId },
   });
-  await publishChange(context, 'conversations', group.memberIds);
+  publishChange(context, 'conversations', group.memberIds);
 }

@@ -4,6 +4,7 @@ import {
   MESSAGE_READ_EVENT,
   type ReadReceipt,
 } from '@hearthline/contracts/messaging/events';
+import type { Message } from '@hearthline/contracts/messaging/schemas';
 import { sql } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { matchAnyId } from '../../infrastructure/database/expressions';
@@ -18,7 +19,16 @@ import { queryConversations } from './conversation-queries';
 import { listMemberIds, selectMemberIds } from './membership';
 import { MESSAGE_COLUMNS, MESSAGE_JOINS, toMessage, type MessageRow } from './message-queries';
 
-// Each event reads the members at delivery, so a removed member receives nothing more.
+// An event goes to those who are members at its commit or later, so a removed member receives
+// nothing that was sent after the removal.
+
+/** With its envelope, a longer text would not fit in a NOTIFY payload. */
+const MAX_ENCRYPTED_CONTENT_LENGTH = 7500;
+
+interface MessageEventContent {
+  message: Message;
+  memberIds: string[];
+}
 
 function runDeliveryTransaction<Result>(
   { dependencies, agency }: EventDelivery,
@@ -28,18 +38,28 @@ function runDeliveryTransaction<Result>(
   return runAgencyTransaction({ dependencies, agency, actor }, callback);
 }
 
-export const messageNewEvent: ServerEvent<{ messageId: string }> = {
+async function loadMessageEventContent(
+  context: AgencyContext,
+  messageId: string,
+): Promise<MessageEventContent> {
+  const { rows } = await sql<MessageRow & { memberIds: string[] }>`
+    select ${MESSAGE_COLUMNS}, ${selectMemberIds('messages.conversation_id')} as member_ids
+    from messages ${MESSAGE_JOINS} where messages.id = ${messageId}
+  `.execute(context.database);
+  if (!rows[0]) throw new Error(`No message has the id ${messageId}`);
+  const { memberIds, ...row } = rows[0];
+  return { message: toMessage(context, row), memberIds };
+}
+
+export const messageNewEvent: ServerEvent<{ messageId: string; encryptedContent?: string }> = {
   name: 'message_new',
-  async listEmissions(delivery, { messageId }) {
-    const { message, memberIds } = await runDeliveryTransaction(delivery, async (context) => {
-      const { rows } = await sql<MessageRow & { memberIds: string[] }>`
-        select ${MESSAGE_COLUMNS}, ${selectMemberIds('messages.conversation_id')} as member_ids
-        from messages ${MESSAGE_JOINS} where messages.id = ${messageId}
-      `.execute(context.database);
-      if (!rows[0]) throw new Error(`No message has the id ${messageId}`);
-      const { memberIds, ...row } = rows[0];
-      return { message: toMessage(context, row), memberIds };
-    });
+  async listEmissions(delivery, { messageId, encryptedContent }) {
+    const { cipher } = delivery.dependencies;
+    const { message, memberIds } = encryptedContent
+      ? cipher.decryptJson<MessageEventContent>(Buffer.from(encryptedContent, 'base64'))
+      : await runDeliveryTransaction(delivery, (context) =>
+          loadMessageEventContent(context, messageId),
+        );
     const sockets = await delivery.getAuthenticatedSockets(memberIds);
     return sockets.map((socket) => ({ socket, eventName: MESSAGE_NEW_EVENT, payload: message }));
   },
@@ -77,13 +97,22 @@ export const conversationNewEvent: ServerEvent<{ conversationId: string; userIds
   },
 };
 
-export async function publishNewConversation(
+/** The event carries its content, encrypted, if that fits. Otherwise each process loads it. */
+export function publishNewMessage(context: AgencyContext, content: MessageEventContent): void {
+  const encryptedContent = context.cipher.encryptJson(content).toString('base64');
+  publishEvent(context, messageNewEvent, {
+    messageId: content.message.id,
+    ...(encryptedContent.length <= MAX_ENCRYPTED_CONTENT_LENGTH && { encryptedContent }),
+  });
+}
+
+export function publishNewConversation(
   context: AgencyContext,
   conversationId: string,
   memberIds: string[],
-): Promise<void> {
+): void {
   for (let index = 0; index < memberIds.length; index += MAX_EVENT_ID_COUNT) {
     const userIds = memberIds.slice(index, index + MAX_EVENT_ID_COUNT);
-    await publishEvent(context, conversationNewEvent, { conversationId, userIds });
+    publishEvent(context, conversationNewEvent, { conversationId, userIds });
   }
 }

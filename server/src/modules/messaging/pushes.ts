@@ -21,6 +21,6 @@ export function enqueueMessagePush(
   context: AgencyContext,
   message: Message,
   userIds: string[],
-): Promise<void> {
-  return enqueuePush(context, userIds, createPushContent(message));
+): void {
+  enqueuePush(context, userIds, createPushContent(message));
 }

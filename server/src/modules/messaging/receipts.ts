@@ -52,7 +52,7 @@ async function unpinStatMessage(
     .where('readAt', 'is', null)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) return false;
-  await recordAuditEvent(context, { action: 'mark_read', entity: 'message', entityId: messageId });
+  recordAuditEvent(context, { action: 'mark_read', entity: 'message', entityId: messageId });
   return true;
 }
 
@@ -66,7 +66,7 @@ export async function markRead(context: UserContext, request: ReadRequest): Prom
     (await unpinStatMessage(context, id, request.statMessageId));
   if (!hasAdvanced && !hasUnpinned) return;
 
-  await publishEvent(context, messageReadEvent, {
+  publishEvent(context, messageReadEvent, {
     conversationId: id,
     userId: context.user.id,
     sequenceNumber,
@@ -109,11 +109,11 @@ export async function stopStatRepeats(
     .set({ nextPushAt: null })
     .where('messageId', '=', messageId)
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'stop_reminders',
     entity: 'message',
     entityId: messageId,
   });
-  await publishChange(context, 'conversations', [context.user.id]);
+  publishChange(context, 'conversations', [context.user.id]);
   return getReceipts(context, messageId);
 }

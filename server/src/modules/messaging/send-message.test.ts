@@ -226,14 +226,17 @@ describe('a burst of long messages through two servers', () => {
   const LONG_BODY = 'Mrs. Vance fell. '.repeat(580).trim();
   const MESSAGES_PER_SENDER = 25;
 
-  async function sendBurst() {
+  async function sendBurst(getBody = () => LONG_BODY) {
     const { conversation, adminConnection, staffClient } = await createTestConversation();
     const secondServer = await startAdditionalServer();
     onTestFinished(secondServer.close);
     const connections = [adminConnection, await connectSocket(staffClient, secondServer.url)];
     const sendBatch = ({ socket }) =>
-      Array.from({ length: MESSAGES_PER_SENDER }, () =>
-        socket.emitWithAck('message:send', buildSendRequest(conversation, { body: LONG_BODY })),
+      Array.from({ length: MESSAGES_PER_SENDER }, (_value, index) =>
+        socket.emitWithAck(
+          'message:send',
+          buildSendRequest(conversation, { body: getBody(index) }),
+        ),
       );
     await Promise.all(connections.flatMap(sendBatch));
     return connections;
@@ -246,6 +249,16 @@ describe('a burst of long messages through two servers', () => {
     }));
 
     for (const connection of await sendBurst()) {
+      await expect.poll(() => listPayloads(connection, 'message:new')).toMatchObject(expected);
+    }
+  });
+
+  test('is not overtaken by the short messages among them', async () => {
+    const expected = Array.from({ length: 2 * MESSAGES_PER_SENDER }, (_value, index) => ({
+      sequenceNumber: index + 1,
+    }));
+
+    for (const connection of await sendBurst((index) => (index % 2 ? 'OK' : LONG_BODY))) {
       await expect.poll(() => listPayloads(connection, 'message:new')).toMatchObject(expected);
     }
   });

@@ -2,11 +2,10 @@ import type { Message, SendRequest } from '@hearthline/contracts/messaging/schem
 import { sql } from 'kysely';
 import { requirePermission, type UserContext } from '../../infrastructure/context';
 import { ConflictError } from '../../infrastructure/errors';
-import { publishEvent } from '../../infrastructure/realtime/events';
 import { recordAuditEvent } from '../audit/service';
 import { attachFile } from '../files/attachments';
-import { messageNewEvent } from './events';
-import { lockConversation, type ConversationState } from './membership';
+import { publishNewMessage } from './events';
+import { lockConversation, selectMemberIds, type ConversationState } from './membership';
 import {
   MESSAGE_COLUMNS,
   MESSAGE_JOINS,
@@ -19,6 +18,7 @@ import { pinStatMessage } from './stat-reminders';
 
 interface NewMessage {
   message: Message;
+  memberIds: string[];
   /** The other members who are active users. */
   recipientIds: string[];
 }
@@ -38,7 +38,7 @@ async function insertMessage(
         id: conversation.id,
       })
     : undefined;
-  const { rows } = await sql<MessageRow & { recipientIds: string[] }>`
+  const { rows } = await sql<MessageRow & Omit<NewMessage, 'message'>>`
     with inserted as (
       insert into messages (
         conversation_id, sequence_number, sender_id, client_message_id, body, stat,
@@ -61,12 +61,12 @@ async function insertMessage(
     select ${MESSAGE_COLUMNS}, array(
       select user_id from conversation_members join users recipients on recipients.id = user_id
       where conversation_id = messages.conversation_id and user_id <> sender_id and recipients.active
-    ) as recipient_ids
+    ) as recipient_ids, ${selectMemberIds('messages.conversation_id')} as member_ids
     from inserted messages ${MESSAGE_JOINS}
   `.execute(context.database);
   if (!rows[0]) return undefined;
-  const { recipientIds, ...row } = rows[0];
-  return { message: toMessage(context, row), recipientIds };
+  const { memberIds, recipientIds, ...row } = rows[0];
+  return { message: toMessage(context, row), memberIds, recipientIds };
 }
 
 async function findSentMessage(
@@ -98,7 +98,7 @@ export async function sendMessage(context: UserContext, request: SendRequest): P
   const newMessage = await insertMessage(context, conversation, request);
   if (!newMessage) return getSentMessage(context, request.clientMessageId);
 
-  const { message, recipientIds } = newMessage;
+  const { message, memberIds, recipientIds } = newMessage;
   if (message.stat) {
     // These checks follow the insert, which a refusal rolls back, so that they never refuse the
     // retry of a message that was already delivered.
@@ -109,13 +109,13 @@ export async function sendMessage(context: UserContext, request: SendRequest): P
     await pinStatMessage(context, message, conversation.type, recipientIds);
   }
 
-  await enqueueMessagePush(context, message, recipientIds);
-  await recordAuditEvent(context, {
+  enqueueMessagePush(context, message, recipientIds);
+  recordAuditEvent(context, {
     action: 'send',
     entity: 'message',
     entityId: message.id,
     details: { conversationId: conversation.id, stat: message.stat },
   });
-  await publishEvent(context, messageNewEvent, { messageId: message.id });
+  publishNewMessage(context, { message, memberIds });
   return message;
 }

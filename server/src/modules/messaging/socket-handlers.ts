@@ -51,7 +51,7 @@ export function registerSocketHandlers(socket: UserSocket, dependencies: Depende
   /** Authenticates each event anew: the session or the role may have changed since the handshake. */
   async function runHandler(handler: SocketHandler, payload: unknown): Promise<object> {
     const token = String(socket.handshake.auth.token);
-    const principal = await authenticator.authenticateSession(dependencies, token);
+    const principal = await authenticator.authenticateSocket(dependencies, token);
     if (!principal) throw new UnauthenticatedError();
 
     const scope = { dependencies, ...principal };

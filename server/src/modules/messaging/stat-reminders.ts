@@ -83,9 +83,9 @@ async function repeatDuePushes(context: AgencyContext): Promise<void> {
   );
   for (const message of messages) {
     const userIds = receiptsByMessageId.get(message.id)?.map(({ userId }) => userId) ?? [];
-    await enqueueMessagePush(context, message, userIds);
+    enqueueMessagePush(context, message, userIds);
     // The sender's receipts show whether this was the last repeat.
-    await publishChange(context, 'conversations', [message.senderId]);
+    publishChange(context, 'conversations', [message.senderId]);
   }
   await enqueueJob(context, statReminderJob, {}, { runAt: nextPushAt });
 }

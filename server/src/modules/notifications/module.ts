@@ -4,7 +4,6 @@ import {
   handleRoute,
   handleRouteWithoutTransaction,
 } from '../../infrastructure/http/route-handlers';
-import { matchDueRows } from '../../infrastructure/jobs/jobs';
 import type { ServerModule } from '../../infrastructure/server-module';
 import {
   deleteExpiredNotifications,
@@ -12,7 +11,6 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from './notification-list';
-import { enqueueOverdueDeliveries, sendPushesJob } from './push-deliveries';
 import { deleteExpiredReminders } from './reminders';
 
 export const notificationsModule: ServerModule = {
@@ -34,14 +32,7 @@ export const notificationsModule: ServerModule = {
       }),
     ),
   ],
-  jobs: [sendPushesJob],
   scheduledJobs: [
-    {
-      name: 'enqueue_overdue_pushes',
-      schedule: '* * * * *',
-      matchDueAgencies: (now) => matchDueRows('pushDeliveries', 'nextAttemptAt', now),
-      run: (scope) => runAgencyTransaction(scope, enqueueOverdueDeliveries),
-    },
     {
       name: 'delete_expired_notifications',
       schedule: '43 7 * * *',

@@ -63,8 +63,8 @@ export async function listNotifications(
 }
 
 async function recordRead(context: UserContext, entityId?: string): Promise<void> {
-  await recordAuditEvent(context, { action: 'mark_read', entity: 'notification', entityId });
-  await publishChange(context, 'notifications', [context.user.id]);
+  recordAuditEvent(context, { action: 'mark_read', entity: 'notification', entityId });
+  publishChange(context, 'notifications', [context.user.id]);
 }
 
 export async function markNotificationRead(

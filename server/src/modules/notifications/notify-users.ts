@@ -104,6 +104,6 @@ export async function notifyUsers(
   const pushes = userIds.flatMap((userId) =>
     buildUserPush(notificationsByUserId.get(userId) ?? []),
   );
-  await enqueuePushes(context, pushes, pushOptions);
-  await publishChange(context, 'notifications', userIds);
+  enqueuePushes(context, pushes, pushOptions);
+  publishChange(context, 'notifications', userIds);
 }

@@ -4,16 +4,17 @@ import { startPushGatewayMock } from '../../../../dev/push-gateway-mock';
 import appConfig from '../../../../mobile/app.json';
 import {
   createAgency,
-  createAgencyScope,
   createUser,
   listRows,
   runInAgency,
+  updateRow,
 } from '../../../../test/factories/agencies';
 import { createDeviceClient } from '../../../../test/factories/devices';
-import { runDueJobs, runScheduledJob } from '../../../../test/factories/jobs';
+import { runScheduledJob, sendDuePushes } from '../../../../test/factories/jobs';
 import { setCurrentTime, setUpTestServer } from '../../../../test/server/harness';
 import { getTestServer } from '../../../../test/support/test-server';
 import { enqueuePush } from './push-deliveries';
+import { claimDueDeliveries } from './push-dispatcher';
 import { createGatewayPushSender } from './push-gateway';
 
 const gateway = await startPushGatewayMock();
@@ -34,20 +35,27 @@ async function createRecipient(platform = 'ios') {
   return { agency, user, device: await createDeviceClient(agency, user, { platform }) };
 }
 
-async function sendPush({ agency, user }, overrides = {}) {
-  await runInAgency(agency, (context) =>
+function enqueueTestPush({ agency, user }, overrides = {}) {
+  return runInAgency(agency, (context) =>
     enqueuePush(context, [user.id], { ...CONTENT, ...overrides }),
   );
-  await runDueJobs();
 }
 
-async function runJobsAfter(minuteCount) {
+async function sendPush(recipient, overrides) {
+  await enqueueTestPush(recipient, overrides);
+  await sendDuePushes();
+}
+
+async function sendPushesAfter(minuteCount) {
   setCurrentTime(addMinutes(new Date(), minuteCount));
-  await runDueJobs();
+  await sendDuePushes();
 }
 
+/** `notif_id` is a position in its request and does not reach the phone. */
 function listPayloads({ pushToken }) {
-  return gateway.notifications.filter(({ tokens }) => tokens.includes(pushToken));
+  return gateway.notifications
+    .filter(({ tokens }) => tokens.includes(pushToken))
+    .map(({ notif_id, ...payload }) => payload);
 }
 
 test('an Android push is data only, with its custom data as JSON text', async () => {
@@ -145,8 +153,8 @@ test('repeats a failed push, unchanged, until it succeeds', async () => {
   await sendPush(recipient);
   gateway.errorsByToken.clear();
 
-  await runJobsAfter(1);
-  await runJobsAfter(60);
+  await sendPushesAfter(1);
+  await sendPushesAfter(60);
 
   const [firstAttempt, ...retries] = listPayloads(recipient.device);
   expect(retries).toEqual([firstAttempt]);
@@ -157,45 +165,66 @@ test('abandons a push after 8 attempts', async () => {
   gateway.errorsByToken.set(recipient.device.pushToken, 'ServiceUnavailable');
   await sendPush(recipient);
 
-  for (let index = 0; index < 9; index++) await runJobsAfter(60);
+  for (let index = 0; index < 9; index++) await sendPushesAfter(60);
 
   expect(listPayloads(recipient.device)).toHaveLength(8);
 });
 
 test('a send rejects when the gateway answers with an error status', async () => {
-  const { agency, user } = await createRecipient();
   const pushSender = createGatewayPushSender(`${gateway.url}/wrong-path`);
 
-  const result = pushSender.send(createAgencyScope(agency), {
-    ...CONTENT,
-    id: '1',
-    userId: user.id,
-  });
+  const result = pushSender.send({ ...CONTENT, tokens: [{ token: 'abc', platform: 'ios' }] });
 
   await expect(result).rejects.toThrow('PUSH_GATEWAY_URL answered with status 404');
 });
 
-test('sends a push whose job was lost with its process', async () => {
-  const { agency, user, device } = await createRecipient();
-  await runInAgency(agency, (context) => enqueuePush(context, [user.id], CONTENT));
-  await getTestServer().dependencies.pool.query('delete from graphile_worker._private_jobs');
-  setCurrentTime(addMinutes(new Date(), 1));
+test('more concurrent sends than one gateway request accepts all arrive', async () => {
+  const pushSender = createGatewayPushSender(gateway.url);
+  const push = { ...CONTENT, tokens: [{ token: 'busy-phone', platform: 'ios' }] };
 
-  await runScheduledJob(agency, 'enqueue_overdue_pushes');
-  await runDueJobs();
+  await Promise.all(Array.from({ length: 250 }, () => pushSender.send(push)));
 
-  expect(listPayloads(device)).toHaveLength(1);
+  expect(listPayloads({ pushToken: 'busy-phone' })).toHaveLength(250);
 });
 
-test('sends once when a push has two jobs', async () => {
-  const { agency, user, device } = await createRecipient();
-  await runInAgency(agency, (context) => enqueuePush(context, [user.id], CONTENT));
-  setCurrentTime(addMinutes(new Date(), 1));
+test('a failure repeats no other push of the same request', async () => {
+  const [failing, other] = [await createRecipient(), await createRecipient()];
+  gateway.errorsByToken.set(failing.device.pushToken, 'ServiceUnavailable');
+  await enqueueTestPush(failing);
+  await sendPush(other);
 
-  await runScheduledJob(agency, 'enqueue_overdue_pushes');
-  await runDueJobs();
+  await sendPushesAfter(1);
 
-  expect(listPayloads(device)).toHaveLength(1);
+  expect([failing, other].map(({ device }) => listPayloads(device).length)).toEqual([2, 1]);
+});
+
+test('sends a push that a killed process had claimed', async () => {
+  const recipient = await createRecipient();
+  await enqueueTestPush(recipient);
+  await claimDueDeliveries(getTestServer().dependencies);
+
+  await sendPushesAfter(1);
+
+  expect(listPayloads(recipient.device)).toHaveLength(1);
+});
+
+test('concurrent dispatchers send a push once', async () => {
+  const recipient = await createRecipient();
+  await enqueueTestPush(recipient);
+
+  await Promise.all([sendDuePushes(), sendDuePushes(), sendDuePushes()]);
+
+  expect(listPayloads(recipient.device)).toHaveLength(1);
+});
+
+test('a suspended agency’s waiting push is not sent', async () => {
+  const recipient = await createRecipient();
+  await enqueueTestPush(recipient);
+  await updateRow('agencies', recipient.agency.id, { suspended: true });
+
+  await sendDuePushes();
+
+  expect(listPayloads(recipient.device)).toEqual([]);
 });
 
 test('a signed-out phone gets no push', async () => {

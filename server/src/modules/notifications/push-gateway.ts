@@ -1,22 +1,29 @@
 import { ANDROID_CHANNEL_IDS } from '@hearthline/contracts/notifications/schemas';
+import DataLoader from 'dataloader';
 import { z } from 'zod';
-import type { AgencyScope } from '../../infrastructure/context';
-import { runAgencyTransaction } from '../../infrastructure/database/transactions';
 import type { Push, PushSender } from '../../infrastructure/push-sender';
-import { deletePushToken, listPushTokens, savePushToken } from './push-tokens';
+import { deletePushToken, savePushToken } from './push-tokens';
 
 const IOS_BUNDLE_ID = 'app.hearthline.mobile';
 const GORUSH_PLATFORMS = { ios: 1, android: 2 };
 const REQUEST_TIMEOUT_MS = 10_000;
+// gorush's default `core.max_notification`.
+const MAX_NOTIFICATIONS_PER_REQUEST = 100;
 
 // The APNs reasons and FCM messages for a token that can never work again. BadDeviceToken is not
 // one: APNs returns it for every valid token when the gateway uses the wrong environment.
 const DEAD_TOKEN_PATTERN =
   /unregistered|not.?registered|ExpiredToken|entity was not found|not a valid FCM registration token/i;
 
-const gatewayResponseSchema = z.object({
-  logs: z.array(z.object({ type: z.string(), error: z.string().default('') })).nullish(),
+const logEntrySchema = z.object({
+  type: z.string(),
+  notif_id: z.string(),
+  error: z.string().default(''),
 });
+const gatewayResponseSchema = z.object({ logs: z.array(logEntrySchema).nullish() });
+
+/** Joins concurrent notifications into one request, and resolves to each one's error, if any. */
+type NotificationBatcher = DataLoader<object, string | undefined>;
 
 function buildIosPayload({ id, title, body, path, priority, threadId }: Push): object {
   const isUrgent = priority === 'high';
@@ -47,51 +54,59 @@ function buildAndroidPayload({ id, title, body, path, priority, threadId }: Push
   };
 }
 
-/** Returns the error of APNs or FCM, which gorush reports only with `core.sync: true`. */
-async function postNotification(
+/** Returns each notification's error of APNs or FCM, which gorush reports only with `core.sync: true`. */
+async function postNotifications(
   gatewayUrl: string,
-  notification: object,
-): Promise<string | undefined> {
+  notifications: readonly object[],
+): Promise<(string | undefined)[]> {
   const response = await fetch(`${gatewayUrl.replace(/\/+$/, '')}/api/push`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ notifications: [notification] }),
+    // gorush masks the tokens in its response, so `notif_id` identifies a failed notification.
+    body: JSON.stringify({
+      notifications: notifications.map((fields, index) => ({ notif_id: String(index), ...fields })),
+    }),
     redirect: 'error',
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   const responseText = await response.text();
   if (!response.ok) throw new Error(`PUSH_GATEWAY_URL answered with status ${response.status}`);
   const { logs } = gatewayResponseSchema.parse(JSON.parse(responseText));
-  return logs?.find((log) => log.type === 'failed-push')?.error;
+  return notifications.map(
+    (_notification, index) =>
+      logs?.find((log) => log.type === 'failed-push' && log.notif_id === String(index))?.error,
+  );
 }
 
-/** One request per token: gorush masks the tokens in its response by default (`log.hide_token`). */
-async function sendPush(gatewayUrl: string, scope: AgencyScope, push: Push): Promise<void> {
-  const pushTokens = await runAgencyTransaction(scope, (context) =>
-    listPushTokens(context, push.userId),
-  );
-  const results = await Promise.allSettled(
-    pushTokens.map(async ({ token, platform }) => {
-      const error = await postNotification(gatewayUrl, {
+async function sendPush(
+  batcher: NotificationBatcher,
+  push: Push,
+): Promise<{ deadTokens: string[] }> {
+  const deadTokenLists = await Promise.all(
+    push.tokens.map(async ({ token, platform }) => {
+      const error = await batcher.load({
         tokens: [token],
         platform: GORUSH_PLATFORMS[platform],
         priority: push.priority,
         ...(platform === 'ios' ? buildIosPayload(push) : buildAndroidPayload(push)),
       });
-      if (error === undefined) return;
-      if (!DEAD_TOKEN_PATTERN.test(error)) throw new Error(`Push to ${platform} failed: ${error}`);
-      await runAgencyTransaction(scope, (context) => deletePushToken(context, token));
+      if (error === undefined) return [];
+      if (DEAD_TOKEN_PATTERN.test(error)) return [token];
+      throw new Error(`Push to ${platform} failed: ${error}`);
     }),
   );
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+  return { deadTokens: deadTokenLists.flat() };
 }
 
 /** Sends through the gorush server that the operator runs at `gatewayUrl`. */
 export function createGatewayPushSender(gatewayUrl: string): PushSender {
+  const batcher: NotificationBatcher = new DataLoader(
+    (notifications) => postNotifications(gatewayUrl, notifications),
+    { cache: false, maxBatchSize: MAX_NOTIFICATIONS_PER_REQUEST },
+  );
   return {
     register: savePushToken,
-    send: (scope, push) => sendPush(gatewayUrl, scope, push),
+    send: (push) => sendPush(batcher, push),
     unregister: deletePushToken,
   };
 }

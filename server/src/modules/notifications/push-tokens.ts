@@ -45,7 +45,7 @@ export async function savePushToken(context: UserContext, pushToken: PushToken):
     .values(values)
     .onConflict((conflict) => conflict.columns(['agencyId', 'token']).doUpdateSet(values))
     .execute();
-  await recordAuditEvent(context, { action: 'create', entity: 'push_token' });
+  recordAuditEvent(context, { action: 'create', entity: 'push_token' });
 }
 
 export async function deletePushToken(context: AgencyContext, token: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { getWeekStart, listWeekDates } from '@hearthline/contracts/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
+import { matchAnyId } from '../../infrastructure/database/expressions';
 import { publishChange } from '../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../audit/service';
 import { notifyMissedVisits } from './missed-visit-notifications';
@@ -15,15 +16,28 @@ const missedVisitCutoff = sql`(
 /** What a shift counts toward overtime: its clocked time, or else its scheduled time. */
 export const workedSeconds = sql`extract(epoch from coalesce(clock_out_at - clock_in_at, end_at - start_at))`;
 
-/** Every shift of the given weeks, with its employee's minutes in that week up to its end. */
-function selectWeekShifts(weekStarts: string[]): RawBuilder<unknown> {
+/** A null among `employeeIds` stands for the unassigned shifts. */
+function matchEmployees(employeeIds: (string | null)[]): RawBuilder<boolean> {
+  const ids = new Set(employeeIds);
+  const matchesId = matchAnyId(
+    'employeeId',
+    [...ids].filter((id) => id !== null),
+  );
+  return ids.has(null) ? sql`(${matchesId} or employee_id is null)` : matchesId;
+}
+
+/** Each shift of the given weeks that meets `condition`, with its employee's minutes in that week up to its end. */
+function selectWeekShifts(
+  weekStarts: string[],
+  condition: RawBuilder<boolean>,
+): RawBuilder<unknown> {
   return sql`
     select id, status, start_at, clock_in_at, clock_in_distance_feet,
       sum(${workedSeconds})
         filter (where not cancelled)
         over employee_week / 60 as week_minutes
     from shifts
-    where start_date = any(${weekStarts.flatMap(listWeekDates)}::date[])
+    where start_date = any(${weekStarts.flatMap(listWeekDates)}::date[]) and ${condition}
     window employee_week as (
       partition by employee_id, date_trunc('week', start_date::timestamp) order by start_at, id
     )
@@ -46,19 +60,22 @@ const selectConditions = sql`
 `;
 
 /**
- * Raises and closes the exceptions of all shifts in the weeks that contain `startDates`; overtime
- * makes a shift depend on the others of its week. Pass a moved shift's old and new date. An
- * exception that a user resolved stays resolved. The caller holds `lockAgencyShifts`.
+ * Raises and closes the exceptions of the shifts in the weeks that contain `startDates`, for all
+ * employees or for `employeeIds`; overtime makes a shift depend on its employee's others in that
+ * week. Pass a changed shift's old and new date and employee. An exception that a user resolved
+ * stays resolved. The caller holds `lockAgencyShifts`.
  */
 export async function refreshExceptions(
   context: AgencyContext,
   startDates: Iterable<string>,
+  employeeIds?: (string | null)[],
 ): Promise<void> {
   const weekStarts = [...new Set([...new Set(startDates)].map(getWeekStart))];
   if (weekStarts.length === 0) return;
 
+  const condition = employeeIds ? matchEmployees(employeeIds) : sql<boolean>`true`;
   const { rows } = await sql<{ raisedCount: number; closedCount: number }>`
-    with week_shifts as materialized (${selectWeekShifts(weekStarts)}),
+    with week_shifts as materialized (${selectWeekShifts(weekStarts, condition)}),
     conditions as materialized (${selectConditions}),
     raised as (
       insert into shift_exceptions as existing (shift_id, type, magnitude, created_at)
@@ -84,13 +101,13 @@ export async function refreshExceptions(
 
   const { raisedCount = 0, closedCount = 0 } = rows[0] ?? {};
   if (raisedCount + closedCount === 0) return;
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'exception',
     details: { raisedCount, closedCount },
   });
   if (raisedCount > 0) await notifyMissedVisits(context);
-  await publishChange(context, 'shifts');
+  publishChange(context, 'shifts');
 }
 
 /**

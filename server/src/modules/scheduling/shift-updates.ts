@@ -1,4 +1,3 @@
-import { getInstantDate } from '@hearthline/contracts/calendar';
 import type { Shift, ShiftDetail } from '@hearthline/contracts/scheduling/schemas';
 import type { Updateable } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
@@ -15,10 +14,18 @@ export async function lockShift(context: AgencyContext, shiftId: string): Promis
   return getShiftDetail(context, shiftId);
 }
 
+interface ChangedShift {
+  id: string;
+  startDate: string;
+  employeeId: string | null;
+  /** Defaults to `employeeId`. */
+  previousEmployeeId?: string | null;
+}
+
 /** Follows a write to `shifts`: audits each, refreshes exceptions and tells the phones. */
 export async function recordShiftChange(
   context: AgencyContext,
-  shifts: { id: string; startDate: string }[],
+  shifts: ChangedShift[],
   auditEntry: Omit<AuditEntry, 'entity' | 'entityId'>,
 ): Promise<void> {
   await recordAuditEvents(
@@ -28,8 +35,12 @@ export async function recordShiftChange(
   await refreshExceptions(
     context,
     shifts.map(({ startDate }) => startDate),
+    shifts.flatMap(({ employeeId, previousEmployeeId = employeeId }) => [
+      employeeId,
+      previousEmployeeId,
+    ]),
   );
-  await publishChange(context, 'shifts');
+  publishChange(context, 'shifts');
 }
 
 /** `shift` comes from `lockShift`. */
@@ -39,10 +50,15 @@ export async function updateShift(
   changes: Updateable<Shifts>,
   auditEntry: Omit<AuditEntry, 'entity' | 'entityId'>,
 ): Promise<ShiftDetail> {
-  await context.database.updateTable('shifts').set(changes).where('id', '=', shift.id).execute();
+  const updatedShift = await context.database
+    .updateTable('shifts')
+    .set(changes)
+    .where('id', '=', shift.id)
+    .returning(['id', 'startDate', 'employeeId'])
+    .executeTakeFirstOrThrow();
   await recordShiftChange(
     context,
-    [{ id: shift.id, startDate: getInstantDate(shift.start) }],
+    [{ ...updatedShift, previousEmployeeId: shift.employeeId }],
     auditEntry,
   );
   return getShiftDetail(context, shift.id);

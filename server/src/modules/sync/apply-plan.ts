@@ -20,7 +20,7 @@ export async function applyPlan(
   if (plan.counts.createdCount >= MIN_ROW_COUNT_TO_ANALYZE) {
     await sql`select analyze_grown_tables()`.execute(context.database);
   }
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'import',
     entity: importer.auditEntity,
     details: {
@@ -30,5 +30,5 @@ export async function applyPlan(
     },
   });
   for (const resource of IMPORT_KIND_DEFINITIONS[importer.kind].resources)
-    await publishChange(context, resource);
+    publishChange(context, resource);
 }

@@ -87,7 +87,7 @@ export async function recordImportRun(
       finishedAt: context.now,
     })
     .execute();
-  await publishChange(context, 'imports');
+  publishChange(context, 'imports');
 }
 
 export async function listImportRuns(

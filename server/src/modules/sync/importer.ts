@@ -1,9 +1,8 @@
 import type { AuditEntity } from '@hearthline/contracts/audit/vocabulary';
 import type { ImportKind } from '@hearthline/contracts/sync/kinds';
-import type { ImportOptions } from '@hearthline/contracts/sync/schemas';
 import type { z } from 'zod';
 import type { AgencyContext } from '../../infrastructure/context';
-import type { ImportPlan } from '../../infrastructure/imports/plans';
+import type { ImportPlan, PlanOptions } from '../../infrastructure/imports/plans';
 import type { SourceRow } from '../../infrastructure/imports/rows';
 import type { ParsedTable, ParseRequest } from '../../infrastructure/spreadsheet/parse-table';
 import type { WorkerTask } from '../../infrastructure/worker-pool';
@@ -19,6 +18,6 @@ export interface Importer<Values> {
   planImport(
     context: AgencyContext,
     rows: SourceRow<Values>[],
-    options: ImportOptions,
+    options: PlanOptions,
   ): Promise<ImportPlan>;
 }

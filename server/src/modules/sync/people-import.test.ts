@@ -32,7 +32,7 @@ describe('sample files', () => {
 
     await uploadImport(adminClient, 'employees', readSampleFile('caregivers-windows-1252.csv'));
 
-    const [employee] = await listEmployees(agency);
+    const [{ externalIdHash, ...employee }] = await listEmployees(agency);
     const storedValues = await runInAgency(agency, ({ cipher }) =>
       Object.values(employee).map((value) =>
         Buffer.isBuffer(value) ? cipher.decryptText(value) : value,

@@ -23,7 +23,7 @@ export async function upsertRecords(
     throw new InvalidRowError(`${issue?.path.join('.') || 'record'}: ${issue?.message}`);
   });
 
-  const plan = await importer.planImport(context, rows, {});
+  const plan = await importer.planImport(context, rows, { isPartial: true });
   await applyPlan(context, importer, plan, {});
   return { counts: plan.counts, errors: errors.concat(plan.errors) };
 }

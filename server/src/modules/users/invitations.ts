@@ -35,8 +35,8 @@ export async function revokeInvitation(context: AgencyContext, userId: string): 
     .set({ invitationRevokedAt: context.now, active: false, employeeId: null })
     .where('id', '=', userId)
     .execute();
-  await recordAuditEvent(context, { action: 'revoke', entity: 'user', entityId: userId });
-  await publishChange(context, 'users');
+  recordAuditEvent(context, { action: 'revoke', entity: 'user', entityId: userId });
+  publishChange(context, 'users');
 }
 
 export async function inviteUser(scope: AgencyScope, newUser: NewUser): Promise<User> {
@@ -56,8 +56,8 @@ export async function inviteUser(scope: AgencyScope, newUser: NewUser): Promise<
 export async function resendInvitation(scope: AgencyScope, userId: string): Promise<User> {
   const { user, mail } = await runAgencyTransaction(scope, async (context) => {
     await lockInvitedUser(context, userId);
-    await recordAuditEvent(context, { action: 'send', entity: 'user', entityId: userId });
-    await publishChange(context, 'users');
+    recordAuditEvent(context, { action: 'send', entity: 'user', entityId: userId });
+    publishChange(context, 'users');
     return issueInvitation(context, userId);
   });
   await scope.dependencies.mailer.sendMail(mail);

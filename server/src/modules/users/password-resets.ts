@@ -31,7 +31,7 @@ async function recordResetRequest(context: AgencyContext, userId: string): Promi
   if (user.status !== 'active' || isRepeated) return;
 
   await setResetRequestTime(context, userId, context.now);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'password_reset_request',
     entity: 'user',
     entityId: userId,
@@ -88,7 +88,7 @@ export async function sendPasswordReset(scope: AgencyScope, userId: string): Pro
         'Another owner or the provider must send your password reset',
       );
     }
-    await recordAuditEvent(context, { action: 'password_reset', entity: 'user', entityId: userId });
+    recordAuditEvent(context, { action: 'password_reset', entity: 'user', entityId: userId });
     return createPasswordResetMail(user, context.agency, await issueSetupToken(context, userId));
   });
   await scope.dependencies.mailer.sendMail(mail);
@@ -104,6 +104,6 @@ export async function cancelPasswordReset(context: AgencyContext, userId: string
   await lockActiveUser(context, userId);
   await deleteSetupToken(context, userId);
   await setResetRequestTime(context, userId, null);
-  await recordAuditEvent(context, { action: 'reject', entity: 'user', entityId: userId });
+  recordAuditEvent(context, { action: 'reject', entity: 'user', entityId: userId });
   return getUser(context, userId);
 }

@@ -77,13 +77,13 @@ export async function createUser(context: AgencyContext, newUser: NewUser): Prom
   if (!user)
     throw new ConflictError('email_in_use', 'That email address already has an account', 'email');
 
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'invite',
     entity: 'user',
     entityId: user.id,
     details: { role: newUser.role, ...(newUser.financeAccess && { financeAccess: true }) },
   });
-  await publishChange(context, 'users');
+  publishChange(context, 'users');
   return user.id;
 }
 
@@ -148,10 +148,10 @@ export async function updateUser(
 
   const user = await getUser(context, userId);
   for (const change of listAuditedChanges(oldUser, user)) {
-    await recordAuditEvent(context, { ...change, entity: 'user', entityId: user.id });
+    recordAuditEvent(context, { ...change, entity: 'user', entityId: user.id });
   }
-  await publishChange(context, 'users');
-  if (employeeId !== oldUser.employeeId) await publishChange(context, 'credentials', [user.id]);
+  publishChange(context, 'users');
+  if (employeeId !== oldUser.employeeId) publishChange(context, 'credentials', [user.id]);
   return user;
 }
 
@@ -165,5 +165,5 @@ export async function setResetRequestTime(
     .set({ passwordResetRequestedAt })
     .where('id', '=', userId)
     .execute();
-  await publishChange(context, 'users');
+  publishChange(context, 'users');
 }

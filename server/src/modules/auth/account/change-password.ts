@@ -37,6 +37,6 @@ export async function changePassword(
     await savePasswordHash(context, userId, passwordHash);
     const currentDeviceId = await disableQuickSignIn(context);
     await revokeUserDevices(context, userId, currentDeviceId);
-    await recordAuditEvent(context, { action: 'password_set', entity: 'user', entityId: userId });
+    recordAuditEvent(context, { action: 'password_set', entity: 'user', entityId: userId });
   });
 }

@@ -40,9 +40,9 @@ export async function registerDevice(
     .values({ id, userId: user.id, ...values })
     .onConflict((conflict) => conflict.columns(['agencyId', 'id']).doUpdateSet(values))
     .execute();
-  await recordAuditEvent(context, { action: 'create', entity: 'device', entityId: id });
+  recordAuditEvent(context, { action: 'create', entity: 'device', entityId: id });
   // Only for a new device: a known one registers at every app start, and the event refetches Home.
-  await publishChange(context, 'account', [user.id]);
+  publishChange(context, 'account', [user.id]);
   return id;
 }
 

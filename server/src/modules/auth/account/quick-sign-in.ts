@@ -28,8 +28,8 @@ function recordQuickSignInChange(
   context: UserContext,
   deviceId: string,
   quickSignIn: boolean,
-): Promise<void> {
-  return recordAuditEvent(context, {
+): void {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'device',
     entityId: deviceId,
@@ -67,7 +67,7 @@ export async function enableQuickSignIn(
     .returning('quickSignInExpiresAt as expiresAt')
     .$narrowType<{ expiresAt: NotNull }>()
     .executeTakeFirstOrThrow();
-  await recordQuickSignInChange(context, deviceId, true);
+  recordQuickSignInChange(context, deviceId, true);
   return { secret, expiresAt };
 }
 
@@ -80,7 +80,7 @@ export async function disableQuickSignIn(context: UserContext): Promise<string> 
     .where('id', '=', deviceId)
     .where('quickSignInHash', 'is not', null)
     .executeTakeFirst();
-  if (update.numUpdatedRows > 0n) await recordQuickSignInChange(context, deviceId, false);
+  if (update.numUpdatedRows > 0n) recordQuickSignInChange(context, deviceId, false);
   return deviceId;
 }
 
@@ -106,7 +106,7 @@ export async function logInWithSecret(
       .returning('id')
       .executeTakeFirst();
     if (device) return startSession(context, account, { deviceId: device.id, isQuickSignIn: true });
-    await auditFailedSignIn(context, account.user.id);
+    auditFailedSignIn(context, account.user.id);
     return undefined;
   });
   if (!session) throw new QuickSignInEndedError();

@@ -25,5 +25,5 @@ export async function revokeUserDevices(
     .where('deviceId', 'is distinct from', keptDeviceId)
     .execute();
   await deleteUserPushTokens(context, userId, keptDeviceId);
-  await publishChange(context, 'account', [userId]);
+  publishChange(context, 'account', [userId]);
 }

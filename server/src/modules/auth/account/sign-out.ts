@@ -28,7 +28,7 @@ async function deleteDevice(
     .executeTakeFirst();
   const pushToken = (await listPushTokens(context, userId)).find(({ deviceId }) => deviceId === id);
   if (pushToken) await pushSender.unregister(context, pushToken.token);
-  await publishChange(context, 'account', [userId]);
+  publishChange(context, 'account', [userId]);
   return deviceDeletion.numDeletedRows + sessionDeletion.numDeletedRows > 0n;
 }
 
@@ -36,7 +36,7 @@ export function logOut(scope: UserScope): Promise<void> {
   return runAgencyTransaction(scope, async (context) => {
     const device = { id: await lockSessionDeviceId(context), userId: scope.user.id };
     await deleteDevice(context, scope.dependencies.pushSender, device);
-    await recordAuditEvent(context, {
+    recordAuditEvent(context, {
       action: 'sign_out',
       entity: 'session',
       entityId: scope.sessionId,
@@ -49,7 +49,7 @@ export function revokeDevice(scope: UserScope, id: string): Promise<void> {
     const device = { id, userId: scope.user.id };
     const isDeleted = await deleteDevice(context, scope.dependencies.pushSender, device);
     if (!isDeleted) throw new NotFoundError('Device');
-    await recordAuditEvent(context, { action: 'revoke', entity: 'device', entityId: id });
+    recordAuditEvent(context, { action: 'revoke', entity: 'device', entityId: id });
   });
 }
 
@@ -66,7 +66,7 @@ export async function logOutDevice(dependencies: Dependencies, deviceToken: stri
 
   await runAgencyTransaction(createAccountScope(dependencies, record.account), async (context) => {
     if (await deleteDevice(context, dependencies.pushSender, device)) {
-      await recordAuditEvent(context, { action: 'sign_out', entity: 'session' });
+      recordAuditEvent(context, { action: 'sign_out', entity: 'session' });
     }
   });
 }

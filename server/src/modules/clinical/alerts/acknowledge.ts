@@ -35,12 +35,12 @@ export async function acknowledgeAlert(
     })
     .where('id', '=', alertId)
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'acknowledge',
     entity: 'clinical_alert',
     entityId: alertId,
     details: { clientId: alert.clientId, falseAlarm },
   });
-  await publishChange(context, 'clinicalAlerts');
+  publishChange(context, 'clinicalAlerts');
   return getAlert(context, alertId);
 }

@@ -140,7 +140,7 @@ export async function replaceFindings(
         ? alertIdsByKey.get(getAlertKey(item))
         : findPrevious(item)?.alertId) ?? null,
   }));
-  await publishChange(context, 'clinicalAlerts');
+  publishChange(context, 'clinicalAlerts');
   return {
     raisedFindings: [...raisedFindings],
     previousAlertIds: [...new Set(previousFindings.flatMap(({ alertId }) => alertId ?? []))],

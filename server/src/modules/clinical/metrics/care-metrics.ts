@@ -80,11 +80,11 @@ export async function setMetricTarget(
     .values({ key, target })
     .onConflict((conflict) => conflict.columns(['agencyId', 'key']).doUpdateSet({ target }))
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'care_metric',
     details: { metric: key, target },
   });
-  await publishChange(context, 'clinicalSettings');
+  publishChange(context, 'clinicalSettings');
   return { key, target };
 }

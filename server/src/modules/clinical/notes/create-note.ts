@@ -52,12 +52,12 @@ export async function createNote(
     .executeTakeFirstOrThrow();
   await screenNotes(context, [id]);
   await enqueueScoring(context, [id]);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'create',
     entity: 'note',
     entityId: id,
     details: { clientId },
   });
-  await publishChange(context, 'notes');
+  publishChange(context, 'notes');
   return getNoteDetail(context, id);
 }

@@ -67,7 +67,7 @@ export async function getNoteDetail(context: AgencyContext, noteId: string): Pro
 
 export async function viewNote(context: AgencyContext, noteId: string): Promise<NoteDetail> {
   const note = await getNoteDetail(context, noteId);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'view',
     entity: 'note',
     entityId: noteId,

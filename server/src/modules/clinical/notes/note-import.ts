@@ -56,8 +56,14 @@ async function resolveNotes(
   rows: SourceRow<IncomingNote>[],
   errors: RowError[],
 ): Promise<ResolvedNote[]> {
-  const clients = await loadClientIndex(context);
-  const employees = await loadEmployeeIndex(context);
+  const clients = await loadClientIndex(
+    context,
+    rows.map(({ values }) => values.client),
+  );
+  const employees = await loadEmployeeIndex(
+    context,
+    rows.map(({ values }) => values.employee),
+  );
   const seenKeys = new Set<string>();
 
   const resolvedRows = await convertRows(

@@ -42,7 +42,7 @@ async function saveReview(
     })
     .where('id', '=', noteId)
     .execute();
-  await publishChange(context, 'notes');
+  publishChange(context, 'notes');
 }
 
 export async function reviewNote(context: UserContext, noteId: string): Promise<NoteDetail> {
@@ -56,7 +56,7 @@ export async function reviewNote(context: UserContext, noteId: string): Promise<
   }
 
   await saveReview(context, noteId);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'review',
     entity: 'note',
     entityId: noteId,
@@ -73,7 +73,7 @@ export async function overrideScore(
   const note = await lockNote(context, noteId);
   await saveReview(context, noteId, override);
   await updateLowScoreAlerts(context, [{ ...note, ...override }]);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'override',
     entity: 'note',
     entityId: noteId,
@@ -95,13 +95,13 @@ async function restartScoring(context: UserContext, noteId?: string): Promise<vo
     context,
     notes.map(({ id }) => id),
   );
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'retry',
     entity: 'note',
     entityId: noteId,
     details: { noteCount: notes.length },
   });
-  await publishChange(context, 'notes');
+  publishChange(context, 'notes');
 }
 
 export async function retryScoring(context: UserContext, noteId: string): Promise<NoteDetail> {

@@ -102,13 +102,13 @@ export async function saveAttempts(
     result ? { ...row, score: result.score, reason: result.findings[0] } : [],
   );
   await updateLowScoreAlerts(context, scoredNotes);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'score',
     entity: 'note',
     entityId: attempts.length === 1 ? attempts[0]?.noteId : undefined,
     details: { scoredCount: scoredNotes.length, failedCount: outcomes.length - scoredNotes.length },
   });
-  await publishChange(context, 'notes');
+  publishChange(context, 'notes');
 
   return outcomes.flatMap(({ row, result }) => {
     const runAt = result ? null : getRetryTime(context, row.failedAttemptCount);

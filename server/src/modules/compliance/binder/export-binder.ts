@@ -32,7 +32,7 @@ async function loadExhibits(scope: UserScope, obligations: Obligation[]): Promis
 
 export async function exportSurveyBinder(scope: UserScope, range: DateRange): Promise<Uint8Array> {
   const data = await runAgencyTransaction(scope, async (context) => {
-    await recordAuditEvent(context, {
+    recordAuditEvent(context, {
       action: 'export',
       entity: 'survey_binder',
       details: { ...range },

@@ -52,7 +52,7 @@ async function createNextOccurrence(context: UserContext, previousId: string): P
     .values({ ...previous, previousId, dueDate, ownerId })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'create',
     entity: 'obligation',
     entityId: id,

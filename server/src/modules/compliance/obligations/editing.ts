@@ -20,8 +20,8 @@ export async function recordObligationChange(
   id: string,
   entry: Omit<AuditEntry, 'entity' | 'entityId'>,
 ): Promise<Obligation> {
-  await recordAuditEvent(context, { ...entry, entity: 'obligation', entityId: id });
-  await publishChange(context, 'obligations');
+  recordAuditEvent(context, { ...entry, entity: 'obligation', entityId: id });
+  publishChange(context, 'obligations');
   return getObligation(context, id);
 }
 

@@ -36,7 +36,7 @@ async function markOverdueObligations(context: AgencyContext): Promise<void> {
       details: { dueDate, oldStatus: 'open', newStatus: 'overdue' },
     })),
   );
-  if (rows.length > 0) await publishChange(context, 'obligations');
+  if (rows.length > 0) publishChange(context, 'obligations');
 }
 
 /** The agency's owners get the reminders of someone who has left or changed role. */

@@ -27,13 +27,13 @@ async function recordPolicyChange(
   action: AuditAction,
 ): Promise<PolicyDetail> {
   const policy = await getPolicyDetail(context, id);
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action,
     entity: 'policy',
     entityId: id,
     details: { version: policy.currentVersion },
   });
-  await publishChange(context, 'policies');
+  publishChange(context, 'policies');
   return policy;
 }
 

@@ -13,7 +13,7 @@ async function recordPolicyExport(context: UserContext, id: string): Promise<Pri
   if (publishedVersion === null) {
     throw new ConflictError('policy_not_published', 'Publish this policy before you share it');
   }
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'export',
     entity: 'policy',
     entityId: id,

@@ -42,8 +42,8 @@ export async function createRequirement(
     .values(encryptBody(context, body))
     .returning('id')
     .executeTakeFirstOrThrow();
-  await recordAuditEvent(context, { action: 'create', entity: 'requirement', entityId: id });
-  await publishChange(context, 'requirements');
+  recordAuditEvent(context, { action: 'create', entity: 'requirement', entityId: id });
+  publishChange(context, 'requirements');
   return getRequirement(context, id);
 }
 
@@ -63,9 +63,9 @@ export async function updateRequirement(
     .set({ category: body.category })
     .where('agencyRequirementId', '=', id)
     .execute();
-  await recordAuditEvent(context, { action: 'update', entity: 'requirement', entityId: id });
-  await publishChange(context, 'requirements');
-  await publishChange(context, 'obligations');
+  recordAuditEvent(context, { action: 'update', entity: 'requirement', entityId: id });
+  publishChange(context, 'requirements');
+  publishChange(context, 'obligations');
   return getRequirement(context, id);
 }
 
@@ -78,8 +78,8 @@ export async function deleteRequirement(context: AgencyContext, id: string): Pro
     );
   }
   await context.database.deleteFrom('agencyRequirements').where('id', '=', id).execute();
-  await recordAuditEvent(context, { action: 'delete', entity: 'requirement', entityId: id });
-  await publishChange(context, 'requirements');
+  recordAuditEvent(context, { action: 'delete', entity: 'requirement', entityId: id });
+  publishChange(context, 'requirements');
 }
 
 /** Skips a requirement that already has an obligation, so a repeated request creates nothing. */
@@ -118,12 +118,12 @@ export async function setLicenseTypes(
     .insertInto('agencyLicenses')
     .values([...new Set(licenseTypes)].map((licenseType) => ({ licenseType })))
     .execute();
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'agency',
     entityId: context.agency.id,
     details: { licenseTypes: licenseTypes.join(', ') },
   });
-  await publishChange(context, 'requirements');
+  publishChange(context, 'requirements');
   return getRequirementSummary(context);
 }

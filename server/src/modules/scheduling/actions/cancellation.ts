@@ -27,7 +27,7 @@ export async function cancelShift(
     .updateTable('shifts')
     .set({ cancelled: true })
     .where(includesLaterWeeks && shift.seriesId ? isLaterInSeries : sql<boolean>`id = ${shiftId}`)
-    .returning(['id', 'startDate'])
+    .returning(['id', 'startDate', 'employeeId'])
     .execute();
   await recordShiftChange(context, cancelledShifts, {
     action: 'cancel',

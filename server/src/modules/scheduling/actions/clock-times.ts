@@ -93,12 +93,12 @@ export async function completeShifts(
   shiftIds: string[],
 ): Promise<{ shiftCount: number }> {
   await lockAgencyShifts(context);
-  const { rows } = await sql<{ id: string; startDate: string }>`
+  const { rows } = await sql<{ id: string; startDate: string; employeeId: string }>`
     update shifts set clock_in_at = coalesce(clock_in_at, start_at), clock_out_at = end_at,
       assumed_clock_in_at = case when clock_in_at is null then start_at else assumed_clock_in_at end
     where ${matchAnyId('id', shiftIds)} and status in ('filled', 'in_progress')
       and end_at <= ${context.now} and coalesce(clock_in_at, start_at) < end_at
-    returning id, start_date
+    returning id, start_date, employee_id
   `.execute(context.database);
   if (rows.length < new Set(shiftIds).size) {
     throw new ConflictError(

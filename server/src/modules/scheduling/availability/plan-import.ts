@@ -68,7 +68,10 @@ export async function planAvailabilityImport(
   rows: SourceRow<IncomingAvailability>[],
 ): Promise<ImportPlan> {
   await acquireAgencyLock(context, 'availability');
-  const employees = await loadEmployeeIndex(context);
+  const employees = await loadEmployeeIndex(
+    context,
+    rows.map(({ values }) => values.employee),
+  );
   const errors: RowError[] = [];
   const newBlocks: BlocksByEmployeeId = new Map();
   const employeeIdsWithErrors = new Set<string>();

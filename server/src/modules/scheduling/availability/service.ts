@@ -72,12 +72,12 @@ export async function setAvailability(
 ): Promise<EmployeeAvailability> {
   await acquireAgencyLock(context, 'availability');
   await replaceBlocks(context, new Map([[employeeId, blocks]]));
-  await recordAuditEvent(context, {
+  recordAuditEvent(context, {
     action: 'update',
     entity: 'availability',
     entityId: employeeId,
     details: { blockCount: blocks.length },
   });
-  await publishChange(context, 'availability');
+  publishChange(context, 'availability');
   return getAvailability(context, employeeId);
 }

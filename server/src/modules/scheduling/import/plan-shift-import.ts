@@ -1,7 +1,11 @@
 import { addCalendarDays, getWeekStart } from '@hearthline/contracts/calendar';
-import type { ImportOptions, RowError } from '@hearthline/contracts/sync/schemas';
+import type { RowError } from '@hearthline/contracts/sync/schemas';
 import type { AgencyContext } from '../../../infrastructure/context';
-import { countOutcomes, type ImportPlan } from '../../../infrastructure/imports/plans';
+import {
+  countOutcomes,
+  type ImportPlan,
+  type PlanOptions,
+} from '../../../infrastructure/imports/plans';
 import { convertRows, type SourceRow } from '../../../infrastructure/imports/rows';
 import { advanceClockWatermark, refreshExceptions } from '../exception-detection';
 import { loadPayerRegistry } from '../payers';
@@ -47,6 +51,7 @@ async function applyChanges(context: AgencyContext, allChanges: ShiftChange[]): 
   await refreshExceptions(
     context,
     changes.flatMap(({ previous, shift }) => [previous.startDate, shift.startDate]),
+    changes.flatMap(({ previous, shift }) => [previous.employeeId, shift.employeeId]),
   );
 
   const latestClockAt = changes.reduce(
@@ -60,7 +65,7 @@ async function applyChanges(context: AgencyContext, allChanges: ShiftChange[]): 
 export async function planShiftImport(
   context: AgencyContext,
   rows: SourceRow<IncomingShift>[],
-  options: ImportOptions,
+  options: PlanOptions,
 ): Promise<ImportPlan> {
   await lockAgencyShifts(context);
   const errors: RowError[] = [];
@@ -69,11 +74,12 @@ export async function planShiftImport(
 
   const incomingShifts = resolvedRows.map((row) => row.values);
   const dates = new Set(incomingShifts.map(({ fields }) => fields.startDate));
-  const storedShifts = await loadStoredShifts(
-    context,
-    [...dates],
-    incomingShifts.flatMap(({ externalId }) => externalId ?? []),
-  );
+  const clientIds = new Set(incomingShifts.map(({ fields }) => fields.clientId));
+  const storedShifts = await loadStoredShifts(context, {
+    dates: [...dates],
+    clientIds: options.isPartial ? [...clientIds] : undefined,
+    externalIds: incomingShifts.flatMap(({ externalId }) => externalId ?? []),
+  });
   const matches = matchShifts(incomingShifts, storedShifts);
   const absentShifts = listAbsentShifts(storedShifts, dates, new Set(matches.values()));
 

@@ -84,8 +84,14 @@ export async function resolveShiftRows(
   rows: SourceRow<IncomingShift>[],
   errors: RowError[],
 ): Promise<SourceRow<ResolvedShift>[]> {
-  const clients = await loadClientIndex(context);
-  const employees = await loadEmployeeIndex(context);
+  const clients = await loadClientIndex(
+    context,
+    rows.map(({ values }) => values.client),
+  );
+  const employees = await loadEmployeeIndex(
+    context,
+    rows.flatMap(({ values }) => values.employee ?? []),
+  );
   const canWriteAmounts = isPermitted(context, 'revenue.read');
   const seenExternalIds = new Set<string | null>();
   const shiftCountsByVisit = new Map<string, number>();

@@ -3,6 +3,7 @@ import { sql, type Selectable } from 'kysely';
 import { iterateBatches } from '../../../infrastructure/batches';
 import type { AgencyContext } from '../../../infrastructure/context';
 import { upsertRows } from '../../../infrastructure/database/bulk-upsert';
+import { matchAnyId } from '../../../infrastructure/database/expressions';
 import type { Shifts } from '../../../infrastructure/database/schema.generated';
 import type { Coordinates } from '../../directory/person-index';
 
@@ -46,15 +47,22 @@ function toStoredShift({ cipher }: AgencyContext, row: Selectable<Shifts>): Stor
   };
 }
 
+interface StoredShiftFilter {
+  dates: string[];
+  /** Limits the shifts of `dates` to these clients. */
+  clientIds: string[] | undefined;
+  externalIds: string[];
+}
+
 /** The shifts that start on one of `dates` or have one of `externalIds`. */
 export async function loadStoredShifts(
   context: AgencyContext,
-  dates: string[],
-  externalIds: string[],
+  { dates, clientIds, externalIds }: StoredShiftFilter,
 ): Promise<StoredShift[]> {
   const allShifts = context.database.selectFrom('shifts').selectAll();
   const rowsOnDates = await allShifts
     .where(sql<boolean>`start_date = any(${dates}::date[])`)
+    .where(clientIds ? matchAnyId('clientId', clientIds) : sql<boolean>`true`)
     .orderBy('id')
     .execute();
   const loadedExternalIds = new Set(rowsOnDates.map((row) => row.externalId));

@@ -75,6 +75,19 @@ test('a second pull changes nothing', async () => {
   });
 });
 
+test.each([
+  ['the same name is one client', 'Ruth Hall 1', 1],
+  ['another name is a second client', 'Opal Greer', 2],
+])('a patient whose identifier is a stored id and who has %s', async (_case, name, clientCount) => {
+  const patient = buildPatient('1', { identifier: [{ value: '00412' }] });
+  const { adminClient } = await createConnectedAgency([patient]);
+  await adminClient.put('/sync/clients', { records: [{ externalId: '00412', name }] });
+
+  await pullDirectory(adminClient);
+
+  expect(await listItems(adminClient, '/clients')).toHaveLength(clientCount);
+});
+
 test('authenticates with OAuth client credentials', async () => {
   const { agency, adminClient, fhirServer } = await createConnectedAgency();
   const { baseUrl, tokenUrl } = fhirServer;

@@ -1,8 +1,4 @@
-import {
-  clientRecordSchema,
-  employeeRecordSchema,
-  type ClientRecord,
-} from '@hearthline/contracts/sync/records';
+import { clientRecordSchema, employeeRecordSchema } from '@hearthline/contracts/sync/records';
 import { z } from 'zod';
 import type { IncomingClient } from '../../directory/client-import';
 import type { IncomingEmployee } from '../../directory/employee-import';
@@ -11,7 +7,8 @@ import { clientImporter, toIncomingClient } from '../importers/clients';
 import { employeeImporter } from '../importers/employees';
 import type { FhirResource } from './client';
 
-// The schemas name the only elements that are read. All others, such as an SSN, are dropped.
+// The schemas name the only elements that are read. All others are dropped. Identifiers, which can
+// include an SSN, serve only to recognize a person whom a file has added under one of them.
 
 const GEOLOCATION_URL = 'http://hl7.org/fhir/StructureDefinition/geolocation';
 const FORMER_USES = ['old', 'maiden'];
@@ -32,6 +29,7 @@ const conceptSchema = z.object({
 
 const personSchema = z.object({
   id: z.string('Must not be empty'),
+  identifier: z.array(identifierSchema).default([]),
   active: z.boolean().default(true),
   name: createListSchema({
     use: optionalTextSchema,
@@ -54,7 +52,6 @@ const patientSchema = personSchema.extend({
 });
 
 const practitionerSchema = personSchema.extend({
-  identifier: z.array(identifierSchema).default([]),
   telecom: createListSchema({ ...identifierSchema.shape, use: optionalTextSchema }),
   qualification: createListSchema({ code: conceptSchema }),
 });
@@ -84,6 +81,10 @@ function formatName(person: z.infer<typeof personSchema>): string {
   const name = findCurrentElement(person.name, 'official');
   if (!name) return '';
   return [...name.given, name.family].filter(Boolean).join(' ') || (name.text ?? '');
+}
+
+function listOtherIds({ identifier }: z.infer<typeof personSchema>): string[] {
+  return identifier.flatMap(({ value }) => value || []);
 }
 
 /** An abbreviation such as RN or HHA is preferred, as agencies name disciplines that way. */
@@ -120,7 +121,12 @@ function findContact(
   return findCurrentElement(contacts, preferredUse)?.value ?? null;
 }
 
-function toClientRecord(patient: z.infer<typeof patientSchema>): ClientRecord {
+const otherIdsShape = { otherIds: z.array(z.string()) };
+const patientRecordSchema = clientRecordSchema.extend(otherIdsShape);
+
+function toClientRecord(
+  patient: z.infer<typeof patientSchema>,
+): z.input<typeof patientRecordSchema> {
   const isDeceased = patient.deceasedBoolean === true || patient.deceasedDateTime !== undefined;
   const geolocation = findCurrentElement(patient.address, 'home')?.extension.find(
     ({ url }) => url === GEOLOCATION_URL,
@@ -129,6 +135,7 @@ function toClientRecord(patient: z.infer<typeof patientSchema>): ClientRecord {
     geolocation?.extension.find(({ url }) => url === name)?.valueDecimal;
   return {
     externalId: patient.id,
+    otherIds: listOtherIds(patient),
     name: formatName(patient),
     status: patient.active && !isDeceased ? 'active' : 'discharged',
     latitude: getCoordinate('latitude'),
@@ -140,11 +147,13 @@ export const patientImporter: Importer<IncomingClient> = {
   ...clientImporter,
   syncRecordSchema: patientSchema
     .transform(toClientRecord)
-    .pipe(clientRecordSchema)
-    .transform(toIncomingClient),
+    .pipe(patientRecordSchema)
+    .transform(({ otherIds, ...record }) => ({ ...toIncomingClient(record), otherIds })),
 };
 
-const practitionerRecordSchema = employeeRecordSchema.partial({ discipline: true });
+const practitionerRecordSchema = employeeRecordSchema
+  .partial({ discipline: true })
+  .extend(otherIdsShape);
 
 /** The discipline is the first qualification, or else the code of the first active role. */
 export function createPractitionerImporter(
@@ -156,6 +165,7 @@ export function createPractitionerImporter(
     const roleKeys = [practitioner.id, ...practitioner.identifier.map(getIdentifierKey)];
     return {
       externalId: practitioner.id,
+      otherIds: listOtherIds(practitioner),
       name: formatName(practitioner),
       discipline:
         formatDiscipline(practitioner.qualification[0]?.code) ??

@@ -31,7 +31,7 @@ export async function getFhirStatus({
 async function enqueuePull(context: AgencyContext): Promise<void> {
   await context.database.updateTable('fhirSources').set({ enqueuedAt: context.now }).execute();
   await enqueueJob(context, pullFhirDirectoryJob, null, { jobKey: 'directory' });
-  await publishChange(context, 'imports');
+  publishChange(context, 'imports');
 }
 
 export async function enqueueDuePull(context: AgencyContext): Promise<void> {
@@ -51,7 +51,7 @@ export async function requestFhirPull(context: AgencyContext): Promise<FhirStatu
   if (status.isSyncing) return status;
 
   await enqueuePull(context);
-  await recordAuditEvent(context, { action: 'retry', entity: 'fhir_source' });
+  recordAuditEvent(context, { action: 'retry', entity: 'fhir_source' });
   return { ...status, isSyncing: true };
 }
 
@@ -72,6 +72,6 @@ export async function setFhirSource(
       })
       .execute();
   }
-  await recordAuditEvent(context, { action: source ? 'update' : 'delete', entity: 'fhir_source' });
-  await publishChange(context, 'imports');
+  recordAuditEvent(context, { action: source ? 'update' : 'delete', entity: 'fhir_source' });
+  publishChange(context, 'imports');
 }

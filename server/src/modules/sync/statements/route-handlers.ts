@@ -70,7 +70,7 @@ async function importStatement(
       counts: plan.counts,
       errors: statement.errors,
     });
-    await recordAuditEvent(context, {
+    recordAuditEvent(context, {
       action: 'import',
       entity: kind,
       details: { months: formatMonthList(months), validRowCount, errorCount, netIncomeCheck },
