@@ -30,7 +30,17 @@ const CLIENT_NAMES = splitNames(`Ruth Castillo, Harold Jennings, Walter Okafor, 
   Alberto Lozano, Margaret Featherstone-Whitaker`);
 
 function createEmployeeRecord(name: string, discipline: string, index: number): EmployeeRecord {
-  return { externalId: `B-${101 + index}`, name, discipline, phone: `(512) 555-0${110 + index}` };
+  const mailbox = name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/ .*|\P{ASCII}/gu, '');
+  return {
+    externalId: `B-${101 + index}`,
+    name,
+    discipline,
+    phone: `(512) 555-0${110 + index}`,
+    email: `${mailbox}@bluebonnet.example`,
+  };
 }
 
 export const DEMO_NURSES = NURSE_NAMES.map((name, index) =>

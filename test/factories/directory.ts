@@ -1,10 +1,14 @@
 import { insertRow } from './agencies';
 
-export function createEmployee(agency, { phone = '(512) 555-0142', ...overrides } = {}) {
+export function createEmployee(
+  agency,
+  { phone = '(512) 555-0142', email = null, ...overrides } = {},
+) {
   return insertRow(agency, 'employees', ({ cipher }) => ({
     name: 'Tanya Brooks',
     discipline: 'CNA',
     phone: cipher.encryptText(phone),
+    email: cipher.encryptText(email),
     ...overrides,
   }));
 }

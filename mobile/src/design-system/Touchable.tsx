@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { opacities } from './tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -8,10 +14,14 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// React Native maps these roles to no iOS trait, so VoiceOver would announce them as plain text.
+const IOS_UNSUPPORTED_ROLES: PressableProps['role'][] = ['tab', 'menuitem'];
+
 export function Touchable({ label, role = 'button', style, ...props }: TouchableProps): ReactNode {
+  const isRoleUnsupported = Platform.OS === 'ios' && IOS_UNSUPPORTED_ROLES.includes(role);
   return (
     <Pressable
-      role={role}
+      role={isRoleUnsupported ? 'button' : role}
       aria-label={label}
       style={({ pressed }) => [
         style,

@@ -7,9 +7,13 @@ import { useApiMutation, type ApiMutation } from './api';
 export function useFileExport<Route extends RouteDefinition>(
   route: Route,
   file: Omit<SharedFile, 'bytes'>,
+  onShared?: () => void,
 ): ApiMutation<RouteInput<Route>> {
   const { fileSharing } = useAdapters();
   return useApiMutation(route, {
-    onSuccess: (bytes) => fileSharing.shareFile({ ...file, bytes: bytes as SharedFile['bytes'] }),
+    async onSuccess(bytes) {
+      await fileSharing.shareFile({ ...file, bytes: bytes as SharedFile['bytes'] });
+      onShared?.();
+    },
   });
 }

@@ -1,13 +1,7 @@
 import { addCalendarDays } from '@hearthline/contracts/calendar';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPickedFile } from '../fakes/file-picker';
-import {
-  createAgencyUser,
-  fillField,
-  pressButton,
-  pressControl,
-  renderSignedIn,
-} from '../support/app';
+import { createAgencyUser, fillField, pressButton, renderSignedIn } from '../support/app';
 import { factories } from '../support/factories';
 
 async function openPnl(rows) {
@@ -29,7 +23,7 @@ test("tapping a bar shows that period's breakdown", async () => {
   await renderSignedIn(user, { path: '/revenue' });
 
   await pressButton(/^Week of .*: \$250$/);
-  await pressControl('tab', 'Client');
+  await pressButton('Client');
 
   expect(await screen.findByText('Ruth Castillo')).toBeOnTheScreen();
 });

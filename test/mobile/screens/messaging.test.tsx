@@ -143,7 +143,7 @@ test('a new group opens with its name and members', async () => {
   const { admin } = await createConversationFixture();
   await renderSignedIn(admin, { path: '/conversations/new' });
 
-  await pressControl('tab', 'Group');
+  await pressButton('Group');
   await fillField('Group name', 'Weekend On-Call');
   await pressButton(/^Grace Kim/);
   await pressButton('Create group');

@@ -1,11 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createAgencyUser,
-  fillField,
-  pressButton,
-  pressControl,
-  renderSignedIn,
-} from '../support/app';
+import { createAgencyUser, fillField, pressButton, renderSignedIn } from '../support/app';
 import { factories } from '../support/factories';
 
 async function openResolveSheet() {
@@ -33,7 +27,7 @@ test('the week strip opens another day', async () => {
   await factories.createShift(agency, { date: '2027-01-06', clientName: 'Frank Delgado' });
   await renderSignedIn(user, { path: '/shifts?date=2027-01-04' });
 
-  await pressControl('tab', /^Wednesday, January 6/);
+  await pressButton(/^Wednesday, January 6/);
 
   expect(await screen.findByText('Frank Delgado')).toBeOnTheScreen();
 });

@@ -213,6 +213,31 @@ describe('notifications', () => {
     expect(await screen.findByText(CLIENT_NAME)).toBeOnTheScreen();
   });
 
+  async function tapNotificationOverSheet() {
+    const { user, shiftPath } = await createUserWithShift();
+    const { adapters } = await renderSignedIn(user, { path: '/settings' });
+    await pressButton('New key');
+    await fillField('Key name', 'Payroll');
+    await pressButton('Close');
+    await screen.findByText('Discard changes?');
+    act(() => adapters.pushNotifications.tapNotification(shiftPath));
+    await screen.findByText('Mark processed');
+  }
+
+  test('no sheet or dialog covers the screen that a tap opens', async () => {
+    await tapNotificationOverSheet();
+
+    expect(screen.queryAllByText(/New API key|Discard changes/)).toEqual([]);
+  });
+
+  test('a sheet that a tap interrupted returns with its text', async () => {
+    await tapNotificationOverSheet();
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Key name')).toHaveDisplayValue('Payroll');
+  });
+
   test("the system's permission prompt follows an explanation", async () => {
     const { agency, user } = await createAgencyUser();
     const adapters = createFakeAdapters();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPickedFile } from '../fakes/file-picker';
-import { createAgencyUser, pressButton, pressControl, renderSignedIn } from '../support/app';
+import { createAgencyUser, pressButton, renderSignedIn } from '../support/app';
 import { factories } from '../support/factories';
 
 async function pickClientFile(contents) {
@@ -43,7 +43,7 @@ test('Sync now adds its result to the history', async () => {
   await pressButton('Sync now');
   await screen.findByText('Sync started');
   await factories.runFhirPull(agency);
-  await pressControl('tab', 'History');
+  await pressButton('History');
   await pressButton(/^Directory sync/);
 
   expect(await screen.findByText('Patient “7”, name: Must not be empty')).toBeOnTheScreen();

@@ -30,6 +30,17 @@ test('an owner invites a user who is linked to an employee', async () => {
   );
 });
 
+test('the invitation form offers the employee with the same email address', async () => {
+  const { agency, user: owner } = await createAgencyUser();
+  await factories.createEmployee(agency, { name: 'Tanya Brooks', email: 'Tanya@agency.example' });
+  await renderSignedIn(owner, { path: '/users/new' });
+
+  await fillField('Work email', 'tanya@agency.example');
+  await pressButton('Link Tanya Brooks');
+
+  expect(await screen.findByLabelText('Employee record: Tanya Brooks, CNA')).toBeOnTheScreen();
+});
+
 test('an owner approves a reset that was requested from Sign-in', async () => {
   const { agency, user: owner } = await createAgencyUser();
   const { email } = await factories.createUser(agency, { displayName: 'Grace Kim', role: 'staff' });

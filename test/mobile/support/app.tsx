@@ -1,7 +1,7 @@
 import { AppRoot } from '@hearthline/mobile/src/AppRoot';
 import { loadLocalUser } from '@hearthline/mobile/src/services/session/local-user';
 import { SessionManager } from '@hearthline/mobile/src/services/session/session-manager';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { TEST_PASSWORD } from '../../support/test-password';
 import { createFakeAdapters } from '../fakes/fake-adapters';
@@ -52,7 +52,9 @@ export async function fillField(label, text) {
 /** Opens the drawer. Only a native animation unhides its items, so the query includes hidden ones. */
 async function findDrawerItems() {
   await pressButton('Open menu');
-  return screen.findAllByRole('menuitem', { includeHiddenElements: true });
+  const options = { includeHiddenElements: true };
+  const menu = await screen.findByTestId('drawer-menu', options);
+  return within(menu).getAllByRole(/^(button|menuitem)$/, options);
 }
 
 export async function listDrawerLabels() {

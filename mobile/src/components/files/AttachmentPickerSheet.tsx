@@ -4,11 +4,10 @@ import { useAdapters } from '../../context/environment';
 import type { PickedFile } from '../../device/file-picker';
 import { playResultHaptic } from '../../services/haptics';
 import { ActionButton } from '../shared/ActionButton';
+import { ActionRow } from '../shared/ActionRow';
 import { BottomSheet } from '../shared/BottomSheet';
 import { RowGroup } from '../shared/ContentCard';
 import { NoticeBanner } from '../shared/NoticeBanner';
-import { RecordRow } from '../shared/RecordRow';
-import { TintedIcon } from '../shared/TintedIcon';
 import { InvalidFileError, readPickedFile, type LocalFile } from './local-file';
 
 const PICKER_FAILED_MESSAGE = 'Couldn’t open that. Try again, or choose another file.';
@@ -79,19 +78,19 @@ export function AttachmentPickerSheet({
         />
       )}
       <RowGroup>
-        <RecordRow
-          title="Take photo"
-          leading={<TintedIcon name="camera-outline" />}
+        <ActionRow
+          label="Take photo"
+          icon="camera-outline"
           onPress={() => void pickFile(takePhoto)}
         />
-        <RecordRow
-          title="Choose photo"
-          leading={<TintedIcon name="image-outline" />}
+        <ActionRow
+          label="Choose photo"
+          icon="image-outline"
           onPress={() => void pickFile(filePicker.pickPhoto)}
         />
-        <RecordRow
-          title="Choose file"
-          leading={<TintedIcon name="file-outline" />}
+        <ActionRow
+          label="Choose file"
+          icon="file-outline"
           onPress={() => void pickFile(filePicker.pickDocument)}
         />
       </RowGroup>

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ImageViewer } from './ImageViewer';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('./StoredImage', () => ({ StoredImage: () => null }));
 
 test("Paper's inner view on iOS fills the screen", () => {

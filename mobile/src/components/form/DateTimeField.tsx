@@ -2,14 +2,13 @@ import { formatDate, formatMinuteOfDay } from '@hearthline/contracts/format';
 import { parseTimeOfDay } from '@hearthline/contracts/scheduling/time-of-day';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useAgencyToday } from '../../context/account';
 import { useAdapters } from '../../context/environment';
-import { Row } from '../../design-system/layout';
-import { Touchable } from '../../design-system/Touchable';
+import { Column, Row } from '../../design-system/layout';
 import { RoundButton } from '../shared/RoundButton';
-import { FieldFrame, ValueBox, type FieldFrameProps } from './FieldFrame';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import type { FieldBinding } from './use-app-form';
+import { ValueButton } from './ValueBox';
 
 const DEFAULT_TIME = '09:00';
 
@@ -51,21 +50,16 @@ export function DateTimeInput({
   return (
     <FieldFrame {...frame}>
       <Row gap="sm">
-        <Touchable
-          style={{ flex: 1 }}
-          label={`${frame.label}: ${text ?? placeholder}`}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsPickerOpen(true);
-          }}
-        >
-          <ValueBox
+        <Column grow>
+          <ValueButton
+            label={frame.label}
             text={text}
             placeholder={placeholder}
             icon={icon}
             hasError={Boolean(frame.error)}
+            onPress={() => setIsPickerOpen(true)}
           />
-        </Touchable>
+        </Column>
         {value && onClear ? (
           <RoundButton icon="close" label={`Clear ${frame.label}`} onPress={onClear} />
         ) : null}

@@ -1,13 +1,13 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../design-system/palette';
-import { Touchable } from '../../design-system/Touchable';
 import { ActionButton } from '../shared/ActionButton';
 import { BottomSheet } from '../shared/BottomSheet';
-import { FieldFrame, ValueBox, type FieldFrameProps } from './FieldFrame';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import type { FieldBinding } from './use-app-form';
+import { ValueBox, ValueButton } from './ValueBox';
 
 const PLACEHOLDER = 'Choose';
 
@@ -33,14 +33,12 @@ export function SelectInput<Value extends string>({
   const isWheel = Platform.OS === 'ios';
   const closeSheet = (): void => setIsSheetOpen(false);
 
-  const valueBox = (
-    <ValueBox
-      text={selectedLabel}
-      placeholder={PLACEHOLDER}
-      icon="unfold-more-horizontal"
-      hasError={Boolean(frame.error)}
-    />
-  );
+  const boxProps = {
+    text: selectedLabel,
+    placeholder: PLACEHOLDER,
+    icon: 'unfold-more-horizontal',
+    hasError: Boolean(frame.error),
+  } as const;
   const picker = (
     <Picker<string>
       accessibilityLabel={frame.label}
@@ -61,22 +59,14 @@ export function SelectInput<Value extends string>({
     return (
       <FieldFrame {...frame}>
         <View>
-          {valueBox}
+          <ValueBox {...boxProps} />
           {picker}
         </View>
       </FieldFrame>
     );
   return (
     <FieldFrame {...frame}>
-      <Touchable
-        label={`${frame.label}: ${selectedLabel ?? PLACEHOLDER}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
-      >
-        {valueBox}
-      </Touchable>
+      <ValueButton {...boxProps} label={frame.label} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
         <BottomSheet
           title={frame.label}

@@ -83,6 +83,7 @@ export function DrawerMenu({ activeRouteName, onClose }: DrawerMenuProps): React
   return (
     <Column
       grow
+      testID="drawer-menu"
       aria-hidden={isClosed}
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >

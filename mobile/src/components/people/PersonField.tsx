@@ -2,11 +2,11 @@ import { formatEmployeeName } from '@hearthline/contracts/format';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { Touchable } from '../../design-system/Touchable';
 import { getDiscipline, usePersonList, type Person, type PersonType } from '../../hooks/people';
 import { playSelectionHaptic } from '../../services/haptics';
-import { FieldFrame, ValueBox } from '../form/FieldFrame';
+import { FieldFrame } from '../form/FieldFrame';
 import type { FieldBinding } from '../form/use-app-form';
+import { ValueButton } from '../form/ValueBox';
 import { PersonPickerSheet } from './PersonPickerSheet';
 
 interface PersonFieldProps<Values extends FieldValues, Output> extends FieldBinding<
@@ -55,20 +55,14 @@ function PersonField<Values extends FieldValues, Output>({
       hint={hint}
       error={fieldState.invalid && !id ? `Choose the ${personType}` : fieldState.error?.message}
     >
-      <Touchable
-        label={`${label}: ${text ?? placeholder}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
-      >
-        <ValueBox
-          text={text}
-          placeholder={placeholder}
-          icon="account-search-outline"
-          hasError={fieldState.invalid}
-        />
-      </Touchable>
+      <ValueButton
+        label={label}
+        text={text}
+        placeholder={placeholder}
+        icon="account-search-outline"
+        hasError={fieldState.invalid}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <PersonPickerSheet
           personType={personType}

@@ -1,19 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Icon } from '../../design-system/Icon';
-import { Column } from '../../design-system/layout';
 import { getDiscipline, usePersonList, type Person, type PersonType } from '../../hooks/people';
-import { BottomSheet } from '../shared/BottomSheet';
 import { RowGroup } from '../shared/ContentCard';
 import { InitialsAvatar } from '../shared/InitialsAvatar';
-import { QueryBoundary } from '../shared/QueryBoundary';
 import { RecordRow } from '../shared/RecordRow';
-import { SearchField } from '../shared/SearchField';
-import { ShowMoreButton } from '../shared/ShowMoreButton';
-import { SkeletonRows } from '../shared/Skeleton';
+import { SearchSheet } from '../shared/SearchSheet';
+import { SelectionMark } from '../shared/SelectionMark';
 import { TintedIcon } from '../shared/TintedIcon';
-
-const PAGE_SIZE = 20;
 
 /** "RN · ID B-101": what tells namesakes apart. */
 export function describePerson(person: Person): string {
@@ -41,15 +33,13 @@ export function PersonPickerSheet({
   onSelect,
   onDismiss,
 }: PersonPickerSheetProps): ReactNode {
-  const { height } = useWindowDimensions();
   const [search, setSearch] = useState('');
-  const query = usePersonList(personType, { search, status: 'active', limit: PAGE_SIZE });
+  const query = usePersonList(personType, { search, status: 'active' });
 
   function renderOption(person: Person | null): ReactNode {
     const isSelected = person ? person.id === selectedId : !selectedId;
     return (
       <RecordRow
-        key={person?.id}
         title={person?.name ?? noneLabel ?? ''}
         subtitle={person ? describePerson(person) : undefined}
         leading={
@@ -59,13 +49,7 @@ export function PersonPickerSheet({
             <TintedIcon name="account-off-outline" hue="slate" />
           )
         }
-        trailing={
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            color={isSelected ? 'primary' : 'outline'}
-            size="lg"
-          />
-        }
+        trailing={<SelectionMark isSelected={isSelected} />}
         accessibilityDetail={isSelected ? 'Selected' : undefined}
         onPress={() => onSelect(person)}
       />
@@ -73,33 +57,20 @@ export function PersonPickerSheet({
   }
 
   return (
-    <BottomSheet title={title} onDismiss={onDismiss}>
-      {/* The sheet keeps its height as results narrow, so the search field does not move. */}
-      <Column gap="md" style={{ minHeight: height }}>
-        <SearchField placeholder={`Search ${personType}s`} onSearch={setSearch} />
-        <Column>
-          <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-            {(people) => (
-              <RowGroup>
-                {noneLabel !== undefined && !search && renderOption(null)}
-                {people.map(renderOption)}
-                {people.length === 0 && (
-                  <RecordRow
-                    leading={<TintedIcon name="magnify" hue="slate" />}
-                    title={search ? 'No matches' : `No active ${personType}s`}
-                    subtitle={
-                      search
-                        ? 'Check the spelling, or try part of the name.'
-                        : 'Add or import them in the Directory.'
-                    }
-                  />
-                )}
-                {query.hasNextPage && <ShowMoreButton query={query} />}
-              </RowGroup>
-            )}
-          </QueryBoundary>
-        </Column>
-      </Column>
-    </BottomSheet>
+    <SearchSheet
+      title={title}
+      placeholder={`Search ${personType}s`}
+      search={search}
+      onSearch={setSearch}
+      query={query}
+      renderRow={renderOption}
+      header={noneLabel !== undefined && <RowGroup>{renderOption(null)}</RowGroup>}
+      emptyState={{
+        icon: 'account-search-outline',
+        title: `No active ${personType}s`,
+        hint: 'Add or import them in the Directory.',
+      }}
+      onDismiss={onDismiss}
+    />
   );
 }

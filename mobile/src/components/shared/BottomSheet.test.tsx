@@ -4,6 +4,8 @@ import { PaperProvider } from 'react-native-paper';
 import { BottomSheet } from './BottomSheet';
 import { AccessibilityLayer } from './ModalPortal';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 function createScreen(sheetTitles) {
   return (
     <AccessibilityLayer>

@@ -17,12 +17,14 @@ const SLIDE_IN_STYLE = {
   animationTimingFunction: 'ease-out',
 } as const;
 
-interface BottomSheetProps {
+export interface BottomSheetProps {
   title: string;
   subtitle?: string;
   onDismiss(): void;
   /** Buttons that stay in view below the scrolling content. */
   actions?: ReactNode;
+  /** For a child that scrolls by itself, as a virtualized list does. It gets no gutter. */
+  hasScrollingChild?: boolean;
 }
 
 /** Open while mounted. The backdrop, the close button and Android's Back button dismiss it. */
@@ -31,6 +33,7 @@ export function BottomSheet({
   subtitle,
   onDismiss,
   actions,
+  hasScrollingChild,
   children,
 }: PropsWithChildren<BottomSheetProps>): ReactNode {
   const palette = usePalette();
@@ -70,13 +73,17 @@ export function BottomSheet({
               <RoundButton icon="close" label="Close" onPress={onDismiss} />
             </Row>
           </Gutter>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            style={styles.scroll}
-          >
-            <Gutter gap="md">{children}</Gutter>
-          </ScrollView>
+          {hasScrollingChild ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.scroll}
+            >
+              <Gutter gap="md">{children}</Gutter>
+            </ScrollView>
+          )}
           {actions ? <Gutter gap="sm">{actions}</Gutter> : null}
         </Animated.View>
       </Modal>

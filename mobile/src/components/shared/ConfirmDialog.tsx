@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { AppText } from '../../design-system/AppText';
@@ -25,6 +26,15 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({ request, onAnswer }: ConfirmDialogProps): ReactNode {
   // With large text the message scrolls, so that the buttons stay on the screen.
   const maxMessageHeight = useWindowDimensions().height / 3;
+
+  // The dialog belongs to the layout, so it would outlast the screen that asked.
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  const cancelRequest = useEffectEvent(() => onAnswer(false));
+  useEffect(() => {
+    if (pathname !== initialPathname) cancelRequest();
+  }, [pathname, initialPathname]);
+
   return (
     <ModalPortal>
       <Dialog visible onDismiss={() => onAnswer(false)} style={{ borderRadius: radii.sheet }}>

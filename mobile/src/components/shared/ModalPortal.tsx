@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   useEffect,
   useId,
@@ -56,8 +57,8 @@ export function AccessibilityLayer({
   );
 }
 
-/** The portal of a sheet, dialog or viewer. Screen readers stay inside it while it is mounted. */
-export function ModalPortal({ children }: PropsWithChildren): ReactNode {
+/** Screen readers stay inside it while it is mounted. */
+function AccessiblePortal({ children }: PropsWithChildren): ReactNode {
   const modalId = useId();
   useEffect(() => {
     setOpenModalIds([...openModalIds, modalId]);
@@ -69,4 +70,12 @@ export function ModalPortal({ children }: PropsWithChildren): ReactNode {
       <AccessibilityLayer modalId={modalId}>{children}</AccessibilityLayer>
     </Portal>
   );
+}
+
+/**
+ * The portal of a sheet, dialog or viewer. Portals draw above every screen, so its children unmount
+ * while a link or a notification has opened another screen. State that must last belongs to its parent.
+ */
+export function ModalPortal({ children }: PropsWithChildren): ReactNode {
+  return useIsFocused() && <AccessiblePortal>{children}</AccessiblePortal>;
 }

@@ -10,6 +10,7 @@ import { StatusTag, type StatusTagProps } from './StatusTag';
 
 interface RecordRowProps {
   title: string;
+  titleColor?: ForegroundColor;
   subtitle?: string;
   subtitleColor?: ForegroundColor;
   leading?: ReactNode;
@@ -22,6 +23,7 @@ interface RecordRowProps {
   /** Only for a row that needs action. */
   edgeHue?: Hue;
   onPress?(): void;
+  disabled?: boolean;
   /** What `leading`, `trailing` or `children` show, for screen readers. */
   accessibilityDetail?: string;
   /** More lines below the subtitle. */
@@ -35,6 +37,7 @@ export function RowEdge({ hue }: { hue: Hue }): ReactNode {
 
 export function RecordRow({
   title,
+  titleColor,
   subtitle,
   subtitleColor = 'secondary',
   leading,
@@ -43,6 +46,7 @@ export function RecordRow({
   action,
   edgeHue,
   onPress,
+  disabled,
   accessibilityDetail,
   children,
 }: RecordRowProps): ReactNode {
@@ -51,7 +55,7 @@ export function RecordRow({
     <>
       {leading}
       <Column grow gap="xxs">
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
           {title}
         </AppText>
         {subtitle ? (
@@ -79,6 +83,7 @@ export function RecordRow({
         <Touchable
           label={[title, subtitle, accessibilityDetail, tag?.label].filter(Boolean).join(', ')}
           onPress={onPress}
+          disabled={disabled}
           style={styles.content}
         >
           {content}

@@ -10,6 +10,8 @@ import { ScreenScroll } from './ScreenScroll';
 interface ScreenLoaderProps<Data> extends Pick<ScreenLayoutProps, 'title'> {
   permission: Permission;
   query: UseQueryResult<Data>;
+  /** Shaped like the loaded screen. Defaults to a summary card above rows. */
+  skeleton?: ReactNode;
   /** For a form, which reads its values once: waits while cached data is being replaced. */
   requiresFreshData?: boolean;
   /** Returns a whole screen, with its own layout. */
@@ -21,6 +23,7 @@ export function ScreenLoader<Data>({
   title,
   permission,
   query,
+  skeleton = <DetailSkeleton />,
   requiresFreshData,
   children,
 }: ScreenLoaderProps<Data>): ReactNode {
@@ -33,7 +36,7 @@ export function ScreenLoader<Data>({
   return (
     <ScreenLayout title={title} permission={permission}>
       <ScreenScroll>
-        <QueryBoundary query={{ ...query, data }} skeleton={<DetailSkeleton />}>
+        <QueryBoundary query={{ ...query, data }} skeleton={skeleton}>
           {() => null}
         </QueryBoundary>
       </ScreenScroll>

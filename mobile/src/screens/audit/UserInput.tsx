@@ -1,22 +1,15 @@
 import { ROLE_LABELS } from '@hearthline/contracts/permissions';
 import { userRoutes } from '@hearthline/contracts/users/routes';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { FieldFrame, ValueBox } from '../../components/form/FieldFrame';
-import { BottomSheet } from '../../components/shared/BottomSheet';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { ValueButton } from '../../components/form/ValueBox';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
-import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
-import { SearchField } from '../../components/shared/SearchField';
-import { ShowMoreButton } from '../../components/shared/ShowMoreButton';
-import { SkeletonRows } from '../../components/shared/Skeleton';
+import { SearchSheet } from '../../components/shared/SearchSheet';
 import { TintedIcon } from '../../components/shared/TintedIcon';
-import { Column } from '../../design-system/layout';
-import { Touchable } from '../../design-system/Touchable';
 import { useApiList, useApiQuery } from '../../hooks/api';
 
-const PAGE_SIZE = 20;
 const LABEL = 'Person';
 const NO_USER_LABEL = 'Anyone';
 
@@ -35,41 +28,43 @@ interface UserPickerSheetProps {
 }
 
 function UserPickerSheet({ onSelect, onDismiss }: UserPickerSheetProps): ReactNode {
-  const { height } = useWindowDimensions();
   const [search, setSearch] = useState('');
   const query = useApiList(
     userRoutes.listUsers,
-    { query: { search, limit: PAGE_SIZE } },
+    { query: { search } },
     { keepsPreviousData: true },
   );
   return (
-    <BottomSheet title={LABEL} onDismiss={onDismiss}>
-      <SearchField placeholder="Search by name or email" onSearch={setSearch} />
-      <Column style={{ minHeight: height }}>
-        <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-          {(users) => (
-            <RowGroup>
-              <RecordRow
-                leading={<TintedIcon name="account-group-outline" />}
-                title={NO_USER_LABEL}
-                subtitle={users.length === 0 ? `No one matches “${search}”` : undefined}
-                onPress={() => onSelect(undefined)}
-              />
-              {users.map((user) => (
-                <RecordRow
-                  key={user.id}
-                  leading={<InitialsAvatar name={user.displayName} />}
-                  title={user.displayName}
-                  subtitle={ROLE_LABELS[user.role]}
-                  onPress={() => onSelect(user.id)}
-                />
-              ))}
-              {query.hasNextPage && <ShowMoreButton query={query} />}
-            </RowGroup>
-          )}
-        </QueryBoundary>
-      </Column>
-    </BottomSheet>
+    <SearchSheet
+      title={LABEL}
+      placeholder="Name or email"
+      search={search}
+      onSearch={setSearch}
+      query={query}
+      header={
+        <RowGroup>
+          <RecordRow
+            leading={<TintedIcon name="account-group-outline" />}
+            title={NO_USER_LABEL}
+            onPress={() => onSelect(undefined)}
+          />
+        </RowGroup>
+      }
+      renderRow={(user) => (
+        <RecordRow
+          leading={<InitialsAvatar name={user.displayName} />}
+          title={user.displayName}
+          subtitle={ROLE_LABELS[user.role]}
+          onPress={() => onSelect(user.id)}
+        />
+      )}
+      emptyState={{
+        icon: 'account-search-outline',
+        title: 'No users yet',
+        hint: 'Invite your team in Users & Roles.',
+      }}
+      onDismiss={onDismiss}
+    />
   );
 }
 
@@ -84,14 +79,13 @@ export function UserInput({ value, onChange }: UserInputProps): ReactNode {
   const text = useUserName(value) ?? NO_USER_LABEL;
   return (
     <FieldFrame label={LABEL}>
-      <Touchable label={`${LABEL}: ${text}`} onPress={() => setIsSheetOpen(true)}>
-        <ValueBox
-          text={text}
-          placeholder={NO_USER_LABEL}
-          icon="account-search-outline"
-          hasError={false}
-        />
-      </Touchable>
+      <ValueButton
+        label={LABEL}
+        text={text}
+        placeholder={NO_USER_LABEL}
+        icon="account-search-outline"
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <UserPickerSheet
           onDismiss={() => setIsSheetOpen(false)}

@@ -7,6 +7,7 @@ import {
 import type { StoredFile } from '@hearthline/contracts/files/schemas';
 import type { ReactNode } from 'react';
 import { AttachmentField } from '../../components/files/AttachmentField';
+import { useAttachment } from '../../components/files/use-attachment';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormLayout } from '../../components/form/FormLayout';
 import { OpenSelectField } from '../../components/form/OpenSelectField';
@@ -54,6 +55,7 @@ export function CredentialForm({
     documentUrl: initialDocument?.url ?? null,
   });
   const { control } = form;
+  const attachment = useAttachment({ control, name: 'documentUrl' }, initialDocument);
   const callbacks = { onSuccess: onSaved, onError: form.showServerError };
   const create = useApiMutation(credentialRoutes.createCredential, {
     ...callbacks,
@@ -116,10 +118,8 @@ export function CredentialForm({
       </ContentCard>
       <ContentCard>
         <AttachmentField
-          control={control}
-          name="documentUrl"
           label="Document (optional)"
-          initialFile={initialDocument}
+          attachment={attachment}
           hint={canManage ? undefined : 'A clear photo helps your administrator approve it.'}
         />
       </ContentCard>

@@ -2,10 +2,9 @@ import { formatMonthRange } from '@hearthline/contracts/finance/labels';
 import type { Pnl } from '@hearthline/contracts/finance/pnl-schemas';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { ActionRow } from '../../components/shared/ActionRow';
 import { BottomSheet } from '../../components/shared/BottomSheet';
 import { RowGroup } from '../../components/shared/ContentCard';
-import { RecordRow } from '../../components/shared/RecordRow';
-import { TintedIcon } from '../../components/shared/TintedIcon';
 import { BudgetLineSheet } from './BudgetLineSheet';
 import { CopyBudgetSheet } from './CopyBudgetSheet';
 
@@ -18,27 +17,27 @@ export function BudgetMenu({ pnl, onDismiss }: { pnl: Pnl; onDismiss(): void }):
   return (
     <BottomSheet title="Budget" subtitle={formatMonthRange(pnl)} onDismiss={onDismiss}>
       <RowGroup>
-        <RecordRow
-          leading={<TintedIcon name="file-upload-outline" />}
-          title="Import a budget"
-          subtitle="From a CSV or Excel file"
+        <ActionRow
+          icon="file-upload-outline"
+          label="Import a budget"
+          hint="From a CSV or Excel file"
           onPress={() => {
             onDismiss();
             router.push('/imports/budget');
           }}
         />
         {pnl.importedMonths.length > 0 && (
-          <RecordRow
-            leading={<TintedIcon name="content-copy" />}
-            title="Copy from actuals"
-            subtitle="Up or down by a percentage"
+          <ActionRow
+            icon="content-copy"
+            label="Copy from actuals"
+            hint="Up or down by a percentage"
             onPress={() => setForm('copy')}
           />
         )}
-        <RecordRow
-          leading={<TintedIcon name="plus" />}
-          title="Add a line"
-          subtitle="To change a line, tap it in the list"
+        <ActionRow
+          icon="plus"
+          label="Add a line"
+          hint="To change a line, tap it in the list"
           onPress={() => setForm('line')}
         />
       </RowGroup>

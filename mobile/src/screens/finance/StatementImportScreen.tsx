@@ -1,6 +1,5 @@
 import type { StatementKind, StatementOptions } from '@hearthline/contracts/finance/pnl-schemas';
 import { statementRoutes } from '@hearthline/contracts/finance/routes';
-import { formatCount } from '@hearthline/contracts/format';
 import { useState, type ReactNode } from 'react';
 import { goBack } from '../../components/navigation/actions';
 import { ActionButton } from '../../components/shared/ActionButton';
@@ -10,8 +9,10 @@ import { ScreenScroll } from '../../components/shared/ScreenScroll';
 import { SkeletonFrame } from '../../components/shared/Skeleton';
 import { useFeedback } from '../../context/feedback';
 import { FileCard } from '../sync/FileCard';
+import { ImportButton } from '../sync/ImportButton';
+import { ImportIntro } from '../sync/ImportIntro';
 import { useFileImport } from '../sync/use-file-import';
-import { StatementIntro } from './StatementIntro';
+import { STATEMENT_TIPS } from './statement-tips';
 import { StatementPreview } from './StatementPreview';
 import { StatementResult } from './StatementResult';
 import { VarianceSkeleton } from './VarianceReport';
@@ -55,32 +56,24 @@ function StatementImport({ kind }: { kind: StatementKind }): ReactNode {
     fileImport.importFile(toUploadFields({ ...options, acceptMismatch }));
   }
 
-  function renderAction(): ReactNode {
-    if (result) return <ActionButton label="Done" onPress={goBack} />;
-    if (!file || previewError) {
-      return (
-        <ActionButton
-          label={file ? 'Choose file again' : 'Choose file'}
-          icon="file-upload-outline"
-          requiresConnection
-          onPress={pickFile}
-        />
-      );
-    }
-    const rowCount = preview?.validRowCount ?? 0;
-    return (
-      <ActionButton
-        label={rowCount > 0 ? `Import ${formatCount(rowCount, 'row')}` : 'Import'}
-        requiresConnection
-        disabled={rowCount === 0 || fileImport.isPreviewing}
-        isPending={fileImport.isImporting}
-        onPress={importFile}
-      />
-    );
-  }
-
   return (
-    <ScreenLayout title={TITLES[kind]} permission="pnl.manage" actionBar={renderAction()}>
+    <ScreenLayout
+      title={TITLES[kind]}
+      permission="pnl.manage"
+      actionBar={
+        result ? (
+          <ActionButton label="Done" onPress={goBack} />
+        ) : (
+          <ImportButton
+            fileImport={fileImport}
+            recordName="row"
+            onPickFile={pickFile}
+            onRetryPreview={() => changeOptions(options)}
+            onImport={importFile}
+          />
+        )
+      }
+    >
       {result ? (
         <StatementResult summary={result} />
       ) : (
@@ -88,7 +81,7 @@ function StatementImport({ kind }: { kind: StatementKind }): ReactNode {
           {file ? (
             <FileCard fileImport={fileImport} onChangeFile={pickFile} />
           ) : (
-            <StatementIntro kind={kind} />
+            <ImportIntro icon="scale-balance" tips={STATEMENT_TIPS[kind]} />
           )}
           {previewError && (
             <NoticeBanner title="Couldn’t read this file" message={previewError.message} />

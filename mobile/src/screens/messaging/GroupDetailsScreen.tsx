@@ -6,23 +6,27 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { openDrawerScreen } from '../../components/navigation/actions';
 import { ActionButton } from '../../components/shared/ActionButton';
+import { CardList } from '../../components/shared/CardList';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
-import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { RoundButton } from '../../components/shared/RoundButton';
 import { RowButton } from '../../components/shared/RowButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
-import { ScreenScroll } from '../../components/shared/ScreenScroll';
+import { ScreenLoader } from '../../components/shared/ScreenLoader';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { useAccount } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
+import { Column } from '../../design-system/layout';
+import { spacing } from '../../design-system/tokens';
 import { useApiMutation } from '../../hooks/api';
 import { ConversationAvatar } from './ConversationAvatar';
 import { describeMember } from './message-labels';
 import { RenameGroupSheet } from './RenameGroupSheet';
 import { useConversation } from './use-conversation';
+
+const TITLE = 'Group Details';
 
 function MemberRow({ groupId, member }: { groupId: string; member: Member }): ReactNode {
   const { displayName } = member;
@@ -62,10 +66,10 @@ function MemberRow({ groupId, member }: { groupId: string; member: Member }): Re
   );
 }
 
-function GroupDetails({ group }: { group: ConversationDetail }): ReactNode {
+function GroupHeader({ group }: { group: ConversationDetail }): ReactNode {
   const [isRenaming, setIsRenaming] = useState(false);
   return (
-    <>
+    <Column gap="md" style={{ paddingBottom: spacing.sm }}>
       <RowGroup>
         <RecordRow
           leading={<ConversationAvatar conversation={group} />}
@@ -85,13 +89,8 @@ function GroupDetails({ group }: { group: ConversationDetail }): ReactNode {
           />
         }
       />
-      <RowGroup>
-        {group.members.map((member) => (
-          <MemberRow key={member.id} groupId={group.id} member={member} />
-        ))}
-      </RowGroup>
       {isRenaming && <RenameGroupSheet group={group} onDismiss={() => setIsRenaming(false)} />}
-    </>
+    </Column>
   );
 }
 
@@ -103,7 +102,7 @@ export function GroupDetailsScreen(): ReactNode {
     onSuccess: () => openDrawerScreen('/messages'),
   });
   // A refetch while leaving would show "Not found" before the screen closes.
-  const { id, query, conversation } = useConversation({ enabled: !departure.isPending });
+  const { id, query } = useConversation({ enabled: !departure.isPending });
 
   async function leaveGroup(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -116,30 +115,39 @@ export function GroupDetailsScreen(): ReactNode {
   }
 
   return (
-    <ScreenLayout permission="messages.use" title="Group Details">
-      <ScreenScroll onRefresh={query.refetch}>
-        <QueryBoundary
-          query={query}
-          skeleton={
-            <>
-              <SkeletonRows rowCount={1} />
-              <SkeletonRows rowCount={5} />
-            </>
-          }
-        >
-          {(group) => <GroupDetails group={group} />}
-        </QueryBoundary>
-        {conversation && (
-          <ActionButton
-            label="Leave group"
-            variant="danger"
-            icon="logout"
-            requiresConnection
-            isPending={departure.isPending}
-            onPress={leaveGroup}
+    <ScreenLoader
+      title={TITLE}
+      permission="messages.use"
+      query={query}
+      skeleton={
+        <>
+          <SkeletonRows rowCount={1} />
+          <SkeletonRows rowCount={5} />
+        </>
+      }
+    >
+      {(group) => (
+        <ScreenLayout title={TITLE}>
+          <CardList
+            items={group.members}
+            renderRow={(member) => <MemberRow key={member.id} groupId={id} member={member} />}
+            onRefresh={query.refetch}
+            ListHeaderComponent={<GroupHeader group={group} />}
+            ListFooterComponent={
+              <Column style={{ paddingTop: spacing.md }}>
+                <ActionButton
+                  label="Leave group"
+                  variant="danger"
+                  icon="logout"
+                  requiresConnection
+                  isPending={departure.isPending}
+                  onPress={leaveGroup}
+                />
+              </Column>
+            }
           />
-        )}
-      </ScreenScroll>
-    </ScreenLayout>
+        </ScreenLayout>
+      )}
+    </ScreenLoader>
   );
 }

@@ -3,17 +3,39 @@ import { messagingRoutes } from '@hearthline/contracts/messaging/routes';
 import type { Message, MessageReceipts } from '@hearthline/contracts/messaging/schemas';
 import { ROLE_LABELS } from '@hearthline/contracts/permissions';
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { BottomSheet } from '../../components/shared/BottomSheet';
-import { RowGroup } from '../../components/shared/ContentCard';
+import { Hairline, useCardStyle } from '../../components/shared/ContentCard';
 import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { RecordRow } from '../../components/shared/RecordRow';
+import { Column } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
+import { spacing } from '../../design-system/tokens';
 import { useApiMutation } from '../../hooks/api';
 
 const READ_TAG = { label: 'Read', hue: STATUS_HUES.done };
 const UNREAD_TAG = { label: 'Not read', hue: STATUS_HUES.pending };
+
+function RecipientRow({
+  recipient: { displayName, role, hasRead, readAt },
+}: {
+  recipient: MessageReceipts['recipients'][number];
+}): ReactNode {
+  return (
+    <RecordRow
+      leading={<InitialsAvatar name={displayName} />}
+      title={displayName}
+      subtitle={readAt ? formatDateTime(readAt) : ROLE_LABELS[role]}
+      tag={hasRead ? READ_TAG : UNREAD_TAG}
+    />
+  );
+}
+
+function RowSeparator(): ReactNode {
+  return <Hairline isInset />;
+}
 
 interface ReceiptsSheetProps {
   message: Message;
@@ -22,6 +44,7 @@ interface ReceiptsSheetProps {
 }
 
 export function ReceiptsSheet({ message, receipts, onDismiss }: ReceiptsSheetProps): ReactNode {
+  const cardStyle = useCardStyle();
   const stopRepeats = useApiMutation(messagingRoutes.stopStatRepeats, {
     successMessage: 'Alerts stopped',
   });
@@ -37,6 +60,7 @@ export function ReceiptsSheet({ message, receipts, onDismiss }: ReceiptsSheetPro
       }
       subtitle={`Sent ${formatDateTime(message.sentAt)}`}
       onDismiss={onDismiss}
+      hasScrollingChild
       actions={
         receipts.isRepeating && (
           <ActionButton
@@ -50,24 +74,25 @@ export function ReceiptsSheet({ message, receipts, onDismiss }: ReceiptsSheetPro
         )
       }
     >
-      {receipts.isRepeating && (
-        <NoticeBanner
-          hue={STATUS_HUES.stat}
-          icon="bell-ring-outline"
-          message="Anyone who hasn’t read it is alerted again every 2 minutes."
-        />
-      )}
-      <RowGroup>
-        {[...nonReaders, ...readers].map(({ id, displayName, role, hasRead, readAt }) => (
-          <RecordRow
-            key={id}
-            leading={<InitialsAvatar name={displayName} />}
-            title={displayName}
-            subtitle={readAt ? formatDateTime(readAt) : ROLE_LABELS[role]}
-            tag={hasRead ? READ_TAG : UNREAD_TAG}
-          />
-        ))}
-      </RowGroup>
+      {/* FlatList takes the height of a short list; FlashList needs a fixed one. */}
+      <FlatList
+        data={[...nonReaders, ...readers]}
+        renderItem={({ item }) => <RecipientRow recipient={item} />}
+        ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponent={
+          receipts.isRepeating ? (
+            <Column padding="sm">
+              <NoticeBanner
+                hue={STATUS_HUES.stat}
+                icon="bell-ring-outline"
+                message="Anyone who hasn’t read it is alerted again every 2 minutes."
+              />
+            </Column>
+          ) : null
+        }
+        alwaysBounceVertical={false}
+        style={[cardStyle, { flexGrow: 0, marginHorizontal: spacing.gutter }]}
+      />
     </BottomSheet>
   );
 }

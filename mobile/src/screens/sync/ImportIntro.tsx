@@ -1,36 +1,34 @@
-import type { ImportKind } from '@hearthline/contracts/sync/kinds';
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { StateMessage } from '../../components/shared/StateMessage';
 import { TintedIcon } from '../../components/shared/TintedIcon';
-import { IMPORT_KIND_GUIDES } from './import-kind-guides';
+import type { IconName } from '../../design-system/Icon';
 
-export function ImportIntro({ kind }: { kind: ImportKind }): ReactNode {
-  const guide = IMPORT_KIND_GUIDES[kind];
+export interface ImportTip {
+  icon: IconName;
+  title: string;
+  text: string;
+}
+
+/** What an import shows until a file is chosen. */
+export function ImportIntro({ icon, tips }: { icon: IconName; tips: ImportTip[] }): ReactNode {
   return (
     <>
       <StateMessage
-        icon={guide.icon}
+        icon={icon}
         title="Choose a file"
-        hint="A CSV or Excel file of up to 20 MB, just as your system exports it. You’ll see a preview first."
+        hint="A CSV or Excel file of up to 20 MB, just as it was exported. You’ll see a preview first."
       />
       <RowGroup>
-        <RecordRow
-          leading={<TintedIcon name="table-check" />}
-          title="Columns it needs"
-          subtitle={guide.requiredColumns}
-        />
-        <RecordRow
-          leading={<TintedIcon name="table-plus" />}
-          title="Columns it can use"
-          subtitle={guide.optionalColumns}
-        />
-        <RecordRow
-          leading={<TintedIcon name="shield-lock-outline" />}
-          title="Nothing else is stored"
-          subtitle="Other columns, like an SSN, are ignored"
-        />
+        {tips.map((tip) => (
+          <RecordRow
+            key={tip.title}
+            leading={<TintedIcon name={tip.icon} />}
+            title={tip.title}
+            subtitle={tip.text}
+          />
+        ))}
       </RowGroup>
     </>
   );

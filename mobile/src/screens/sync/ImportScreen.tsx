@@ -1,4 +1,3 @@
-import { formatCount } from '@hearthline/contracts/format';
 import {
   IMPORT_KIND_DEFINITIONS,
   IMPORT_KINDS,
@@ -8,15 +7,15 @@ import { createImportPreviewRoute, createImportRoute } from '@hearthline/contrac
 import type { ColumnMapping, ImportOptions } from '@hearthline/contracts/sync/schemas';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
 import { SkeletonCard, SkeletonFrame } from '../../components/shared/Skeleton';
-import { ConnectionError } from '../../services/api-client';
 import { ColumnMappingCard } from './ColumnMappingCard';
 import { FileCard } from './FileCard';
+import { IMPORT_KIND_GUIDES, listImportTips } from './import-kind-guides';
+import { ImportButton } from './ImportButton';
 import { ImportIntro } from './ImportIntro';
 import { ImportOptionsCard } from './ImportOptionsCard';
 import { ImportResultView } from './ImportResultView';
@@ -54,50 +53,33 @@ function ImportFlow({ kind }: { kind: ImportKind }): ReactNode {
     fileImport.previewFile(toUploadFields(newChoices));
   }
 
-  function renderAction(): ReactNode {
-    if (previewError instanceof ConnectionError)
-      return <ActionButton label="Try again" onPress={() => changeChoices({})} />;
-    if (!file || previewError)
-      return (
-        <ActionButton
-          label={file ? 'Choose file again' : 'Choose file'}
-          icon="file-upload-outline"
-          requiresConnection
-          onPress={pickFile}
-        />
-      );
-    return (
-      <ActionButton
-        label={
-          preview?.validRowCount
-            ? `Import ${formatCount(preview.validRowCount, recordName)}`
-            : 'Import'
-        }
-        requiresConnection
-        disabled={!preview?.validRowCount || fileImport.isPreviewing}
-        isPending={fileImport.isImporting}
-        onPress={() =>
-          fileImport.importFile(
-            toUploadFields({
-              ...choices,
-              removeAbsent: choices.removeAbsent && preview?.absentCount !== 0,
-            }),
-          )
-        }
-      />
-    );
+  function importFile(): void {
+    const removeAbsent = choices.removeAbsent && preview?.absentCount !== 0;
+    fileImport.importFile(toUploadFields({ ...choices, removeAbsent }));
   }
 
   if (result) return <ImportResultView kind={kind} result={result} onPickFile={pickFile} />;
 
   const hasMissingField = preview?.fields.some((field) => field.isMissing);
   return (
-    <ScreenLayout title={`Import ${label}`} permission={permission} actionBar={renderAction()}>
+    <ScreenLayout
+      title={`Import ${label}`}
+      permission={permission}
+      actionBar={
+        <ImportButton
+          fileImport={fileImport}
+          recordName={recordName}
+          onPickFile={pickFile}
+          onRetryPreview={() => changeChoices({})}
+          onImport={importFile}
+        />
+      }
+    >
       <ScreenScroll>
         {file ? (
           <FileCard fileImport={fileImport} onChangeFile={pickFile} />
         ) : (
-          <ImportIntro kind={kind} />
+          <ImportIntro icon={IMPORT_KIND_GUIDES[kind].icon} tips={listImportTips(kind)} />
         )}
         {previewError && (
           <NoticeBanner title="Couldn’t read this file" message={previewError.message} />

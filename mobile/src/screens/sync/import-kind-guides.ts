@@ -1,5 +1,6 @@
 import type { ImportKind } from '@hearthline/contracts/sync/kinds';
 import type { IconName } from '../../design-system/Icon';
+import type { ImportTip } from './ImportIntro';
 
 interface ImportKindGuide {
   icon: IconName;
@@ -62,3 +63,16 @@ export const IMPORT_KIND_GUIDES: Record<ImportKind, ImportKindGuide> = {
     removeAbsentVerb: 'Remove',
   },
 };
+
+export function listImportTips(kind: ImportKind): ImportTip[] {
+  const { requiredColumns, optionalColumns } = IMPORT_KIND_GUIDES[kind];
+  return [
+    { icon: 'table-check', title: 'Columns it needs', text: requiredColumns },
+    { icon: 'table-plus', title: 'Columns it can use', text: optionalColumns },
+    {
+      icon: 'shield-lock-outline',
+      title: 'Nothing else is stored',
+      text: 'Other columns, like an SSN, are ignored',
+    },
+  ];
+}

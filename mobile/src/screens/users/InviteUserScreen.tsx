@@ -12,6 +12,7 @@ import { ContentCard } from '../../components/shared/ContentCard';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { usePermission } from '../../context/account';
 import { useApiMutation } from '../../hooks/api';
+import { EmployeeSuggestion } from './EmployeeSuggestion';
 import { RoleFields } from './RoleFields';
 import { EMPLOYEE_LINK_TEXT } from './user-labels';
 
@@ -41,33 +42,34 @@ export function InviteUserScreen(): ReactNode {
       isPending={invite.isPending}
       onSubmit={form.handleSubmit((body) => invite.submit({ body }))}
     >
-      <ContentCard title="Person">
-        <TextField
-          control={form.control}
-          name="displayName"
-          label="Full name"
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('email')}
-        />
-        <TextField
-          control={form.control}
-          name="email"
-          {...EMAIL_INPUT_PROPS}
-          hint="Their sign-in codes go here, so avoid a shared mailbox."
-          autoComplete="off"
-          returnKeyType="done"
-        />
-      </ContentCard>
-      <ContentCard title="Access">
-        <FormProvider {...form}>
+      <FormProvider {...form}>
+        <ContentCard title="Person">
+          <TextField
+            control={form.control}
+            name="displayName"
+            label="Full name"
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('email')}
+          />
+          <TextField
+            control={form.control}
+            name="email"
+            {...EMAIL_INPUT_PROPS}
+            hint="Their sign-in codes go here, so avoid a shared mailbox."
+            autoComplete="off"
+            returnKeyType="done"
+          />
+          <EmployeeSuggestion />
+        </ContentCard>
+        <ContentCard title="Access">
           <RoleFields />
-        </FormProvider>
-        <EmployeeField control={form.control} name="employeeId" {...EMPLOYEE_LINK_TEXT} />
-      </ContentCard>
+          <EmployeeField control={form.control} name="employeeId" {...EMPLOYEE_LINK_TEXT} />
+        </ContentCard>
+      </FormProvider>
     </FormLayout>
   );
 }

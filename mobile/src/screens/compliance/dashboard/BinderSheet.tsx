@@ -17,10 +17,11 @@ export function BinderSheet({ onDismiss }: { onDismiss(): void }): ReactNode {
     from: addCalendarDays(today, -DEFAULT_RANGE_DAYS),
     to: today,
   });
-  const binder = useFileExport(dashboardRoutes.exportSurveyBinder, {
-    fileName: `Survey Binder ${today}.pdf`,
-    mimeType: 'application/pdf',
-  });
+  const binder = useFileExport(
+    dashboardRoutes.exportSurveyBinder,
+    { fileName: `Survey Binder ${today}.pdf`, mimeType: 'application/pdf' },
+    onDismiss,
+  );
   return (
     <FormSheet
       title="Survey binder"

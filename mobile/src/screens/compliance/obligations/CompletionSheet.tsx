@@ -5,6 +5,7 @@ import {
 } from '@hearthline/contracts/compliance/obligation-schemas';
 import { useState, type ReactNode } from 'react';
 import { AttachmentField } from '../../../components/files/AttachmentField';
+import { useAttachment } from '../../../components/files/use-attachment';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { TextField } from '../../../components/form/TextField';
@@ -27,6 +28,10 @@ export function CompletionSheet({ obligation, onDismiss }: ObligationSheetProps)
     evidenceNote: obligation.evidenceNote ?? '',
     evidenceUrl: obligation.evidenceFile?.url ?? null,
   });
+  const evidence = useAttachment(
+    { control: form.control, name: 'evidenceUrl' },
+    obligation.evidenceFile,
+  );
   const save = useApiMutation(
     isEditingEvidence ? obligationRoutes.updateEvidence : obligationRoutes.completeObligation,
     {
@@ -56,12 +61,7 @@ export function CompletionSheet({ obligation, onDismiss }: ObligationSheetProps)
         placeholder="What was done, and who took part?"
         multiline
       />
-      <AttachmentField
-        control={form.control}
-        name="evidenceUrl"
-        label="Proof (optional)"
-        initialFile={obligation.evidenceFile}
-      />
+      <AttachmentField label="Proof (optional)" attachment={evidence} />
     </FormSheet>
   );
 }

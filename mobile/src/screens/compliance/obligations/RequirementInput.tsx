@@ -1,18 +1,61 @@
 import { requirementRoutes } from '@hearthline/contracts/compliance/requirement-routes';
 import type { Requirement } from '@hearthline/contracts/compliance/requirement-schemas';
 import { useState, type ReactNode } from 'react';
-import { KeyboardController } from 'react-native-keyboard-controller';
-import { FieldFrame, ValueBox } from '../../../components/form/FieldFrame';
+import { FieldFrame } from '../../../components/form/FieldFrame';
+import { ValueButton } from '../../../components/form/ValueBox';
 import { ActionButton } from '../../../components/shared/ActionButton';
-import { BottomSheet } from '../../../components/shared/BottomSheet';
 import { RecordRow } from '../../../components/shared/RecordRow';
-import { SearchField } from '../../../components/shared/SearchField';
-import { Touchable } from '../../../design-system/Touchable';
+import { SearchSheet } from '../../../components/shared/SearchSheet';
 import { useApiList } from '../../../hooks/api';
-import { PagedRows } from '../PagedRows';
 
 const LABEL = 'Regulation (optional)';
-const PLACEHOLDER = 'Not linked';
+
+interface RequirementPickerSheetProps {
+  isLinked: boolean;
+  onSelect(requirement: Requirement | null): void;
+  onDismiss(): void;
+}
+
+function RequirementPickerSheet({
+  isLinked,
+  onSelect,
+  onDismiss,
+}: RequirementPickerSheetProps): ReactNode {
+  const [search, setSearch] = useState('');
+  const query = useApiList(
+    requirementRoutes.listRequirements,
+    { query: { search } },
+    { keepsPreviousData: true },
+  );
+
+  return (
+    <SearchSheet
+      title="Link a regulation"
+      placeholder="Topic or citation"
+      search={search}
+      onSearch={setSearch}
+      query={query}
+      renderRow={(requirement) => (
+        <RecordRow
+          title={requirement.title}
+          subtitle={requirement.code}
+          onPress={() => onSelect(requirement)}
+        />
+      )}
+      emptyState={{
+        icon: 'bank-outline',
+        title: 'No requirements yet',
+        hint: 'Add your state’s rules in State Requirements.',
+      }}
+      actions={
+        isLinked && (
+          <ActionButton label="Remove link" variant="tonal" onPress={() => onSelect(null)} />
+        )
+      }
+      onDismiss={onDismiss}
+    />
+  );
+}
 
 interface RequirementInputProps {
   code: string | undefined;
@@ -20,58 +63,28 @@ interface RequirementInputProps {
 }
 
 export function RequirementInput({ code, onChange }: RequirementInputProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const [search, setSearch] = useState('');
-  const query = useApiList(
-    requirementRoutes.listRequirements,
-    { query: { search } },
-    { enabled: isOpen, keepsPreviousData: true },
-  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectRequirement(requirement: Requirement | null): void {
-    setIsOpen(false);
+    setIsSheetOpen(false);
     onChange(requirement);
   }
 
   return (
     <FieldFrame label={LABEL}>
-      <Touchable
-        label={`${LABEL}: ${code ?? PLACEHOLDER}`}
-        onPress={() => {
-          void KeyboardController.dismiss();
-          setIsOpen(true);
-        }}
-      >
-        <ValueBox text={code} placeholder={PLACEHOLDER} icon="magnify" hasError={false} />
-      </Touchable>
-      {isOpen && (
-        <BottomSheet
-          title="Link a regulation"
-          onDismiss={() => setIsOpen(false)}
-          actions={
-            code && (
-              <ActionButton
-                label="Remove link"
-                variant="tonal"
-                onPress={() => selectRequirement(null)}
-              />
-            )
-          }
-        >
-          <SearchField placeholder="Topic or citation" onSearch={setSearch} />
-          <PagedRows
-            query={query}
-            emptyText="No requirement matches. Try another word."
-            renderRow={(requirement) => (
-              <RecordRow
-                key={requirement.id}
-                title={requirement.title}
-                subtitle={requirement.code}
-                onPress={() => selectRequirement(requirement)}
-              />
-            )}
-          />
-        </BottomSheet>
+      <ValueButton
+        label={LABEL}
+        text={code}
+        placeholder="Not linked"
+        icon="magnify"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <RequirementPickerSheet
+          isLinked={code !== undefined}
+          onSelect={selectRequirement}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
       )}
     </FieldFrame>
   );

@@ -2,8 +2,9 @@ import { policyRoutes } from '@hearthline/contracts/compliance/policy-routes';
 import type { Policy } from '@hearthline/contracts/compliance/policy-schemas';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ActionButton } from '../../../components/shared/ActionButton';
+import { ActionRow } from '../../../components/shared/ActionRow';
 import { BottomSheet } from '../../../components/shared/BottomSheet';
+import { RowGroup } from '../../../components/shared/ContentCard';
 import { usePermission } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useApiMutation } from '../../../hooks/api';
@@ -22,11 +23,13 @@ export function PolicyActionsSheet({
 }: PolicyActionsSheetProps): ReactNode {
   const { confirmAction } = useFeedback();
   const canArchive = usePermission('policies.publish') && policy.status !== 'archived';
+  const isPublished = policy.status === 'published';
   const input = { params: { id: policy.id } };
-  const pdf = useFileExport(policyRoutes.exportPolicy, {
-    fileName: `${policy.title}.pdf`,
-    mimeType: 'application/pdf',
-  });
+  const pdf = useFileExport(
+    policyRoutes.exportPolicy,
+    { fileName: `${policy.title}.pdf`, mimeType: 'application/pdf' },
+    onDismiss,
+  );
   const archive = useApiMutation(policyRoutes.archivePolicy, {
     successMessage: 'Policy archived',
     onSuccess: onDismiss,
@@ -50,36 +53,36 @@ export function PolicyActionsSheet({
 
   return (
     <BottomSheet title={policy.title} onDismiss={onDismiss}>
-      <ActionButton label="Version history" icon="history" variant="tonal" onPress={openHistory} />
-      {policy.status === 'published' && (
-        <>
-          <ActionButton
+      <RowGroup>
+        <ActionRow label="Version history" icon="history" onPress={openHistory} />
+        {isPublished && (
+          <ActionRow
             label="Send to a conversation"
             icon="send-outline"
-            variant="tonal"
             requiresConnection
             onPress={onSend}
           />
-          <ActionButton
+        )}
+        {isPublished && (
+          <ActionRow
             label="Share or print PDF"
             icon="export-variant"
-            variant="tonal"
             requiresConnection
             isPending={pdf.isPending}
             onPress={() => pdf.submit(input)}
           />
-        </>
-      )}
-      {canArchive && (
-        <ActionButton
-          label="Archive policy"
-          icon="archive-outline"
-          variant="danger"
-          requiresConnection
-          isPending={archive.isPending}
-          onPress={() => void confirmArchiving()}
-        />
-      )}
+        )}
+        {canArchive && (
+          <ActionRow
+            label="Archive policy"
+            icon="archive-outline"
+            isDestructive
+            requiresConnection
+            isPending={archive.isPending}
+            onPress={confirmArchiving}
+          />
+        )}
+      </RowGroup>
     </BottomSheet>
   );
 }

@@ -4,29 +4,32 @@ import { formatCount } from '@hearthline/contracts/format';
 import { messagingRoutes } from '@hearthline/contracts/messaging/routes';
 import type { Conversation } from '@hearthline/contracts/messaging/schemas';
 import { useState, type ReactNode } from 'react';
-import { BottomSheet } from '../../../components/shared/BottomSheet';
 import { RecordRow } from '../../../components/shared/RecordRow';
 import { RowButton } from '../../../components/shared/RowButton';
-import { SearchField } from '../../../components/shared/SearchField';
+import { SearchSheet } from '../../../components/shared/SearchSheet';
 import { StatusTag } from '../../../components/shared/StatusTag';
 import { STATUS_HUES } from '../../../design-system/status-hues';
 import { useApiList, useApiMutation } from '../../../hooks/api';
 import { ConversationAvatar } from '../../messaging/ConversationAvatar';
-import { PagedRows } from '../PagedRows';
+
+interface RecipientRowProps {
+  policyId: string;
+  conversation: Conversation;
+  clientMessageId: string;
+  isSent: boolean;
+  onSent(): void;
+}
 
 function RecipientRow({
   policyId,
   conversation,
-}: {
-  policyId: string;
-  conversation: Conversation;
-}): ReactNode {
-  // One id per row, so that a retry after a lost response does not send the policy twice.
-  const [clientMessageId] = useState(() => `policy-${conversation.id}-${Date.now()}`);
-  const [isSent, setIsSent] = useState(false);
+  clientMessageId,
+  isSent,
+  onSent,
+}: RecipientRowProps): ReactNode {
   const send = useApiMutation(policyRoutes.sendPolicy, {
     successMessage: `Sent to ${conversation.title}`,
-    onSuccess: () => setIsSent(true),
+    onSuccess: onSent,
   });
   const isGroup = conversation.type === 'group';
   return (
@@ -64,25 +67,38 @@ export function SendPolicySheet({
   onDismiss(): void;
 }): ReactNode {
   const [search, setSearch] = useState('');
+  const [sentConversationIds, setSentConversationIds] = useState<string[]>([]);
+  // Part of each message's id, so that a retry after a lost response does not send the policy twice.
+  const [openedAt] = useState(Date.now);
   const query = useApiList(
     messagingRoutes.listConversations,
     { query: { search } },
     { keepsPreviousData: true },
   );
   return (
-    <BottomSheet
+    <SearchSheet
       title="Send as PDF"
       subtitle={`${policy.title} · Version ${policy.publishedVersion}`}
+      placeholder="Person or group"
+      search={search}
+      onSearch={setSearch}
+      query={query}
+      renderRow={(conversation) => (
+        <RecipientRow
+          key={conversation.id}
+          policyId={policy.id}
+          conversation={conversation}
+          clientMessageId={`policy-${conversation.id}-${openedAt}`}
+          isSent={sentConversationIds.includes(conversation.id)}
+          onSent={() => setSentConversationIds((ids) => [...ids, conversation.id])}
+        />
+      )}
+      emptyState={{
+        icon: 'message-text-outline',
+        title: 'No conversations yet',
+        hint: 'Start one in Messages, then send the policy there.',
+      }}
       onDismiss={onDismiss}
-    >
-      <SearchField placeholder="Search conversations" onSearch={setSearch} />
-      <PagedRows
-        query={query}
-        emptyText="No conversations found. Start one in Messages, then send the policy there."
-        renderRow={(conversation) => (
-          <RecipientRow key={conversation.id} policyId={policy.id} conversation={conversation} />
-        )}
-      />
-    </BottomSheet>
+    />
   );
 }

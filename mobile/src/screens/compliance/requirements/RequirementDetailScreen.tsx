@@ -12,18 +12,16 @@ import { ActionButton } from '../../../components/shared/ActionButton';
 import { ContentCard, RowGroup } from '../../../components/shared/ContentCard';
 import { DetailRow } from '../../../components/shared/DetailRow';
 import { NoticeBanner } from '../../../components/shared/NoticeBanner';
+import { RecordList } from '../../../components/shared/RecordList';
 import { RoundButton } from '../../../components/shared/RoundButton';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
 import { ScreenLoader } from '../../../components/shared/ScreenLoader';
-import { ScreenScroll } from '../../../components/shared/ScreenScroll';
-import { SectionHeading } from '../../../components/shared/SectionHeading';
 import { TintedIcon } from '../../../components/shared/TintedIcon';
 import { AppText } from '../../../design-system/AppText';
 import { Row } from '../../../design-system/layout';
 import { STATUS_HUES } from '../../../design-system/status-hues';
 import { useApiList, useApiQuery } from '../../../hooks/api';
 import { ObligationRow } from '../obligations/ObligationRow';
-import { PagedRows } from '../PagedRows';
 
 const SCOPE_LABELS: Record<Requirement['scope'], string> = {
   agency: 'The whole agency',
@@ -103,19 +101,18 @@ export function RequirementDetailScreen(): ReactNode {
             />
           }
         >
-          <ScreenScroll
-            onRefresh={() => Promise.all([query.refetch(), obligationsQuery.refetch()])}
-          >
-            <RequirementFacts requirement={requirement} />
-            <SectionHeading title="Obligations" />
-            <PagedRows
-              query={obligationsQuery}
-              emptyText="No obligation tracks this yet. Create one to get reminders and keep the proof."
-              renderRow={(obligation) => (
-                <ObligationRow key={obligation.id} obligation={obligation} />
-              )}
-            />
-          </ScreenScroll>
+          <RecordList
+            query={obligationsQuery}
+            onRefresh={query.refetch}
+            header={<RequirementFacts requirement={requirement} />}
+            getSection={() => ({ title: 'Obligations' })}
+            renderRow={(obligation) => <ObligationRow obligation={obligation} />}
+            emptyState={{
+              icon: 'clipboard-check-outline',
+              title: 'No obligation yet',
+              hint: 'Create one to get reminders and keep the proof.',
+            }}
+          />
         </ScreenLayout>
       )}
     </ScreenLoader>

@@ -3,18 +3,11 @@ import { shiftActionRoutes } from '@hearthline/contracts/scheduling/action-route
 import { CLOCKABLE_STATUSES } from '@hearthline/contracts/scheduling/rules';
 import type { ShiftDetail } from '@hearthline/contracts/scheduling/schemas';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActionRow } from '../../../components/shared/ActionRow';
 import { RowGroup } from '../../../components/shared/ContentCard';
 import { useAgencyToday, usePermission } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
-import { AppText } from '../../../design-system/AppText';
-import { Icon, type IconName } from '../../../design-system/Icon';
-import { Row } from '../../../design-system/layout';
-import type { ForegroundColor } from '../../../design-system/palette';
-import { iconSizes } from '../../../design-system/tokens';
-import { Touchable } from '../../../design-system/Touchable';
 import { useApiMutation } from '../../../hooks/api';
-import { useIsOffline } from '../../../services/connectivity';
 import { AmountSheet } from './AmountSheet';
 import { CancelSheet } from './CancelSheet';
 import { ClockTimesSheet } from './ClockTimesSheet';
@@ -26,35 +19,6 @@ const SHEETS = {
   reopen: ReopenSheet,
   cancel: CancelSheet,
 };
-
-interface ActionRowProps {
-  icon: IconName;
-  label: string;
-  color?: ForegroundColor;
-  isPending?: boolean;
-  onPress(): void;
-}
-
-function ActionRow({
-  icon,
-  label,
-  color = 'primary',
-  isPending,
-  onPress,
-}: ActionRowProps): ReactNode {
-  const isOffline = useIsOffline();
-  return (
-    <Touchable label={label} disabled={isOffline || isPending} onPress={onPress}>
-      <Row gap="md" padding="lg">
-        <Icon name={icon} color={color} />
-        <AppText grow variant="bodyStrong" color={color}>
-          {label}
-        </AppText>
-        {isPending && <ActivityIndicator size={iconSizes.md} />}
-      </Row>
-    </Touchable>
-  );
-}
 
 /** The changes that the shift's status and the user's role allow. */
 export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
@@ -90,6 +54,7 @@ export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
           <ActionRow
             icon="clock-edit-outline"
             label="Correct clock times"
+            requiresConnection
             onPress={() => setSheetName('clockTimes')}
           />
         )}
@@ -97,6 +62,7 @@ export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
           <ActionRow
             icon="currency-usd"
             label={shift.billRateCents === null ? 'Set amount' : 'Adjust amount'}
+            requiresConnection
             onPress={() => setSheetName('amount')}
           />
         )}
@@ -104,6 +70,7 @@ export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
           <ActionRow
             icon="lock-open-variant-outline"
             label="Reopen shift"
+            requiresConnection
             onPress={() => setSheetName('reopen')}
           />
         )}
@@ -112,6 +79,7 @@ export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
             icon="account-minus-outline"
             label="Unassign employee"
             isPending={unassign.isPending}
+            requiresConnection
             onPress={confirmUnassign}
           />
         )}
@@ -119,7 +87,8 @@ export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
           <ActionRow
             icon="calendar-remove-outline"
             label="Cancel shift"
-            color="red"
+            isDestructive
+            requiresConnection
             onPress={() => setSheetName('cancel')}
           />
         )}
@@ -128,6 +97,7 @@ export function ShiftActionsCard({ shift }: { shift: ShiftDetail }): ReactNode {
             icon="restore"
             label={shift.clockInAt ? 'Restore with its clock times' : 'Restore as an open shift'}
             isPending={restore.isPending}
+            requiresConnection
             onPress={() => restore.submit({ params })}
           />
         )}

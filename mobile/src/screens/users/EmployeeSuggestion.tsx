@@ -1,0 +1,60 @@
+import { directoryRoutes } from '@hearthline/contracts/directory/routes';
+import type { Employee } from '@hearthline/contracts/directory/schemas';
+import { emailSchema, MAX_PAGE_SIZE } from '@hearthline/contracts/fields';
+import { formatEmployeeName } from '@hearthline/contracts/format';
+import type { NewUser } from '@hearthline/contracts/users/schemas';
+import { useEffect, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { NoticeBanner } from '../../components/shared/NoticeBanner';
+import { RowButton } from '../../components/shared/RowButton';
+import { useApiList } from '../../hooks/api';
+import { playSelectionHaptic } from '../../services/haptics';
+
+/** The directory's search does not cover email addresses, so this reads pages until one has it. */
+function useEmployeeByEmail(emailText: string): Employee | undefined {
+  const email = emailSchema.safeParse(emailText).data;
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useApiList(
+    directoryRoutes.listEmployees,
+    { query: { status: 'active', limit: MAX_PAGE_SIZE } },
+    { enabled: email !== undefined },
+  );
+  const employee = email
+    ? data?.find((candidate) => candidate.email?.toLowerCase() === email)
+    : undefined;
+  const needsNextPage = email !== undefined && !employee && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, data, fetchNextPage]);
+  return employee;
+}
+
+/** Offers to link the employee who has the email address of the enclosing `FormProvider`. */
+export function EmployeeSuggestion(): ReactNode {
+  const { control, getValues, setValue } = useFormContext<NewUser>();
+  const [email, employeeId] = useWatch({ control, name: ['email', 'employeeId'] });
+  const employee = useEmployeeByEmail(email);
+
+  function linkEmployee({ id, name }: Employee): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    playSelectionHaptic();
+    setValue('employeeId', id, options);
+    if (!getValues('displayName')) setValue('displayName', name, options);
+  }
+
+  if (!employee || employeeId) return null;
+  return (
+    <NoticeBanner
+      hue="indigo"
+      icon="card-account-details-outline"
+      title={formatEmployeeName(employee.name, employee.discipline)}
+      message="This employee has the same email."
+      action={
+        <RowButton
+          label="Link"
+          accessibilityLabel={`Link ${employee.name}`}
+          onPress={() => linkEmployee(employee)}
+        />
+      }
+    />
+  );
+}
