@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { getForegroundColor, usePalette, type ForegroundColor } from './palette';
-import { COMPACT_MAX_FONT_SCALE, typography } from './tokens';
+import { MAX_FONT_SCALE, typography } from './tokens';
 
-const MAX_FONT_SCALE = 2;
+type TextVariant = keyof typeof typography;
+
+/** Larger type grows less, as the system's does, and still stays larger than the next variant. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  headline: 1.2,
+  title: 1.5,
+  heading: 1.8,
+};
 
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: ForegroundColor;
   align?: TextStyle['textAlign'];
   /** Digits of equal width, for numbers that line up or change. */
@@ -25,10 +32,9 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const palette = usePalette();
-  const isLarge = variant === 'headline' || variant === 'title';
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: getForegroundColor(palette, color), textAlign: align, flexShrink: 1 },

@@ -34,7 +34,10 @@ export const circleSizes = { sm: 32, md: 36, lg: 44, xl: 84 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.45 } as const;
 
-/** Caps text scaling inside controls and graphics whose size is fixed. */
+/** Body text grows with the system's text size, up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
+/** Caps text scaling inside controls of a fixed size, and in headers and bars that do not scroll. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 
 export const typography = {

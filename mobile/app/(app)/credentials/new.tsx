@@ -1,1 +1,1 @@
-export { NewCredentialScreen as default } from '../../../src/screens/credentials/CredentialFormScreen';
+export { NewCredentialScreen as default } from '../../../src/screens/credentials/CredentialFormScreens';

@@ -1,1 +1,1 @@
-export { NewEmployeeScreen as default } from '../../../src/screens/directory/EmployeeFormScreen';
+export { NewEmployeeScreen as default } from '../../../src/screens/directory/EmployeeFormScreens';

@@ -2,7 +2,7 @@ import type { StoredFile } from '@hearthline/contracts/files/schemas';
 import { formatFileSize } from '@hearthline/contracts/format';
 import type { ReactNode } from 'react';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Column, Row, useHasLargeText } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { radii } from '../../design-system/tokens';
 import { ProgressBar } from '../charts/ProgressBar';
@@ -19,6 +19,7 @@ interface FileSummaryProps {
 /** A file's icon, name and size. It takes a `LocalFile` or a `StoredFile`. */
 export function FileSummary({ file, uploadProgress, trailing }: FileSummaryProps): ReactNode {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const isPdf = file.mimeType === 'application/pdf';
   return (
     <Row
@@ -26,9 +27,11 @@ export function FileSummary({ file, uploadProgress, trailing }: FileSummaryProps
       padding="md"
       style={{ backgroundColor: palette.recessed, borderRadius: radii.input }}
     >
-      <TintedIcon name={isPdf ? 'file-document-outline' : 'image-outline'} isFilled />
+      {!hasLargeText && (
+        <TintedIcon name={isPdf ? 'file-document-outline' : 'image-outline'} isFilled />
+      )}
       <Column gap="xxs" style={{ flexGrow: 1, flexShrink: 1 }}>
-        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {file.name}
         </AppText>
         <AppText variant="label" color="secondary" tabular>

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { radii, sizes, spacing, typography } from '../../design-system/tokens';
+import { usePalette } from '../../design-system/palette';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../design-system/tokens';
 import { FieldFrame } from './FieldFrame';
 import type { FieldBinding } from './use-app-form';
 
@@ -40,6 +41,7 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const palette = usePalette();
   const [isRevealed, setIsRevealed] = useState(false);
   const passwordProps: Partial<TextInputProps> = {
     secureTextEntry: !isRevealed,
@@ -61,12 +63,16 @@ export function TextField<Values extends FieldValues, Output>({
         {...inputProps}
         ref={ref}
         mode="outlined"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         accessibilityLabel={label}
         value={value ?? ''}
         onChangeText={onChange}
         onBlur={onBlur}
         error={fieldState.invalid}
-        outlineStyle={{ borderRadius: radii.input }}
+        outlineStyle={[
+          { borderRadius: radii.input },
+          inputProps.disabled && { backgroundColor: palette.recessed },
+        ]}
         style={[
           { fontSize: typography.body.fontSize },
           !inputProps.multiline && { height: sizes.control },

@@ -24,15 +24,16 @@ export function ValueBox({ text, placeholder, icon, hasError }: ValueBoxProps): 
       gap="sm"
       style={{
         minHeight: sizes.control,
+        paddingVertical: spacing.xxs,
         paddingLeft: spacing.lg,
         paddingRight: spacing.md,
         borderRadius: radii.input,
-        borderWidth: sizes.hairline,
+        borderWidth: hasError ? 2 * sizes.hairline : sizes.hairline,
         borderColor,
         backgroundColor: palette.card,
       }}
     >
-      <AppText grow color={text ? 'text' : 'secondary'} numberOfLines={2}>
+      <AppText grow color={text ? 'text' : 'secondary'}>
         {text ?? placeholder}
       </AppText>
       <Icon name={icon} color="secondary" />

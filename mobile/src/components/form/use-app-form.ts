@@ -22,6 +22,11 @@ export interface FieldBinding<Values extends FieldValues, Output> {
 export type AppForm<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output> & {
   /** For a mutation's `onError`: shows the error under its field, or else in a snackbar. */
   showServerError(error: Error): void;
+  /**
+   * For `handleSubmit`'s `onInvalid` in a form that scrolls. A picker takes no focus, so its error
+   * can be out of view.
+   */
+  showValidationError(): void;
 };
 
 /** A form validated by a schema from contracts, so that its rules are the server's. */
@@ -41,5 +46,9 @@ export function useAppForm<Values extends FieldValues, Output>(
       showError(error.message);
     }
   }
-  return { ...form, showServerError };
+  return {
+    ...form,
+    showServerError,
+    showValidationError: () => showError('Check the highlighted fields'),
+  };
 }

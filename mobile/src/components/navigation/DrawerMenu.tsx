@@ -9,9 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../context/account';
 import { AppText } from '../../design-system/AppText';
 import type { IconName } from '../../design-system/Icon';
-import { Column, Row } from '../../design-system/layout';
+import { Column, Row, SplitRow } from '../../design-system/layout';
 import { usePalette, type Hue } from '../../design-system/palette';
-import { radii, sizes, spacing } from '../../design-system/tokens';
+import { COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { useHome } from '../../hooks/home';
 import { useSignOut } from '../../hooks/sign-out';
@@ -51,10 +51,12 @@ function MenuRow({ label, icon, hue, tag, isActive, onPress }: MenuRowProps): Re
       style={[styles.row, isActive && { backgroundColor: palette.hues.indigo.tint }]}
     >
       <TintedIcon name={icon} hue={hue} size="sm" isFilled={isActive} />
-      <AppText grow variant={isActive ? 'bodyStrong' : 'body'} color={isActive ? 'indigo' : 'text'}>
-        {label}
-      </AppText>
-      {tag && <StatusTag {...tag} />}
+      <SplitRow grow>
+        <AppText variant={isActive ? 'bodyStrong' : 'body'} color={isActive ? 'indigo' : 'text'}>
+          {label}
+        </AppText>
+        {tag && <StatusTag {...tag} />}
+      </SplitRow>
     </Touchable>
   );
 }
@@ -90,10 +92,19 @@ export function DrawerMenu({ activeRouteName, onClose }: DrawerMenuProps): React
       <Row gap="md" style={styles.header}>
         <InitialsAvatar name={user.displayName} hue="indigo" size="lg" />
         <Column grow>
-          <AppText variant="heading" numberOfLines={1}>
+          <AppText
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {user.displayName}
           </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {ROLE_LABELS[user.role]} · {agency.name}
           </AppText>
         </Column>
@@ -140,6 +151,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
   },

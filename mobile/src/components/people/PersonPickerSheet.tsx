@@ -57,7 +57,7 @@ export function PersonPickerSheet({
   }
 
   return (
-    <SearchSheet
+    <SearchSheet<Person>
       title={title}
       placeholder={`Search ${personType}s`}
       search={search}

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../design-system/AppText';
 import { Column, Gutter, Row } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
-import { radii, spacing } from '../../design-system/tokens';
+import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../design-system/tokens';
 import { ModalPortal } from './ModalPortal';
 import { RoundButton } from './RoundButton';
 
@@ -61,11 +61,21 @@ export function BottomSheet({
           <Gutter>
             <Row gap="md">
               <Column grow>
-                <AppText variant="title" role="heading" numberOfLines={2}>
+                <AppText
+                  variant="title"
+                  role="heading"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                >
                   {title}
                 </AppText>
                 {subtitle ? (
-                  <AppText variant="label" color="secondary" numberOfLines={2}>
+                  <AppText
+                    variant="label"
+                    color="secondary"
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                  >
                     {subtitle}
                   </AppText>
                 ) : null}

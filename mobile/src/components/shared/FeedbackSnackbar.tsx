@@ -3,7 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../design-system/palette';
-import { radii, sizes, spacing } from '../../design-system/tokens';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '../../design-system/tokens';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
 
@@ -28,6 +28,7 @@ export function FeedbackSnackbar({ message, onDismiss }: FeedbackSnackbarProps):
       duration={DURATIONS_MS[message.result]}
       onDismiss={onDismiss}
       pointerEvents="none"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       wrapperStyle={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) + sizes.actionBar }}
       style={{
         marginHorizontal: spacing.gutter,

@@ -1,6 +1,6 @@
 import { formatNumber } from '@hearthline/contracts/format';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../design-system/AppText';
 import { Row } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
@@ -8,7 +8,7 @@ import { radii, sizes, spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { playSelectionHaptic } from '../../services/haptics';
 
-/** The selected chip is scrolled to start no further right than this. */
+/** The selected chip is scrolled to start no further right than this, at the default text size. */
 const MAX_SELECTED_OFFSET = 170;
 
 export interface FilterOption<Value> {
@@ -32,10 +32,11 @@ export function FilterChips<Value extends string>({
   const palette = usePalette();
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = offsets[value] ?? 0;
+  const { fontScale } = useWindowDimensions();
+  const scrollOffset = Math.max(0, (offsets[value] ?? 0) - MAX_SELECTED_OFFSET / fontScale);
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - MAX_SELECTED_OFFSET) });
-  }, [selectedOffset]);
+    scrollRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   return (
     <ScrollView
@@ -66,10 +67,10 @@ export function FilterChips<Value extends string>({
             }}
           >
             <Row
-              gap="xs"
               style={[
                 styles.chip,
                 {
+                  gap: spacing.xs * fontScale,
                   backgroundColor: isSelected ? palette.primary : palette.card,
                   borderColor: isSelected ? palette.primary : palette.hairline,
                 },
@@ -102,6 +103,7 @@ const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: sizes.compactControl,
+    paddingVertical: spacing.xxs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.chip,
     borderWidth: sizes.hairline,

@@ -6,9 +6,12 @@ import { spacing } from '../../design-system/tokens';
 import type { ListQuery } from '../../hooks/api';
 import { ActionButton } from './ActionButton';
 import { CardList, type CardListProps } from './CardList';
+import { RowGroup } from './ContentCard';
 import { getVisibleData, QueryBoundary } from './QueryBoundary';
+import { RecordRow } from './RecordRow';
 import { SkeletonRows } from './Skeleton';
 import { StateMessage, type StateMessageProps } from './StateMessage';
+import { TintedIcon } from './TintedIcon';
 
 /** Below this height, a fixed header would leave too few rows. */
 const MIN_HEIGHT_FOR_FIXED_HEADER = 700;
@@ -19,6 +22,8 @@ export interface RecordListProps<Item> extends Pick<
 > {
   query: ListQuery<Item>;
   emptyState: StateMessageProps;
+  /** Draws `emptyState` as one row, for a list that follows a record's details. */
+  isEmptyStateCompact?: boolean;
   /** Cards and filters above the rows. They scroll with the list unless `hasFixedHeader` is set. */
   header?: ReactNode;
   /** Keeps the header in view on a screen that is tall enough. */
@@ -29,6 +34,14 @@ export interface RecordListProps<Item> extends Pick<
   initialIndex?: number;
   /** Refetches the header's data on pull to refresh. */
   onRefresh?(): Promise<unknown>;
+}
+
+function EmptyRow({ icon, title, hint }: StateMessageProps): ReactNode {
+  return (
+    <RowGroup>
+      <RecordRow leading={<TintedIcon name={icon} hue="slate" />} title={title} subtitle={hint} />
+    </RowGroup>
+  );
 }
 
 function ListFooter({ query }: { query: ListQuery<unknown> }): ReactNode {
@@ -53,6 +66,7 @@ export function RecordList<Item extends { id: string | number }>({
   query,
   renderRow,
   emptyState,
+  isEmptyStateCompact,
   header,
   hasFixedHeader,
   getSection,
@@ -82,9 +96,15 @@ export function RecordList<Item extends { id: string | number }>({
         getSection={getSection}
         ListHeaderComponent={isHeaderFixed ? null : headerElement}
         ListEmptyComponent={
-          <Column style={{ minHeight: height / 2 }}>
+          <Column style={!isEmptyStateCompact && { minHeight: height / 2 }}>
             <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-              {() => <StateMessage {...emptyState} />}
+              {() =>
+                isEmptyStateCompact ? (
+                  <EmptyRow {...emptyState} />
+                ) : (
+                  <StateMessage {...emptyState} />
+                )
+              }
             </QueryBoundary>
           </Column>
         }

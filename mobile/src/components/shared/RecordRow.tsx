@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../design-system/AppText';
 import { Icon } from '../../design-system/Icon';
-import { Column, Row, useIsNarrow } from '../../design-system/layout';
+import { Column, Row, useHasLargeText, useIsNarrow } from '../../design-system/layout';
 import { usePalette, type ForegroundColor, type Hue } from '../../design-system/palette';
 import { sizes, spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { StatusTag, type StatusTagProps } from './StatusTag';
+
+const MAX_LINE_COUNT = 3;
+const LARGE_TEXT_MAX_LINE_COUNT = 8;
 
 interface RecordRowProps {
   title: string;
@@ -16,9 +19,12 @@ interface RecordRowProps {
   leading?: ReactNode;
   /** Moves below the text on a narrow screen. */
   tag?: StatusTagProps;
+  /** A figure at the end. Moves below the text when that is large. */
+  value?: string;
+  valueVariant?: 'bodyStrong' | 'title';
   /** Non-interactive content at the end. Without it or a tag, a pressable row shows a chevron. */
   trailing?: ReactNode;
-  /** A button of its own, outside the row's touch target. */
+  /** A control outside the row's touch target. Moves below the text when that is large. */
   action?: ReactNode;
   /** Only for a row that needs action. */
   edgeHue?: Hue;
@@ -42,6 +48,8 @@ export function RecordRow({
   subtitleColor = 'secondary',
   leading,
   tag,
+  value,
+  valueVariant = 'bodyStrong',
   trailing,
   action,
   edgeHue,
@@ -51,19 +59,28 @@ export function RecordRow({
   children,
 }: RecordRowProps): ReactNode {
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? LARGE_TEXT_MAX_LINE_COUNT : MAX_LINE_COUNT;
+  const hasChevron = onPress && !tag && !trailing && !action && !hasLargeText;
+  const valueText = value ? (
+    <AppText variant={valueVariant} tabular>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {leading}
       <Column grow gap="xxs">
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="label" color={subtitleColor} numberOfLines={2}>
+          <AppText variant="label" color={subtitleColor} numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}
         {children}
+        {hasLargeText && valueText}
         {tag && isNarrow && (
           <Row>
             <StatusTag {...tag} />
@@ -71,17 +88,20 @@ export function RecordRow({
         )}
       </Column>
       {tag && !isNarrow && <StatusTag {...tag} />}
+      {!hasLargeText && valueText}
       {trailing}
-      {onPress && !tag && !trailing && !action && <Icon name="chevron-right" color="outline" />}
+      {hasChevron && <Icon name="chevron-right" color="outline" />}
     </>
   );
 
   return (
-    <Row>
+    <Row wrap={hasLargeText}>
       {edgeHue && <RowEdge hue={edgeHue} />}
       {onPress ? (
         <Touchable
-          label={[title, subtitle, accessibilityDetail, tag?.label].filter(Boolean).join(', ')}
+          label={[title, subtitle, value, accessibilityDetail, tag?.label]
+            .filter(Boolean)
+            .join(', ')}
           onPress={onPress}
           disabled={disabled}
           style={styles.content}
@@ -91,7 +111,9 @@ export function RecordRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={hasLargeText ? styles.stackedAction : styles.action}>{action}</View>
+      ) : null}
     </Row>
   );
 }
@@ -107,6 +129,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   action: { paddingRight: spacing.lg, marginLeft: -spacing.sm },
+  stackedAction: {
+    width: '100%',
+    alignItems: 'flex-end',
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   edge: {
     position: 'absolute',
     left: 0,

@@ -8,8 +8,10 @@ import { Touchable } from '../../design-system/Touchable';
 import { useIsOffline } from '../../services/connectivity';
 import type { ActionButtonProps } from './ActionButton';
 
-interface RowButtonProps extends Omit<ActionButtonProps, 'variant' | 'icon'> {
+export interface RowButtonProps extends Omit<ActionButtonProps, 'variant' | 'icon'> {
   hue?: Hue;
+  /** Set inside a banner of the same hue, whose tint would hide the pill. */
+  isOnTint?: boolean;
   /** Tells the buttons of several rows apart, as in "Resolve missed visit". */
   accessibilityLabel?: string;
 }
@@ -20,11 +22,13 @@ export function RowButton({
   accessibilityLabel = label,
   onPress,
   hue = 'indigo',
+  isOnTint,
   isPending,
   disabled,
   requiresConnection,
 }: RowButtonProps): ReactNode {
-  const colors = usePalette().hues[hue];
+  const palette = usePalette();
+  const colors = palette.hues[hue];
   const isOffline = useIsOffline();
   return (
     <Touchable
@@ -39,7 +43,7 @@ export function RowButton({
           minHeight: sizes.compactControl,
           paddingHorizontal: spacing.lg,
           borderRadius: radii.round,
-          backgroundColor: colors.tint,
+          backgroundColor: isOnTint ? palette.card : colors.tint,
         }}
       >
         {isPending && <ActivityIndicator color={colors.text} />}

@@ -12,6 +12,7 @@ import { goBack } from '../navigation/actions';
 import { OfflineBanner } from './OfflineBanner';
 import { NotPermittedMessage } from './QueryBoundary';
 import { RoundButton } from './RoundButton';
+import { ScreenScroll } from './ScreenScroll';
 import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
 
 export interface ScreenLayoutProps extends ScreenTitleProps {
@@ -85,7 +86,15 @@ export function ScreenLayout({
         {isPermitted && headerActions ? <Row gap="sm">{headerActions}</Row> : null}
       </Row>
       <OfflineBanner />
-      <Column grow>{isPermitted ? children : <NotPermittedMessage />}</Column>
+      <Column grow>
+        {isPermitted ? (
+          children
+        ) : (
+          <ScreenScroll>
+            <NotPermittedMessage />
+          </ScreenScroll>
+        )}
+      </Column>
       {isPermitted && actionBar ? <ActionBar>{actionBar}</ActionBar> : null}
     </Column>
   );

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../design-system/AppText';
 import { Icon } from '../../design-system/Icon';
-import { Column, Row, useIsNarrow } from '../../design-system/layout';
+import { Column, Row, useIsSmallPhone } from '../../design-system/layout';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 
+// Beyond this, a title's longest word does not fit between the header's buttons.
+const TITLE_MAX_FONT_SCALE = 1.15;
 // Extends the subtitle's touch target over the title.
 const SUBTITLE_HIT_SLOP = { top: spacing.xxl, bottom: spacing.sm };
 
@@ -16,12 +18,12 @@ export interface ScreenTitleProps {
 }
 
 export function ScreenTitle({ title, subtitle, subtitleAction }: ScreenTitleProps): ReactNode {
-  const isNarrow = useIsNarrow();
+  const isSmallPhone = useIsSmallPhone();
   const subtitleText = subtitle ? (
     <AppText
       variant="label"
       color={subtitleAction ? 'indigo' : 'secondary'}
-      numberOfLines={1}
+      numberOfLines={2}
       maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
     >
       {subtitle}
@@ -31,10 +33,10 @@ export function ScreenTitle({ title, subtitle, subtitleAction }: ScreenTitleProp
   return (
     <Column grow>
       <AppText
-        variant={isNarrow ? 'heading' : 'title'}
+        variant={isSmallPhone ? 'heading' : 'title'}
         role="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
       >
         {title}
       </AppText>

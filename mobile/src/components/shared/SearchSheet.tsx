@@ -39,7 +39,7 @@ export function SearchSheet<Item extends { id: string | number }>({
       {/* The sheet keeps its height as results narrow, so the search field does not move. */}
       <Column gap="md" style={{ height, flexShrink: 1 }}>
         <Gutter>
-          <SearchField placeholder={placeholder} onSearch={onSearch} />
+          <SearchField placeholder={placeholder} initialText={search} onSearch={onSearch} />
         </Gutter>
         <RecordList
           query={query}

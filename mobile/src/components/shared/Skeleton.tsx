@@ -82,3 +82,13 @@ export function SkeletonCard({ bodyHeight }: { bodyHeight?: number }): ReactNode
     </ContentCard>
   );
 }
+
+export function SkeletonCards(): ReactNode {
+  return (
+    <>
+      <SkeletonCard />
+      <SkeletonCard />
+      <SkeletonCard />
+    </>
+  );
+}

@@ -3,7 +3,7 @@ import { AppText } from '../../design-system/AppText';
 import { Icon, type IconName } from '../../design-system/Icon';
 import { Row } from '../../design-system/layout';
 import { usePalette, type Hue } from '../../design-system/palette';
-import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../design-system/tokens';
+import { radii, spacing } from '../../design-system/tokens';
 
 export interface StatusTagProps {
   label: string;
@@ -18,6 +18,7 @@ export function StatusTag({ label, hue, icon }: StatusTagProps): ReactNode {
     <Row
       gap="xs"
       style={{
+        maxWidth: '100%',
         backgroundColor,
         borderRadius: radii.chip,
         paddingHorizontal: spacing.sm,
@@ -25,12 +26,7 @@ export function StatusTag({ label, hue, icon }: StatusTagProps): ReactNode {
       }}
     >
       {icon && <Icon name={icon} color={hue} size="sm" />}
-      <AppText
-        variant="caption"
-        color={hue}
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
+      <AppText variant="caption" color={hue}>
         {label}
       </AppText>
     </Row>

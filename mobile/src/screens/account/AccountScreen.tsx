@@ -2,21 +2,20 @@ import { accountRoutes } from '@hearthline/contracts/auth/account-routes';
 import { BACKGROUND_TIMEOUT_MINUTES } from '@hearthline/contracts/auth/account-schemas';
 import { ROLE_LABELS } from '@hearthline/contracts/permissions';
 import { router } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard, RowGroup } from '../../components/shared/ContentCard';
-import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
+import { ProfileHeader } from '../../components/shared/ProfileHeader';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
-import { SectionHeading } from '../../components/shared/SectionHeading';
+import { Section } from '../../components/shared/Section';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
 import { useAccount } from '../../context/account';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
-import { spacing } from '../../design-system/tokens';
+import { Column } from '../../design-system/layout';
 import { useApiQuery } from '../../hooks/api';
 import { useSignOut } from '../../hooks/sign-out';
 import { PushPermissionRow } from '../notifications/PushPermissionRow';
@@ -27,28 +26,16 @@ function ProfileCard(): ReactNode {
   const { user, agency } = useAccount();
   return (
     <ContentCard>
-      <Row gap="md">
-        <InitialsAvatar name={user.displayName} hue="indigo" size="lg" />
-        <Column grow gap="xxs">
-          <AppText variant="heading">{user.displayName}</AppText>
-          <AppText variant="label" color="secondary">
-            {user.email}
-          </AppText>
-          <AppText variant="label" color="secondary">
-            {ROLE_LABELS[user.role]} · {agency.name}
-          </AppText>
-        </Column>
-      </Row>
+      <ProfileHeader name={user.displayName}>
+        <AppText variant="heading">{user.displayName}</AppText>
+        <AppText variant="label" color="secondary">
+          {user.email}
+        </AppText>
+        <AppText variant="label" color="secondary">
+          {ROLE_LABELS[user.role]} · {agency.name}
+        </AppText>
+      </ProfileHeader>
     </ContentCard>
-  );
-}
-
-function AccountSection({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
-  return (
-    <Column gap="sm" style={{ paddingTop: spacing.sm }}>
-      <SectionHeading title={title} />
-      {children}
-    </Column>
   );
 }
 
@@ -59,7 +46,7 @@ export function AccountScreen(): ReactNode {
     <ScreenLayout title="My Account">
       <ScreenScroll onRefresh={deviceQuery.refetch}>
         <ProfileCard />
-        <AccountSection title="Sign-in and alerts">
+        <Section title="Sign-in and alerts">
           <RowGroup>
             <RecordRow
               leading={<TintedIcon name="lock-outline" />}
@@ -69,8 +56,8 @@ export function AccountScreen(): ReactNode {
             <QuickSignInRow />
             <PushPermissionRow />
           </RowGroup>
-        </AccountSection>
-        <AccountSection title="Your phones">
+        </Section>
+        <Section title="Your phones">
           <QueryBoundary query={deviceQuery} skeleton={<SkeletonRows rowCount={2} />}>
             {({ items }) => (
               <RowGroup>
@@ -84,7 +71,7 @@ export function AccountScreen(): ReactNode {
             Hearthline locks after {BACKGROUND_TIMEOUT_MINUTES} minutes in the background. If you
             lose a phone, sign it out here.
           </AppText>
-        </AccountSection>
+        </Section>
         <Column grow />
         <ActionButton
           label="Sign out of this phone"

@@ -95,7 +95,7 @@ export function NewApiKeySheet({ onDismiss }: { onDismiss(): void }): ReactNode 
         control={form.control}
         name="name"
         label="Key name"
-        placeholder="Scheduling system"
+        placeholder="Such as Scheduling system"
         hint="The audit log shows this name for everything the key syncs."
         autoFocus
         returnKeyType="done"

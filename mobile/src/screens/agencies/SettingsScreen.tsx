@@ -9,7 +9,7 @@ import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
-import { SectionHeading } from '../../components/shared/SectionHeading';
+import { Section } from '../../components/shared/Section';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
 import { useAccount } from '../../context/account';
@@ -38,27 +38,29 @@ export function SettingsScreen(): ReactNode {
         >
           {(thresholds) => (
             <>
-              <SectionHeading title="Shift exceptions" />
-              <RowGroup>
-                {THRESHOLD_NAMES.map((name) => (
-                  <ThresholdRow key={name} name={name} value={thresholds[name]} />
-                ))}
-              </RowGroup>
-              <SectionHeading title="Compliance" accessory={STATE_NAMES[agency.state]} />
-              <RowGroup>
-                <RecordRow
-                  leading={<TintedIcon name="bank-outline" />}
-                  title="License types"
-                  subtitle="Which state requirements apply"
-                  onPress={() => router.push('/license-types')}
-                />
-                <RecordRow
-                  leading={<TintedIcon name="card-account-details-outline" />}
-                  title="Required credentials"
-                  subtitle="What each discipline must hold"
-                  onPress={() => router.push('/credential-requirements')}
-                />
-              </RowGroup>
+              <Section title="Shift exceptions">
+                <RowGroup>
+                  {THRESHOLD_NAMES.map((name) => (
+                    <ThresholdRow key={name} name={name} value={thresholds[name]} />
+                  ))}
+                </RowGroup>
+              </Section>
+              <Section title="Compliance" accessory={STATE_NAMES[agency.state]}>
+                <RowGroup>
+                  <RecordRow
+                    leading={<TintedIcon name="bank-outline" />}
+                    title="License types"
+                    subtitle="Which state requirements apply"
+                    onPress={() => router.push('/license-types')}
+                  />
+                  <RecordRow
+                    leading={<TintedIcon name="card-account-details-outline" />}
+                    title="Required credentials"
+                    subtitle="What each discipline must hold"
+                    onPress={() => router.push('/credential-requirements')}
+                  />
+                </RowGroup>
+              </Section>
               <QueryBoundary query={keysQuery} skeleton={<SkeletonRows rowCount={2} />}>
                 {({ items }) => <ApiKeySection apiKeys={items} />}
               </QueryBoundary>

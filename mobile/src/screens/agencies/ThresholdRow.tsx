@@ -11,9 +11,7 @@ import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { TintedIcon } from '../../components/shared/TintedIcon';
-import { AppText } from '../../design-system/AppText';
-import { Icon, type IconName } from '../../design-system/Icon';
-import { Row } from '../../design-system/layout';
+import type { IconName } from '../../design-system/Icon';
 import { useApiMutation } from '../../hooks/api';
 
 type ThresholdName = keyof ExceptionThresholds;
@@ -96,22 +94,14 @@ function ThresholdSheet({
 export function ThresholdRow({ name, value }: ThresholdProps): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
   const { icon, measure } = THRESHOLD_TEXTS[name];
-  const valueText = formatThreshold(name, value);
+
   return (
     <>
       <RecordRow
         leading={<TintedIcon name={icon} />}
         title={THRESHOLD_LABELS[name].label}
         subtitle={measure}
-        accessibilityDetail={valueText}
-        trailing={
-          <Row gap="xs">
-            <AppText variant="bodyStrong" color="primary" tabular>
-              {valueText}
-            </AppText>
-            <Icon name="chevron-right" color="outline" />
-          </Row>
-        }
+        value={formatThreshold(name, value)}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (

@@ -75,7 +75,7 @@ export const AuditEventRow = memo(function AuditEventRow({
   const actor = describeActor(event);
   const boldText = sentence.startsWith(actor) ? actor : '';
   const caption = [formatTime(event.at), summarizeAuditDetails(event)].filter(Boolean).join(' · ');
-  // Not a RecordRow, which would cut a sentence off after two lines.
+  // Not a RecordRow, whose title has one weight and a line limit.
   return (
     <Touchable label={`${sentence}, ${caption}`} onPress={() => onSelect(event)}>
       <Row
@@ -89,7 +89,7 @@ export const AuditEventRow = memo(function AuditEventRow({
             <AppText variant="bodyStrong">{boldText}</AppText>
             {sentence.slice(boldText.length)}
           </AppText>
-          <AppText variant="label" color="secondary" numberOfLines={2}>
+          <AppText variant="label" color="secondary" numberOfLines={3}>
             {caption}
           </AppText>
         </Column>

@@ -3,11 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard } from '../../components/shared/ContentCard';
-import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
+import { ProfileHeader } from '../../components/shared/ProfileHeader';
 import { useSession, useSessionManager } from '../../context/session';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
 import { useQuickSignInExpiry } from '../../hooks/quick-sign-in';
 import { playResultHaptic } from '../../services/haptics';
 import { SignInError } from './SignInError';
@@ -36,17 +35,12 @@ export function ReturningUserCard(): ReactNode {
   const { user, agency } = profile.account;
   return (
     <ContentCard gap="lg">
-      <Row gap="md">
-        <InitialsAvatar name={user.displayName} hue="indigo" size="lg" />
-        <Column grow gap="xxs">
-          <AppText variant="heading" numberOfLines={1}>
-            {user.displayName}
-          </AppText>
-          <AppText variant="label" color="secondary">
-            {message ?? agency.name}
-          </AppText>
-        </Column>
-      </Row>
+      <ProfileHeader name={user.displayName}>
+        <AppText variant="heading">{user.displayName}</AppText>
+        <AppText variant="label" color="secondary">
+          {message ?? agency.name}
+        </AppText>
+      </ProfileHeader>
       <SignInError error={error} />
       <ActionButton
         label="Quick sign-in"

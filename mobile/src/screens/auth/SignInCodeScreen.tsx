@@ -34,7 +34,7 @@ function ResendButton({ challengeId }: { challengeId: string }): ReactNode {
   return (
     <ActionButton
       variant="text"
-      label={secondsLeft > 0 ? `Send a new code in ${secondsLeft}s` : 'Send a new code'}
+      label={secondsLeft > 0 ? `New code in ${secondsLeft}s` : 'Send a new code'}
       disabled={secondsLeft > 0}
       isPending={resend.isPending}
       onPress={() => resend.submit({ body: { challengeId } })}

@@ -8,7 +8,7 @@ import { RoundButton } from '../../components/shared/RoundButton';
 import { RowButton } from '../../components/shared/RowButton';
 import type { StatusTagProps } from '../../components/shared/StatusTag';
 import { AppText } from '../../design-system/AppText';
-import { useIsNarrow } from '../../design-system/layout';
+import { useHasLargeText, useIsNarrow } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { spacing } from '../../design-system/tokens';
 import { formatWrittenAt } from './note-labels';
@@ -42,7 +42,10 @@ function getClosedTag({ falseAlarm, acknowledgedBy }: ClinicalAlert): StatusTagP
 function AcknowledgeButton({ alert, onAcknowledge }: AlertProps): ReactNode {
   const label = `Acknowledge ${alert.title} for ${alert.clientName}`;
   const buttonProps = { requiresConnection: true, onPress: () => onAcknowledge(alert) };
-  return useIsNarrow() ? (
+  const isNarrow = useIsNarrow();
+  // With large text the button has a line of its own, where its label fits.
+  const hasLargeText = useHasLargeText();
+  return isNarrow && !hasLargeText ? (
     <RoundButton {...buttonProps} icon="check" variant="tonal" label={label} />
   ) : (
     <RowButton {...buttonProps} label="Acknowledge" accessibilityLabel={label} />

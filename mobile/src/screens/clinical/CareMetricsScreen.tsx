@@ -7,7 +7,7 @@ import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RoundButton } from '../../components/shared/RoundButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
-import { SkeletonCard } from '../../components/shared/Skeleton';
+import { SkeletonCards } from '../../components/shared/Skeleton';
 import { useApiQuery } from '../../hooks/api';
 import { MetricCard } from './MetricCard';
 
@@ -27,16 +27,7 @@ export function CareMetricsScreen(): ReactNode {
       }
     >
       <ScreenScroll onRefresh={query.refetch}>
-        <QueryBoundary
-          query={query}
-          skeleton={
-            <>
-              <SkeletonCard />
-              <SkeletonCard />
-              <SkeletonCard />
-            </>
-          }
-        >
+        <QueryBoundary query={query} skeleton={<SkeletonCards />}>
           {({ items }) => (
             <>
               {items.every(({ value }) => value === null) && (

@@ -15,11 +15,9 @@ import { useAppForm } from '../../components/form/use-app-form';
 import { goBack } from '../../components/navigation/actions';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard } from '../../components/shared/ContentCard';
-import { QueryBoundary } from '../../components/shared/QueryBoundary';
-import { ScreenLayout } from '../../components/shared/ScreenLayout';
-import { ScreenScroll } from '../../components/shared/ScreenScroll';
-import { SkeletonCard } from '../../components/shared/Skeleton';
-import { Column, Row } from '../../design-system/layout';
+import { ScreenLoader } from '../../components/shared/ScreenLoader';
+import { SkeletonCards } from '../../components/shared/Skeleton';
+import { EqualColumns } from '../../design-system/layout';
 import { useApiMutation, useApiQuery } from '../../hooks/api';
 import { usePersonList } from '../../hooks/people';
 import { parseNumberText } from './number-text';
@@ -66,19 +64,18 @@ function LimitsForm({ settings, clientId }: LimitsFormProps): ReactNode {
     >
       {LIMIT_GROUPS.map(({ name, unit, limits }) => (
         <ContentCard key={name} title={name} accessory={unit} gap="sm">
-          <Row gap="md" align="flex-start">
+          <EqualColumns>
             {limits.map(({ key, comparison }) => (
-              <Column key={key} grow>
-                <TextField
-                  control={form.control}
-                  name={key}
-                  label={`Alert ${COMPARISON_LABELS[comparison]}`}
-                  keyboardType="decimal-pad"
-                  returnKeyType="done"
-                />
-              </Column>
+              <TextField
+                key={key}
+                control={form.control}
+                name={key}
+                label={`Alert ${COMPARISON_LABELS[comparison]}`}
+                keyboardType="decimal-pad"
+                returnKeyType="done"
+              />
             ))}
-          </Row>
+          </EqualColumns>
         </ContentCard>
       ))}
       <ActionButton
@@ -98,22 +95,15 @@ function LimitsForm({ settings, clientId }: LimitsFormProps): ReactNode {
 export function EditVitalLimitsScreen(): ReactNode {
   const { clientId } = useLocalSearchParams<{ clientId?: string }>();
   const query = useApiQuery(clinicalRoutes.getThresholds, {});
-  // The key reloads the form when cached limits turn out to be outdated.
-  if (query.data)
-    return (
-      <LimitsForm
-        key={JSON.stringify(getClientThresholds(query.data, clientId))}
-        settings={query.data}
-        clientId={clientId}
-      />
-    );
   return (
-    <ScreenLayout permission="clinical.manage" title={TITLE}>
-      <ScreenScroll>
-        <QueryBoundary query={query} skeleton={<SkeletonCard />}>
-          {() => null}
-        </QueryBoundary>
-      </ScreenScroll>
-    </ScreenLayout>
+    <ScreenLoader
+      title={TITLE}
+      permission="clinical.manage"
+      query={query}
+      skeleton={<SkeletonCards />}
+      requiresFreshData
+    >
+      {(settings) => <LimitsForm settings={settings} clientId={clientId} />}
+    </ScreenLoader>
   );
 }

@@ -7,7 +7,7 @@ import { RowButton } from '../../components/shared/RowButton';
 import { StatusTag, type StatusTagProps } from '../../components/shared/StatusTag';
 import { useAgencyToday } from '../../context/account';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Column, Row, SplitRow } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { playSelectionHaptic } from '../../services/haptics';
 import { MetricTargetSheet } from './MetricTargetSheet';
@@ -41,10 +41,10 @@ export function MetricCard({ metric }: { metric: CareMetric }): ReactNode {
       accessory={<StatusTag {...getTargetTag(metric, value)} />}
       gap="sm"
     >
-      <Row gap="sm">
-        <Column grow>
+      <SplitRow gap="sm">
+        <Column>
           <Row gap="xs" align="baseline" wrap>
-            <AppText variant="headline" tabular>
+            <AppText variant="headline" color={value === null ? 'outline' : 'text'} tabular>
               {value ?? '—'}
             </AppText>
             <AppText variant="label" color="secondary">
@@ -63,7 +63,7 @@ export function MetricCard({ metric }: { metric: CareMetric }): ReactNode {
           requiresConnection
           onPress={() => setIsEditingTarget(true)}
         />
-      </Row>
+      </SplitRow>
       {metric.value !== null && (
         <TrendChart metric={metric} selectedWeekStart={weekStart} onSelect={selectWeek} />
       )}

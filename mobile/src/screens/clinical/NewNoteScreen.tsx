@@ -13,12 +13,13 @@ import { useAppForm } from '../../components/form/use-app-form';
 import { ClientField, EmployeeField } from '../../components/people/PersonField';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
-import { RowButton } from '../../components/shared/RowButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
-import { useAccount, useAgencyNow, usePermission } from '../../context/account';
+import { useAccount, useAgencyNow } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
 import { useApiMutation } from '../../hooks/api';
 import { useDraft, type Draft } from '../../hooks/draft';
+
+const TITLE = 'New Note';
 
 const formSchema = createNoteBodySchema.extend({ writtenAt: wallClockSchema });
 type FormValues = z.input<typeof formSchema>;
@@ -61,20 +62,21 @@ function NewNoteForm({ draft, saveDraft, clearDraft }: Draft<FormValues>): React
 
   return (
     <FormLayout
-      title="New Note"
+      title={TITLE}
       subtitle="Kept as a draft until you save"
+      permission="clinical.manage"
       submitLabel="Save note"
       // Leaving loses nothing: the draft is restored next time.
       isDirty={false}
       isPending={createNote.isPending}
-      onSubmit={form.handleSubmit((body) => createNote.submit({ body }))}
+      onSubmit={form.handleSubmit((body) => createNote.submit({ body }), form.showValidationError)}
     >
       {draft && (
         <NoticeBanner
           hue="indigo"
           icon="file-restore-outline"
           message="Your unsaved note was restored."
-          action={<RowButton label="Discard" onPress={confirmDiscard} />}
+          action={{ label: 'Discard', onPress: confirmDiscard }}
         />
       )}
       <ContentCard title="Visit">
@@ -99,7 +101,5 @@ function NewNoteForm({ draft, saveDraft, clearDraft }: Draft<FormValues>): React
 
 export function NewNoteScreen(): ReactNode {
   const draft = useDraft<FormValues>('note');
-  const isPermitted = usePermission('clinical.manage');
-  if (isPermitted && draft.isLoaded) return <NewNoteForm {...draft} />;
-  return <ScreenLayout permission="clinical.manage" title="New Note" />;
+  return draft.isLoaded ? <NewNoteForm {...draft} /> : <ScreenLayout title={TITLE} />;
 }

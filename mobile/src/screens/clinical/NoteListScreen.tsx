@@ -11,7 +11,6 @@ import { FilterChips, type FilterOption } from '../../components/shared/FilterCh
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { RecordList } from '../../components/shared/RecordList';
 import { RoundButton } from '../../components/shared/RoundButton';
-import { RowButton } from '../../components/shared/RowButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { SearchField } from '../../components/shared/SearchField';
 import type { StateMessageProps } from '../../components/shared/StateMessage';
@@ -68,14 +67,12 @@ function FailedNotesBanner({ failedCount }: { failedCount: number }): ReactNode 
       hue={STATUS_HUES.failed}
       icon="sync-alert"
       message={`${formatCount(failedCount, 'note')} couldn’t be scored.`}
-      action={
-        <RowButton
-          label="Retry all"
-          requiresConnection
-          isPending={retry.isPending}
-          onPress={() => retry.submit({})}
-        />
-      }
+      action={{
+        label: 'Retry all',
+        requiresConnection: true,
+        isPending: retry.isPending,
+        onPress: () => retry.submit({}),
+      }}
     />
   );
 }
@@ -115,7 +112,7 @@ export function NoteListScreen(): ReactNode {
         hasFixedHeader
         header={
           <>
-            <SearchField placeholder="Client or author" onSearch={setSearch} />
+            <SearchField placeholder="Client or author" initialText={search} onSearch={setSearch} />
             <FilterChips
               options={listFilterOptions(countsQuery.data)}
               value={status}

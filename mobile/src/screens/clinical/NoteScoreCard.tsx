@@ -10,7 +10,7 @@ import { ProgressRing } from '../../components/charts/ProgressRing';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { StatusTag } from '../../components/shared/StatusTag';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Column, Row, useHasLargeText } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { getNoteTag } from './note-labels';
 
@@ -63,11 +63,12 @@ function describeScorer({ scorerName, originalScore, overrideReason }: NoteDetai
 
 export function NoteScoreCard({ note, score }: { note: NoteDetail; score: number }): ReactNode {
   const { rubricElements } = note;
+  const hasLargeText = useHasLargeText();
   const earnedPoints = rubricElements.reduce((sum, { points }) => sum + points, 0);
   const deductedPoints = Math.round(earnedPoints - (note.originalScore ?? 0));
   return (
     <ContentCard>
-      <Row gap="lg" justify="center">
+      <Row gap="lg" justify="center" wrap={hasLargeText}>
         <Column gap="md" align="center">
           <ProgressRing
             size={SCORE_RING_SIZE}
@@ -79,7 +80,7 @@ export function NoteScoreCard({ note, score }: { note: NoteDetail; score: number
           <StatusTag {...getNoteTag(note)} />
         </Column>
         {rubricElements.length > 0 && (
-          <Column grow gap="xs">
+          <Column grow gap="xs" style={hasLargeText && { minWidth: '100%' }}>
             {rubricElements.map((element, index) => (
               <ElementRow key={index} element={element} />
             ))}

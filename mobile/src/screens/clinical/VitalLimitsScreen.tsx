@@ -11,6 +11,7 @@ import { RecordRow } from '../../components/shared/RecordRow';
 import { RowButton } from '../../components/shared/RowButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
+import { Section } from '../../components/shared/Section';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { SkeletonCard, SkeletonRows } from '../../components/shared/Skeleton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
@@ -53,24 +54,25 @@ function LimitSettings({ settings }: { settings: ThresholdSettings }): ReactNode
           />
         ))}
       </RowGroup>
-      <SectionHeading title="Clients with their own limits" />
-      <RowGroup>
-        {settings.clients.map(({ clientId, clientName, overrides }) => (
+      <Section title="Clients with their own limits">
+        <RowGroup>
+          {settings.clients.map(({ clientId, clientName, overrides }) => (
+            <RecordRow
+              key={clientId}
+              leading={<InitialsAvatar name={clientName} />}
+              title={clientName}
+              subtitle={describeOverrides(overrides)}
+              onPress={() => editClientLimits(clientId)}
+            />
+          ))}
           <RecordRow
-            key={clientId}
-            leading={<InitialsAvatar name={clientName} />}
-            title={clientName}
-            subtitle={describeOverrides(overrides)}
-            onPress={() => editClientLimits(clientId)}
+            leading={<TintedIcon name="plus" />}
+            title="Add a client"
+            subtitle="For limits that a doctor has ordered"
+            onPress={() => setIsPickingClient(true)}
           />
-        ))}
-        <RecordRow
-          leading={<TintedIcon name="plus" />}
-          title="Add a client"
-          subtitle="For limits that a doctor has ordered"
-          onPress={() => setIsPickingClient(true)}
-        />
-      </RowGroup>
+        </RowGroup>
+      </Section>
       {isPickingClient && (
         <PersonPickerSheet
           personType="client"

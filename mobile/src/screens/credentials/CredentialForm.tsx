@@ -73,10 +73,12 @@ export function CredentialForm({
       submitLabel={canManage ? 'Save' : 'Submit'}
       isDirty={form.formState.isDirty}
       isPending={create.isPending || update.isPending}
-      onSubmit={form.handleSubmit((body) =>
-        credentialId
-          ? update.submit({ params: { id: credentialId }, body })
-          : create.submit({ body }),
+      onSubmit={form.handleSubmit(
+        (body) =>
+          credentialId
+            ? update.submit({ params: { id: credentialId }, body })
+            : create.submit({ body }),
+        form.showValidationError,
       )}
     >
       <ContentCard title={hasFixedType ? initialValues.type : 'Details'}>

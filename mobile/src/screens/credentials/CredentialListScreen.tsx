@@ -11,6 +11,7 @@ import { RecordList } from '../../components/shared/RecordList';
 import { RoundButton } from '../../components/shared/RoundButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { SearchField } from '../../components/shared/SearchField';
+import { SearchToggle } from '../../components/shared/SearchToggle';
 import { SkeletonCard } from '../../components/shared/Skeleton';
 import type { StateMessageProps } from '../../components/shared/StateMessage';
 import { useAccount, usePermission } from '../../context/account';
@@ -73,7 +74,6 @@ function getAgencyEmptyState(
 
 function AgencyCredentialList(): ReactNode {
   const status = credentialGroupSchema.safeParse(useLocalSearchParams().status).data;
-  // Undefined while the search field is closed.
   const [search, setSearch] = useState<string>();
   const isSearching = search !== undefined;
   const summaryQuery = useApiQuery(credentialRoutes.getSummary, {});
@@ -95,11 +95,7 @@ function AgencyCredentialList(): ReactNode {
       subtitle="Most urgent first"
       headerActions={
         <>
-          <RoundButton
-            icon={isSearching ? 'close' : 'magnify'}
-            label={isSearching ? 'Close search' : 'Search credentials'}
-            onPress={() => setSearch(isSearching ? undefined : '')}
-          />
+          <SearchToggle label="Search credentials" search={search} onChange={setSearch} />
           <AddButton />
         </>
       }
@@ -112,7 +108,12 @@ function AgencyCredentialList(): ReactNode {
         header={
           <>
             {isSearching && (
-              <SearchField autoFocus placeholder="Employee or type" onSearch={setSearch} />
+              <SearchField
+                autoFocus
+                placeholder="Employee or type"
+                initialText={search}
+                onSearch={setSearch}
+              />
             )}
             {summaryQuery.isPending && !isSearching && <SkeletonCard />}
             {summary && <ReadinessCard summary={summary} />}

@@ -4,11 +4,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { goBack } from '../../components/navigation/actions';
 import { ActionButton } from '../../components/shared/ActionButton';
+import { DetailSkeleton } from '../../components/shared/DetailSkeleton';
 import { getVisibleData, QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RoundButton } from '../../components/shared/RoundButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
-import { SkeletonCard, SkeletonRows } from '../../components/shared/Skeleton';
 import { usePermission } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
 import { useApiMutation, useApiQuery } from '../../hooks/api';
@@ -83,15 +83,7 @@ export function CredentialScreen(): ReactNode {
       actionBar={visibleCredential && renderActions(visibleCredential, canManage)}
     >
       <ScreenScroll onRefresh={query.refetch}>
-        <QueryBoundary
-          query={query}
-          skeleton={
-            <>
-              <SkeletonCard />
-              <SkeletonRows rowCount={4} />
-            </>
-          }
-        >
+        <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
           {(credential) => (
             <>
               <CredentialSummaryCard credential={credential} />

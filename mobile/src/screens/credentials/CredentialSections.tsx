@@ -7,28 +7,17 @@ import {
   formatTimeRange,
 } from '@hearthline/contracts/format';
 import { router } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AttachmentView } from '../../components/files/AttachmentView';
 import { ContentCard, RowGroup } from '../../components/shared/ContentCard';
 import { DetailRow } from '../../components/shared/DetailRow';
 import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
 import { RecordRow } from '../../components/shared/RecordRow';
-import { SectionHeading, type SectionHeadingProps } from '../../components/shared/SectionHeading';
+import { Section } from '../../components/shared/Section';
 import { TintedIcon } from '../../components/shared/TintedIcon';
 import { useAgencyToday, usePermission } from '../../context/account';
-import { Column } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
-import { spacing } from '../../design-system/tokens';
 import { CredentialRow } from './CredentialRow';
-
-function Section({ children, ...heading }: PropsWithChildren<SectionHeadingProps>): ReactNode {
-  return (
-    <Column gap="sm" style={{ paddingTop: spacing.sm }}>
-      <SectionHeading {...heading} />
-      <RowGroup>{children}</RowGroup>
-    </Column>
-  );
-}
 
 /** Everything on a credential's page below its summary. */
 export function CredentialSections({ credential }: { credential: CredentialDetail }): ReactNode {
@@ -72,24 +61,28 @@ export function CredentialSections({ credential }: { credential: CredentialDetai
               : 'After the expiry date'
           }
         >
-          {affectedShifts.map(({ id, clientName, start, end }) => (
-            <RecordRow
-              key={id}
-              leading={
-                <TintedIcon name="calendar-alert-outline" hue={STATUS_HUES[credential.status]} />
-              }
-              title={clientName}
-              subtitle={`${formatRelativeDate(start, today)} · ${formatTimeRange(start, end)}`}
-              onPress={() => router.push(`/shifts/${id}`)}
-            />
-          ))}
+          <RowGroup>
+            {affectedShifts.map(({ id, clientName, start, end }) => (
+              <RecordRow
+                key={id}
+                leading={
+                  <TintedIcon name="calendar-alert-outline" hue={STATUS_HUES[credential.status]} />
+                }
+                title={clientName}
+                subtitle={`${formatRelativeDate(start, today)} · ${formatTimeRange(start, end)}`}
+                onPress={() => router.push(`/shifts/${id}`)}
+              />
+            ))}
+          </RowGroup>
         </Section>
       )}
       {history.length > 0 && (
         <Section title="Renewal history">
-          {history.map((other) => (
-            <CredentialRow key={other.id} credential={other} />
-          ))}
+          <RowGroup>
+            {history.map((other) => (
+              <CredentialRow key={other.id} credential={other} />
+            ))}
+          </RowGroup>
         </Section>
       )}
     </>

@@ -6,10 +6,9 @@ import { RowGroup } from '../../components/shared/ContentCard';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { RowButton } from '../../components/shared/RowButton';
-import { SectionHeading } from '../../components/shared/SectionHeading';
+import { Section } from '../../components/shared/Section';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
-import { Column } from '../../design-system/layout';
 import { useApiList } from '../../hooks/api';
 import { CREDENTIAL_ICON } from './credential-labels';
 import { CredentialRow } from './CredentialRow';
@@ -20,18 +19,17 @@ export function EmployeeCredentialsCard({ employeeId }: { employeeId: string }):
     query: { employeeId, limit: MAX_PAGE_SIZE },
   });
   return (
-    <Column gap="xs">
-      <SectionHeading
-        title="Credentials"
-        accessory={
-          <RowButton
-            label="Add"
-            accessibilityLabel="Add credential"
-            requiresConnection
-            onPress={() => router.push(`/credentials/new?employeeId=${employeeId}`)}
-          />
-        }
-      />
+    <Section
+      title="Credentials"
+      accessory={
+        <RowButton
+          label="Add"
+          accessibilityLabel="Add credential"
+          requiresConnection
+          onPress={() => router.push(`/credentials/new?employeeId=${employeeId}`)}
+        />
+      }
+    >
       <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {(credentials) => (
           <RowGroup>
@@ -48,6 +46,6 @@ export function EmployeeCredentialsCard({ employeeId }: { employeeId: string }):
           </RowGroup>
         )}
       </QueryBoundary>
-    </Column>
+    </Section>
   );
 }

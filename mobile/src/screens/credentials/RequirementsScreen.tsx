@@ -9,7 +9,7 @@ import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RowButton } from '../../components/shared/RowButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
-import { SkeletonCard } from '../../components/shared/Skeleton';
+import { SkeletonCards } from '../../components/shared/Skeleton';
 import { StateMessage } from '../../components/shared/StateMessage';
 import { StatusTag } from '../../components/shared/StatusTag';
 import { AppText } from '../../design-system/AppText';
@@ -64,16 +64,7 @@ export function RequirementsScreen(): ReactNode {
       permission="credentials.manage"
     >
       <ScreenScroll onRefresh={query.refetch}>
-        <QueryBoundary
-          query={query}
-          skeleton={
-            <>
-              <SkeletonCard />
-              <SkeletonCard />
-              <SkeletonCard />
-            </>
-          }
-        >
+        <QueryBoundary query={query} skeleton={<SkeletonCards />}>
           {({ items }) =>
             items.length === 0 ? (
               <StateMessage

@@ -6,7 +6,7 @@ import { FilterChips } from '../../components/shared/FilterChips';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { RecordList } from '../../components/shared/RecordList';
 import { RoundButton } from '../../components/shared/RoundButton';
-import { RowButton } from '../../components/shared/RowButton';
+import type { RowButtonProps } from '../../components/shared/RowButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { SearchField } from '../../components/shared/SearchField';
 import { SegmentedTabs } from '../../components/shared/SegmentedTabs';
@@ -25,6 +25,12 @@ const TABS = [
 ] as const;
 
 const INACTIVE_LABELS = { employee: 'Inactive', client: 'Discharged' };
+
+const REVIEW_SYNC_ACTION: RowButtonProps = {
+  label: 'Review',
+  accessibilityLabel: 'Review sync',
+  onPress: () => openDrawerScreen('/imports'),
+};
 
 export function DirectoryScreen(): ReactNode {
   const today = useAgencyToday();
@@ -109,18 +115,14 @@ export function DirectoryScreen(): ReactNode {
                 hue={STATUS_HUES.pending}
                 icon="sync-alert"
                 message="This list hasn’t synced in a while and may be out of date."
-                action={
-                  canEdit && (
-                    <RowButton
-                      label="Review"
-                      accessibilityLabel="Review sync"
-                      onPress={() => openDrawerScreen('/imports')}
-                    />
-                  )
-                }
+                action={canEdit ? REVIEW_SYNC_ACTION : undefined}
               />
             )}
-            <SearchField placeholder={`Search ${personType}s`} onSearch={setSearch} />
+            <SearchField
+              placeholder={`Search ${personType}s`}
+              initialText={search}
+              onSearch={setSearch}
+            />
             {!search && (
               <FilterChips<typeof status>
                 options={[

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ContentCard } from '../../components/shared/ContentCard';
-import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
+import { ProfileHeader } from '../../components/shared/ProfileHeader';
 import { SkeletonCard, SkeletonRows } from '../../components/shared/Skeleton';
 import { StatusTag } from '../../components/shared/StatusTag';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row, useIsNarrow } from '../../design-system/layout';
+import { Row, useIsNarrow } from '../../design-system/layout';
+import { spacing } from '../../design-system/tokens';
 import { getDiscipline, type Person } from '../../hooks/people';
 import { getPersonTag } from './PersonRow';
 
@@ -15,20 +16,17 @@ export function PersonCard({ person, children }: PropsWithChildren<{ person: Per
   const discipline = getDiscipline(person);
   return (
     <ContentCard gap="lg">
-      <Row gap="lg">
-        <InitialsAvatar
-          name={person.name}
-          hue={isActive ? 'indigo' : 'slate'}
-          size={isNarrow ? 'lg' : 'xl'}
-        />
-        <Column grow gap="sm">
-          <AppText variant="title">{person.name}</AppText>
-          <Row gap="sm" wrap>
-            {discipline ? <AppText color="secondary">{discipline}</AppText> : null}
-            <StatusTag {...tag} />
-          </Row>
-        </Column>
-      </Row>
+      <ProfileHeader
+        name={person.name}
+        hue={isActive ? 'indigo' : 'slate'}
+        size={isNarrow ? 'lg' : 'xl'}
+      >
+        <AppText variant="title">{person.name}</AppText>
+        <Row gap="sm" wrap style={{ paddingTop: spacing.xs }}>
+          {discipline ? <AppText color="secondary">{discipline}</AppText> : null}
+          <StatusTag {...tag} />
+        </Row>
+      </ProfileHeader>
       {children}
     </ContentCard>
   );

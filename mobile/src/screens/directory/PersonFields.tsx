@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../components/shared/ContentCard';
-import { SectionHeading } from '../../components/shared/SectionHeading';
+import { Section } from '../../components/shared/Section';
 import { StatusTag } from '../../components/shared/StatusTag';
 import { useAgencyToday } from '../../context/account';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Column, SplitRow } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { spacing } from '../../design-system/tokens';
 import type { Person } from '../../hooks/people';
@@ -21,20 +21,18 @@ export function PersonFields({ person, fields }: PersonFieldsProps): ReactNode {
   const { syncedAt, externalId } = person;
   const idFields = externalId ? [{ label: 'ID', value: externalId, isReadOnly: true }] : [];
   return (
-    <Column gap="sm" style={{ paddingTop: spacing.sm }}>
-      <SectionHeading
-        title="Details"
-        accessory={syncedAt ? describeSyncTime(syncedAt, today) : 'Added in Hearthline'}
-      />
+    <Section
+      title="Details"
+      accessory={syncedAt ? describeSyncTime(syncedAt, today) : 'Added in Hearthline'}
+    >
       <RowGroup>
         {[...fields, ...idFields].map(({ label, value, isReadOnly }) => (
-          <Row
+          <SplitRow
             key={label}
             accessible
-            gap="md"
             style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}
           >
-            <Column grow>
+            <Column>
               <AppText variant="label" color="secondary">
                 {label}
               </AppText>
@@ -49,7 +47,7 @@ export function PersonFields({ person, fields }: PersonFieldsProps): ReactNode {
             {isReadOnly && (
               <StatusTag label="Read-only" hue={STATUS_HUES.read_only} icon="lock-outline" />
             )}
-          </Row>
+          </SplitRow>
         ))}
       </RowGroup>
       {syncedAt ? (
@@ -57,6 +55,6 @@ export function PersonFields({ person, fields }: PersonFieldsProps): ReactNode {
           Read-only fields come from your agency’s system. Change them there.
         </AppText>
       ) : null}
-    </Column>
+    </Section>
   );
 }

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StateMessage } from '../../components/shared/StateMessage';
+import { StateScreen } from '../../components/shared/StateScreen';
 import { useSession } from '../../context/session';
 
 export function NotFoundScreen(): ReactNode {
   const { session } = useSession();
   return (
-    <StateMessage
+    <StateScreen
       icon="link-variant-off"
       hue="slate"
       title="This link doesn’t work"

@@ -16,9 +16,9 @@ import { formatCents } from '@hearthline/contracts/format';
 import { parseCents } from '@hearthline/contracts/money';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { TextInput } from 'react-native-paper';
 import { z } from 'zod';
 import { FormSheet } from '../../components/form/FormSheet';
+import { MONEY_INPUT_PROPS } from '../../components/form/money-input';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
 import { SegmentedTabs } from '../../components/shared/SegmentedTabs';
@@ -117,10 +117,8 @@ export function BudgetLineSheet({ pnl, category, onDismiss }: BudgetLineSheetPro
               ? `Actual ${formatCents(line.actualCents)}`
               : undefined
           }
-          placeholder="0.00"
-          left={<TextInput.Affix text="$" />}
+          {...MONEY_INPUT_PROPS}
           keyboardType={SIGNED_DECIMAL_KEYBOARD}
-          returnKeyType="done"
         />
       ))}
     </FormSheet>

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { RowButton } from '../../components/shared/RowButton';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Column, Row, SplitRow } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
-import { sizes } from '../../design-system/tokens';
+import { COMPACT_MAX_FONT_SCALE, sizes } from '../../design-system/tokens';
 import { playSelectionHaptic } from '../../services/haptics';
 
 const USUAL_MIN_FILL_RATE = 50;
@@ -38,8 +38,8 @@ export function FillRateCard({
 
   return (
     <ContentCard gap="none">
-      <Row gap="md">
-        <Column grow>
+      <SplitRow>
+        <Column>
           <AppText variant="heading" role="heading">
             Fill rate
           </AppText>
@@ -50,7 +50,7 @@ export function FillRateCard({
         <AppText variant="headline" color="primary" tabular>
           {formatExactFillRate(fillRate)}
         </AppText>
-      </Row>
+      </SplitRow>
       <Slider
         accessibilityLabel="Projected fill rate"
         accessibilityValue={{ text: formatExactFillRate(fillRate) }}
@@ -69,7 +69,7 @@ export function FillRateCard({
         style={{ height: sizes.touchTarget }}
       />
       <Row justify="space-between" gap="sm" style={{ minHeight: sizes.touchTarget }}>
-        <AppText variant="caption" color="secondary">
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {minFillRate}%
         </AppText>
         {fillRate === currentFillRate ? (
@@ -79,7 +79,7 @@ export function FillRateCard({
         ) : (
           <RowButton label={`Reset to ${currentText}`} onPress={() => onChange(undefined)} />
         )}
-        <AppText variant="caption" color="secondary">
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           100%
         </AppText>
       </Row>

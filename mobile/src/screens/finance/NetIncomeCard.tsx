@@ -9,14 +9,14 @@ import { getNetEffectCents, listComparedMonths } from '@hearthline/contracts/fin
 import { formatCents } from '@hearthline/contracts/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { LabeledBar } from '../../components/charts/LabeledBar';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { ContentCard, Hairline } from '../../components/shared/ContentCard';
 import { StatusTag } from '../../components/shared/StatusTag';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Column, Row, SplitRow } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { radii, spacing } from '../../design-system/tokens';
-import { AmountBar } from './AmountBar';
 import { getEffectHue } from './effect-hue';
 
 /** Keeps the largest budget's mark inside the track. */
@@ -61,7 +61,7 @@ export function NetIncomeCard({ pnl }: { pnl: Pnl }): ReactNode {
   function renderTotal(kind: CategoryKind, label: string): ReactNode {
     const { actualCents, budgetCents } = totals[kind];
     return (
-      <AmountBar label={label} amount={formatCents(actualCents)}>
+      <LabeledBar label={label} value={formatCents(actualCents)}>
         <View>
           <ProgressBar
             fraction={actualCents / scaleCents}
@@ -77,14 +77,14 @@ export function NetIncomeCard({ pnl }: { pnl: Pnl }): ReactNode {
           )}
         </View>
         <BudgetComparison kind={kind} variance={totals[kind]} />
-      </AmountBar>
+      </LabeledBar>
     );
   }
 
   return (
     <ContentCard gap="lg">
       <Column accessible gap="xxs">
-        <Row gap="md" justify="space-between">
+        <SplitRow>
           <AppText variant="label" color="secondary">
             Net income, {formatMonthList(listComparedMonths(pnl))}
           </AppText>
@@ -92,8 +92,8 @@ export function NetIncomeCard({ pnl }: { pnl: Pnl }): ReactNode {
             label={describeVariance('income', netIncome.varianceCents)}
             hue={getEffectHue(netIncome.varianceCents)}
           />
-        </Row>
-        <AppText variant="headline" tabular>
+        </SplitRow>
+        <AppText variant="headline" tabular numberOfLines={1} adjustsFontSizeToFit>
           {formatCents(netIncome.actualCents)}
         </AppText>
         <BudgetComparison kind="income" variance={netIncome} />

@@ -89,7 +89,7 @@ function ProjectionReport({ projection }: { projection: Projection }): ReactNode
           <AppText variant="label" color="secondary">
             Next 4 weeks, with {formatExactFillRate(fillRate)} of shifts filled
           </AppText>
-          <AppText variant="headline" tabular>
+          <AppText variant="headline" tabular numberOfLines={1} adjustsFontSizeToFit>
             {formatWholeDollars(projectedCents)}
           </AppText>
         </Column>

@@ -7,12 +7,12 @@ import type { ProjectionWeek } from '@hearthline/contracts/finance/revenue-schem
 import { projectBillingCents } from '@hearthline/contracts/finance/rules';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { LabeledBar } from '../../components/charts/LabeledBar';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { AppText } from '../../design-system/AppText';
-import { Row } from '../../design-system/layout';
+import { Row, SplitRow } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { spacing } from '../../design-system/tokens';
-import { AmountBar } from './AmountBar';
 import { getEffectHue } from './effect-hue';
 import { formatExactFillRate } from './FillRateCard';
 import { LegendItem } from './LegendItem';
@@ -44,23 +44,23 @@ export function ProjectionWeeksCard({
   function renderWeek(week: ProjectionWeek): ReactNode {
     if (!week.hasSchedule) {
       return (
-        <Row key={week.from} accessible gap="md">
-          <AppText grow>{formatDateRange(week)}</AppText>
+        <SplitRow key={week.from} accessible>
+          <AppText>{formatDateRange(week)}</AppText>
           <AppText variant="label" color="secondary">
             No schedule yet
           </AppText>
-        </Row>
+        </SplitRow>
       );
     }
     const projectedCents = projectBillingCents(week.scheduledCents, fillRate, currentFillRate);
     const impactCents = projectedCents - week.scheduledCents;
     return (
-      <AmountBar
+      <LabeledBar
         key={week.from}
         label={formatDateRange(week)}
         detail={impactCents === 0 ? undefined : formatChange(impactCents, formatWholeDollars)}
         detailColor={hue}
-        amount={formatWholeDollars(projectedCents)}
+        value={formatWholeDollars(projectedCents)}
       >
         <Row align="stretch" style={[TRACK_STYLE, { backgroundColor: palette.recessed }]}>
           <View
@@ -68,7 +68,7 @@ export function ProjectionWeeksCard({
           />
           <View style={[impactStyle, { width: toWidth(Math.abs(impactCents)) }]} />
         </Row>
-      </AmountBar>
+      </LabeledBar>
     );
   }
 

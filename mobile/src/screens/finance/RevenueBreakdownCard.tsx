@@ -7,20 +7,20 @@ import type {
 import { financeRoutes } from '@hearthline/contracts/finance/routes';
 import { formatCents, formatDate } from '@hearthline/contracts/format';
 import { useState, type ReactNode } from 'react';
+import { LabeledBar } from '../../components/charts/LabeledBar';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { SegmentedTabs } from '../../components/shared/SegmentedTabs';
 import { SkeletonBlock } from '../../components/shared/Skeleton';
+import { useVisibleItems } from '../../components/shared/use-visible-items';
 import { usePermission } from '../../context/account';
 import { useFeedback } from '../../context/feedback';
 import { AppText } from '../../design-system/AppText';
 import { sizes } from '../../design-system/tokens';
 import { useApiMutation, useApiQuery } from '../../hooks/api';
-import { AmountBar } from './AmountBar';
 import { formatPeriod } from './revenue-labels';
-import { useVisibleItems } from './use-visible-items';
 
 const INITIAL_SHARE_COUNT = 7;
 
@@ -62,14 +62,14 @@ function ShareBars({
   return (
     <>
       {visibleItems.map(({ id, name, amountCents }) => (
-        <AmountBar
+        <LabeledBar
           key={id ?? ''}
           label={name ?? (dimension === 'clients' ? 'Imported, no client' : 'No source')}
           detail={totalCents > 0 ? `${Math.round((amountCents * 100) / totalCents)}%` : undefined}
-          amount={formatCents(amountCents)}
+          value={formatCents(amountCents)}
         >
           <ProgressBar fraction={amountCents / largestCents} />
-        </AmountBar>
+        </LabeledBar>
       ))}
       {moreButton}
     </>

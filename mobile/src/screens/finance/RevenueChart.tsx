@@ -16,7 +16,8 @@ import { formatPeriodTitle } from './revenue-labels';
 const PLOT_HEIGHT = 176;
 const AXIS_WIDTH = 44;
 const LABEL_HEIGHT = typography.caption.lineHeight;
-const VALUE_LABEL_WIDTH = 64;
+const VALUE_LABEL_WIDTH = 80;
+const VALUE_LABEL_HEIGHT = LABEL_HEIGHT + 2 * spacing.xxs;
 /** A bar's share of the width of its period. */
 const BAR_FRACTION = 0.68;
 const BAR_RADIUS = 5;
@@ -65,7 +66,7 @@ export function RevenueChart({
   const amounts = periods.map((period) => period.amountCents);
   const scaleY = scaleLinear()
     .domain([Math.min(0, ...amounts), Math.max(MIN_AXIS_CENTS, ...amounts)])
-    .range([PLOT_HEIGHT - MIN_BAR_HEIGHT, LABEL_HEIGHT + spacing.sm]);
+    .range([PLOT_HEIGHT - MIN_BAR_HEIGHT, VALUE_LABEL_HEIGHT + spacing.sm]);
   const ticks = scaleY.ticks(TICK_COUNT);
   const toPercent = (periodCount: number): string => `${(periodCount * 100) / periods.length}%`;
   const getBarTop = (period: RevenuePeriod): number => scaleY(Math.max(0, period.amountCents));
@@ -122,19 +123,23 @@ export function RevenueChart({
             }}
           >
             {period === selectedPeriod && (
-              <AppText
-                variant="caption"
-                color="primary"
-                align="center"
-                maxFontSizeMultiplier={1}
+              <View
                 style={[
                   styles.valueLabel,
-                  styles.selectedText,
-                  { top: getBarTop(period) - LABEL_HEIGHT - spacing.xs },
+                  { top: getBarTop(period) - VALUE_LABEL_HEIGHT - spacing.xs },
                 ]}
               >
-                {formatCompactDollars(period.amountCents)}
-              </AppText>
+                <View style={[styles.valuePill, { backgroundColor: palette.primary }]}>
+                  <AppText
+                    variant="caption"
+                    color="onPrimary"
+                    maxFontSizeMultiplier={1}
+                    style={styles.selectedText}
+                  >
+                    {formatCompactDollars(period.amountCents)}
+                  </AppText>
+                </View>
+              </View>
             )}
             <AppText
               variant="caption"
@@ -155,6 +160,11 @@ export function RevenueChart({
 const styles = StyleSheet.create({
   plot: { position: 'absolute' },
   target: { flex: 1, alignItems: 'center', paddingTop: PLOT_HEIGHT + spacing.xs },
-  valueLabel: { position: 'absolute', width: VALUE_LABEL_WIDTH },
+  valueLabel: { position: 'absolute', width: VALUE_LABEL_WIDTH, alignItems: 'center' },
+  valuePill: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderRadius: BAR_RADIUS,
+  },
   selectedText: { fontWeight: typography.heading.fontWeight },
 });

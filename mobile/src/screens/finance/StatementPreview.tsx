@@ -16,11 +16,11 @@ import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { RowButton } from '../../components/shared/RowButton';
 import { SectionHeading } from '../../components/shared/SectionHeading';
+import { useVisibleItems } from '../../components/shared/use-visible-items';
 import { AppText } from '../../design-system/AppText';
 import { Column, Row } from '../../design-system/layout';
 import { RowErrorsCard } from '../sync/RowErrorsCard';
 import { FigureTile } from './FigureTile';
-import { useVisibleItems } from './use-visible-items';
 
 const INITIAL_CATEGORY_COUNT = 30;
 
@@ -31,7 +31,7 @@ function TotalsCard({ summary }: { summary: StatementSummary }): ReactNode {
         <AppText variant="label" color="secondary">
           Net income, {formatMonthList(summary.months)}
         </AppText>
-        <AppText variant="headline" tabular>
+        <AppText variant="headline" tabular numberOfLines={1} adjustsFontSizeToFit>
           {formatCents(summary.netIncomeCents)}
         </AppText>
       </Column>

@@ -12,10 +12,9 @@ import { RecordRow } from '../../components/shared/RecordRow';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { SkeletonCard, SkeletonRows } from '../../components/shared/Skeleton';
 import { StateMessage } from '../../components/shared/StateMessage';
-import { AppText } from '../../design-system/AppText';
+import { useVisibleItems } from '../../components/shared/use-visible-items';
 import { BudgetLineSheet } from './BudgetLineSheet';
 import { NetIncomeCard } from './NetIncomeCard';
-import { useVisibleItems } from './use-visible-items';
 import { VarianceRow } from './VarianceRow';
 
 const INITIAL_ROW_COUNT = 25;
@@ -93,12 +92,7 @@ export function VarianceReport({ pnl }: { pnl: Pnl }): ReactNode {
                 key={category}
                 title={formatCategory(category)}
                 subtitle={CATEGORY_KIND_LABELS[kind]}
-                accessibilityDetail={formatCents(amountCents)}
-                trailing={
-                  <AppText variant="bodyStrong" tabular>
-                    {formatCents(amountCents)}
-                  </AppText>
-                }
+                value={formatCents(amountCents)}
                 onPress={() => setEditedCategory(category)}
               />
             ))}

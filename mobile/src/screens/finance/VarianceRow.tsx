@@ -11,7 +11,7 @@ import { formatCents } from '@hearthline/contracts/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Column, SplitRow, useHasLargeText } from '../../design-system/layout';
 import { spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { getEffectHue } from './effect-hue';
@@ -23,6 +23,7 @@ interface VarianceRowProps {
 
 export function VarianceRow({ variance, onPress }: VarianceRowProps): ReactNode {
   const { kind, varianceCents } = variance;
+  const hasLargeText = useHasLargeText();
   const hue = getEffectHue(getNetEffectCents(kind, varianceCents));
   const name = formatCategory(variance.category);
   const actualText = `Actual ${formatCents(variance.actualCents)}`;
@@ -46,16 +47,14 @@ export function VarianceRow({ variance, onPress }: VarianceRowProps): ReactNode 
       onPress={onPress}
       style={styles.row}
     >
-      <Row gap="md" align="flex-start">
-        <AppText variant="bodyStrong" grow numberOfLines={3}>
-          {name}
-        </AppText>
+      <SplitRow align="flex-start">
+        <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="bodyStrong" color={hue} tabular>
           {changeText}
         </AppText>
-      </Row>
-      <Row gap="md" align="flex-start">
-        <Column grow>
+      </SplitRow>
+      <SplitRow align="flex-start">
+        <Column>
           <AppText variant="label" color="secondary" tabular>
             {actualText}
           </AppText>
@@ -63,7 +62,7 @@ export function VarianceRow({ variance, onPress }: VarianceRowProps): ReactNode 
             {budgetText}
           </AppText>
         </Column>
-        <Column align="flex-end">
+        <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
           <AppText variant="label" color={hue} tabular>
             {percentText}
           </AppText>
@@ -71,7 +70,7 @@ export function VarianceRow({ variance, onPress }: VarianceRowProps): ReactNode 
             {resultText}
           </AppText>
         </Column>
-      </Row>
+      </SplitRow>
     </Touchable>
   );
 }

@@ -3,13 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { RecordRow } from '../../components/shared/RecordRow';
-import { SectionHeading } from '../../components/shared/SectionHeading';
+import { Section } from '../../components/shared/Section';
 import { TintedIcon } from '../../components/shared/TintedIcon';
 import type { IconName } from '../../design-system/Icon';
-import { Column } from '../../design-system/layout';
 import type { Hue } from '../../design-system/palette';
 import { STATUS_HUES } from '../../design-system/status-hues';
-import { spacing } from '../../design-system/tokens';
 
 const KIND_APPEARANCES: Record<AttentionKind, { icon: IconName; hue: Hue }> = {
   stat_message: { icon: 'alarm-light-outline', hue: STATUS_HUES.stat },
@@ -26,8 +24,7 @@ const KIND_APPEARANCES: Record<AttentionKind, { icon: IconName; hue: Hue }> = {
 
 export function AttentionList({ items }: { items: AttentionItem[] }): ReactNode {
   return (
-    <Column gap="sm" style={{ paddingTop: spacing.sm }}>
-      <SectionHeading title="Needs attention" />
+    <Section title="Needs attention">
       <RowGroup>
         {items.length === 0 && (
           <RecordRow
@@ -50,6 +47,6 @@ export function AttentionList({ items }: { items: AttentionItem[] }): ReactNode 
           );
         })}
       </RowGroup>
-    </Column>
+    </Section>
   );
 }

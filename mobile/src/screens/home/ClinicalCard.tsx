@@ -4,30 +4,27 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { SummaryTile } from '../../components/shared/SummaryTile';
-import { Column, Row } from '../../design-system/layout';
+import { EqualColumns } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 
 export function ClinicalCard({ home }: { home: Home }): ReactNode {
   const { date, highAlertCount = 0, unreviewedNoteCount = 0 } = home;
   return (
     <ContentCard title="Clinical" accessory={formatDate(date, 'weekdayMonthDay')}>
-      <Row gap="sm" align="stretch">
-        <Column grow>
-          <SummaryTile
-            value={formatNumber(highAlertCount)}
-            label="High alerts"
-            color={highAlertCount > 0 ? STATUS_HUES.high : 'text'}
-            onPress={() => router.navigate('/clinical-alerts')}
-          />
-        </Column>
-        <Column grow>
-          <SummaryTile
-            value={formatNumber(unreviewedNoteCount)}
-            label="Notes to review"
-            onPress={() => router.navigate('/notes')}
-          />
-        </Column>
-      </Row>
+      <EqualColumns gap="sm">
+        <SummaryTile
+          value={formatNumber(highAlertCount)}
+          label="High alerts"
+          color={highAlertCount > 0 ? STATUS_HUES.high : 'text'}
+          onPress={() => router.navigate('/clinical-alerts')}
+        />
+
+        <SummaryTile
+          value={formatNumber(unreviewedNoteCount)}
+          label="Notes to review"
+          onPress={() => router.navigate('/notes')}
+        />
+      </EqualColumns>
     </ContentCard>
   );
 }

@@ -80,12 +80,9 @@ export function ModuleTiles({ home }: { home: Home }): ReactNode {
             leading={<TintedIcon name={icon} hue={hue} />}
             title={label}
             subtitle={detail}
-            trailing={
-              <AppText variant="title" tabular>
-                {value}
-              </AppText>
-            }
-            accessibilityDetail={[warning, value].filter(Boolean).join(', ')}
+            value={value}
+            valueVariant="title"
+            accessibilityDetail={warning}
             onPress={() => router.navigate(path)}
           >
             <WarningText text={warning} />

@@ -9,7 +9,7 @@ import { SkeletonBlock } from '../../components/shared/Skeleton';
 import { SummaryTile } from '../../components/shared/SummaryTile';
 import { AppText } from '../../design-system/AppText';
 import { Icon } from '../../design-system/Icon';
-import { Column, Row, useIsNarrow } from '../../design-system/layout';
+import { Column, EqualColumns, Row, useIsNarrow } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
@@ -20,16 +20,16 @@ export function TodayCard({ home }: { home: Home }): ReactNode {
   const { date, fillRate = null, shiftCount = 0, staffedShiftCount = 0, openShiftCount = 0 } = home;
   const isNarrow = useIsNarrow();
   const staffing = describeStaffing(staffedShiftCount, shiftCount);
-  const openShifts = (status: string): void =>
+  const openShiftList = (status: string): void =>
     router.navigate({ pathname: '/shifts', params: { status, date } });
 
   return (
     <ContentCard title="Today" accessory={formatDate(date, 'weekdayMonthDay')}>
-      <Row gap="md" align="stretch">
+      <EqualColumns>
         <Touchable
           label={`Fill rate: ${formatFillRate(fillRate)}, ${staffing}`}
-          onPress={() => openShifts('staffed')}
-          style={{ flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm }}
+          onPress={() => openShiftList('staffed')}
+          style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm }}
         >
           <ProgressRing
             fraction={(fillRate ?? 0) / 100}
@@ -44,20 +44,20 @@ export function TodayCard({ home }: { home: Home }): ReactNode {
             {!isNarrow && <Icon name="chevron-right" color="outline" />}
           </Row>
         </Touchable>
-        <Column grow gap="sm">
+        <Column gap="sm" style={{ flexGrow: 1 }}>
           <SummaryTile
             value={formatNumber(shiftCount)}
             label="Shifts today"
-            onPress={() => openShifts('all')}
+            onPress={() => openShiftList('all')}
           />
           <SummaryTile
             value={formatNumber(openShiftCount)}
             label="Open shifts"
             color={openShiftCount > 0 ? STATUS_HUES.open : 'text'}
-            onPress={() => openShifts('open')}
+            onPress={() => openShiftList('open')}
           />
         </Column>
-      </Row>
+      </EqualColumns>
     </ContentCard>
   );
 }

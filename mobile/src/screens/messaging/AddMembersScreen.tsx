@@ -4,8 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { goBack } from '../../components/navigation/actions';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
+import { toggleId } from '../../components/shared/toggle-id';
 import { useApiMutation } from '../../hooks/api';
-import { ContactList, toggleId } from './ContactList';
+import { ContactList } from './ContactList';
 import { useConversation } from './use-conversation';
 
 export function AddMembersScreen(): ReactNode {

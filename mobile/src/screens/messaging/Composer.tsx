@@ -14,7 +14,7 @@ import { AppText } from '../../design-system/AppText';
 import { Gutter, Row } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { STATUS_HUES } from '../../design-system/status-hues';
-import { sizes, spacing } from '../../design-system/tokens';
+import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../design-system/tokens';
 import { useDraft } from '../../hooks/draft';
 import { playResultHaptic, playSelectionHaptic } from '../../services/haptics';
 import { MessageInput } from './MessageInput';
@@ -125,7 +125,12 @@ function ComposerForm({
         />
       )}
       {stat && (
-        <AppText variant="caption" color={STATUS_HUES.stat} align="center">
+        <AppText
+          variant="caption"
+          color={STATUS_HUES.stat}
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           Alerts repeatedly and stays pinned until read
         </AppText>
       )}

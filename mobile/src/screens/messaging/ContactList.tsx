@@ -6,15 +6,11 @@ import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
 import { RecordList } from '../../components/shared/RecordList';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { SearchField } from '../../components/shared/SearchField';
+import { SelectionMark } from '../../components/shared/SelectionMark';
 import type { StateMessageProps } from '../../components/shared/StateMessage';
-import { Icon } from '../../design-system/Icon';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { useApiList } from '../../hooks/api';
 import { playSelectionHaptic } from '../../services/haptics';
-
-export function toggleId(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
-}
 
 function getEmptyState(search: string): StateMessageProps {
   return search
@@ -61,15 +57,10 @@ export function ContactList({
     if (memberIds?.includes(id)) {
       return <RecordRow {...rowProps} tag={{ label: 'Member', hue: STATUS_HUES.read_only }} />;
     }
-    const checkbox = isSelected ? (
-      <Icon name="check-circle" color="primary" size="lg" />
-    ) : (
-      <Icon name="circle-outline" color="outline" size="lg" />
-    );
     return (
       <RecordRow
         {...rowProps}
-        trailing={selectedIds && checkbox}
+        trailing={isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
         accessibilityDetail={isSelected ? 'selected' : undefined}
         onPress={() => {
           playSelectionHaptic();
@@ -88,7 +79,7 @@ export function ContactList({
       header={
         <>
           {header}
-          <SearchField placeholder="Search people" onSearch={setSearch} />
+          <SearchField placeholder="Search people" initialText={search} onSearch={setSearch} />
         </>
       }
     />

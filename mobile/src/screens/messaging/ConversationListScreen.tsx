@@ -13,6 +13,7 @@ import { RecordList } from '../../components/shared/RecordList';
 import { RoundButton } from '../../components/shared/RoundButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { SearchField } from '../../components/shared/SearchField';
+import { SearchToggle } from '../../components/shared/SearchToggle';
 import type { SectionHeadingProps } from '../../components/shared/SectionHeading';
 import type { StateMessageProps } from '../../components/shared/StateMessage';
 import { useAgencyToday } from '../../context/account';
@@ -76,7 +77,6 @@ function getEmptyState(filter: ConversationFilter, search: string | undefined): 
 export function ConversationListScreen(): ReactNode {
   const today = useAgencyToday();
   const [filter, setFilter] = useState<ConversationFilter>('all');
-  // Undefined while the search field is closed.
   const [search, setSearch] = useState<string>();
   const isSearching = search !== undefined;
   const countsQuery = useApiQuery(messagingRoutes.getConversationCounts, {});
@@ -94,11 +94,7 @@ export function ConversationListScreen(): ReactNode {
       subtitle={counts && describeCounts(counts)}
       headerActions={
         <>
-          <RoundButton
-            icon={isSearching ? 'close' : 'magnify'}
-            label={isSearching ? 'Close search' : 'Search conversations'}
-            onPress={() => setSearch(isSearching ? undefined : '')}
-          />
+          <SearchToggle label="Search conversations" search={search} onChange={setSearch} />
           <RoundButton
             icon="plus"
             label="New conversation"
@@ -121,7 +117,12 @@ export function ConversationListScreen(): ReactNode {
           <>
             <RefusedMessagesBanner />
             {isSearching && (
-              <SearchField autoFocus placeholder="Person or group" onSearch={setSearch} />
+              <SearchField
+                autoFocus
+                placeholder="Person or group"
+                initialText={search}
+                onSearch={setSearch}
+              />
             )}
             <FilterChips<ConversationFilter>
               options={CONVERSATION_FILTERS.map((value) => ({

@@ -8,10 +8,10 @@ import { StatusTag } from '../../components/shared/StatusTag';
 import { useAccount } from '../../context/account';
 import { useOutbox } from '../../context/messaging';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Column, Row, SplitRow, useHasLargeText } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { STATUS_HUES } from '../../design-system/status-hues';
-import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../design-system/tokens';
+import { radii, spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { ConversationAvatar } from './ConversationAvatar';
 import { describeLastMessage, formatActivityTime } from './message-labels';
@@ -35,12 +35,7 @@ function useUnsentStatus(conversationId: string): keyof typeof UNSENT_PREVIEWS |
 function UnreadBadge({ count }: { count: number }): ReactNode {
   return (
     <Row justify="center" style={[styles.badge, { backgroundColor: usePalette().primary }]}>
-      <AppText
-        variant="caption"
-        color="onPrimary"
-        tabular
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
+      <AppText variant="caption" color="onPrimary" tabular>
         {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
       </AppText>
     </Row>
@@ -59,6 +54,8 @@ export const ConversationRow = memo(function ConversationRow({
   const { id, title, unreadCount, unreadStatCount, lastActivityAt } = conversation;
   const { user } = useAccount();
   const unsentStatus = useUnsentStatus(id);
+  const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? 2 : 1;
   const hasStat = unreadStatCount > 0;
   const isUnread = unreadCount > 0;
   const time = formatActivityTime(lastActivityAt, today);
@@ -83,27 +80,23 @@ export const ConversationRow = memo(function ConversationRow({
       style={styles.row}
     >
       {hasStat && <RowEdge hue={STATUS_HUES.stat} />}
-      <ConversationAvatar conversation={conversation} />
+      {!hasLargeText && <ConversationAvatar conversation={conversation} />}
       <Column grow>
-        <Row gap="sm">
-          <AppText variant="bodyStrong" numberOfLines={1} grow>
+        <SplitRow gap="sm">
+          <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
             {title}
           </AppText>
-          <AppText
-            variant="caption"
-            color="secondary"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
+          <AppText variant="caption" color="secondary">
             {time}
           </AppText>
-        </Row>
-        <Row gap="xs" style={styles.previewLine}>
-          <AppText variant="label" color={preview.color} numberOfLines={1} grow>
+        </SplitRow>
+        <SplitRow gap="xs" style={styles.previewLine}>
+          <AppText variant="label" color={preview.color} numberOfLines={maxLineCount}>
             {preview.text}
           </AppText>
           {hasStat && <StatusTag label="STAT" hue={STATUS_HUES.stat} />}
           {isUnread && <UnreadBadge count={unreadCount} />}
-        </Row>
+        </SplitRow>
       </Column>
     </Touchable>
   );

@@ -18,7 +18,7 @@ import { Composer } from './Composer';
 import { describeMember } from './message-labels';
 import { MessageList } from './MessageList';
 import { PinnedStatBanner } from './PinnedStatBanner';
-import { ThreadSkeleton } from './ThreadPlaceholders';
+import { ThreadSkeleton } from './ThreadSkeleton';
 import { UnavailableConversation } from './UnavailableConversation';
 import { useConversation } from './use-conversation';
 import { useIsConnected } from './use-is-connected';

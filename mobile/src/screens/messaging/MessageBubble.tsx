@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../design-system/AppText';
 import { Icon } from '../../design-system/Icon';
-import { Row } from '../../design-system/layout';
+import { Row, useHasLargeText } from '../../design-system/layout';
 import { usePalette, type ForegroundColor, type Palette } from '../../design-system/palette';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { radii, sizes, spacing } from '../../design-system/tokens';
@@ -44,6 +44,7 @@ interface MessageBubbleProps {
 
 export function MessageBubble({ kind, isStat, body, attachment }: MessageBubbleProps): ReactNode {
   const { textColor, ...colors } = getBubbleColors(usePalette(), isStat ? 'stat' : kind);
+  const hasLargeText = useHasLargeText();
   const isOwn = kind !== 'received';
   return (
     <View
@@ -51,6 +52,7 @@ export function MessageBubble({ kind, isStat, body, attachment }: MessageBubbleP
         styles.bubble,
         isOwn ? styles.own : styles.received,
         attachment ? styles.withAttachment : null,
+        hasLargeText && styles.fullWidth,
         colors,
       ]}
     >
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   own: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
   received: { alignSelf: 'flex-start', borderBottomLeftRadius: spacing.xs },
   withAttachment: { width: ATTACHMENT_BUBBLE_WIDTH },
+  fullWidth: { maxWidth: '100%' },
   content: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   statLabel: { paddingBottom: 0 },
 });

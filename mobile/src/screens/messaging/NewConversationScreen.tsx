@@ -15,13 +15,15 @@ import { useDiscardPrompt } from '../../components/form/use-discard-prompt';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
+import { ScreenScroll } from '../../components/shared/ScreenScroll';
 import { SegmentedTabs } from '../../components/shared/SegmentedTabs';
 import { SkeletonFrame } from '../../components/shared/Skeleton';
 import { StateMessage } from '../../components/shared/StateMessage';
+import { toggleId } from '../../components/shared/toggle-id';
 import { useApiMutation } from '../../hooks/api';
 import { playResultHaptic } from '../../services/haptics';
-import { ContactList, toggleId } from './ContactList';
-import { ThreadSkeleton } from './ThreadPlaceholders';
+import { ContactList } from './ContactList';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 const TYPE_OPTIONS = [
   { value: 'direct', label: 'One person' },
@@ -47,13 +49,15 @@ function DirectConversationLoader({
   return (
     <ScreenLayout title="Conversation">
       {error ? (
-        <StateMessage
-          icon="alert-circle-outline"
-          hue="red"
-          title="Couldn’t open this"
-          hint={error.message}
-          action={{ label: 'Retry', icon: 'refresh', onPress: createConversation }}
-        />
+        <ScreenScroll>
+          <StateMessage
+            icon="alert-circle-outline"
+            hue="red"
+            title="Couldn’t open this"
+            hint={error.message}
+            action={{ label: 'Retry', icon: 'refresh', onPress: createConversation }}
+          />
+        </ScreenScroll>
       ) : (
         <SkeletonFrame>
           <ThreadSkeleton />

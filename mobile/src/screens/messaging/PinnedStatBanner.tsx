@@ -4,9 +4,9 @@ import type { Message } from '@hearthline/contracts/messaging/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { BottomSheet } from '../../components/shared/BottomSheet';
+import { RowButton } from '../../components/shared/RowButton';
 import { useFeedback } from '../../context/feedback';
 import { useSocket } from '../../context/socket';
 import { AppText } from '../../design-system/AppText';
@@ -14,13 +14,7 @@ import { Icon } from '../../design-system/Icon';
 import { Column, Row } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { STATUS_HUES } from '../../design-system/status-hues';
-import {
-  COMPACT_MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  typography,
-} from '../../design-system/tokens';
+import { COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 import { playResultHaptic } from '../../services/haptics';
 import { emitRead } from '../../services/messaging/socket-requests';
@@ -35,8 +29,7 @@ interface PinnedStatBannerProps {
 
 export function PinnedStatBanner({ message, pinnedCount }: PinnedStatBannerProps): ReactNode {
   const { id, conversationId, sequenceNumber, senderName, sentAt } = message;
-  const palette = usePalette();
-  const statColors = palette.hues[STATUS_HUES.stat];
+  const statColors = usePalette().hues[STATUS_HUES.stat];
   const socket = useSocket();
   const isConnected = useIsConnected();
   const { showError } = useFeedback();
@@ -59,28 +52,27 @@ export function PinnedStatBanner({ message, pinnedCount }: PinnedStatBannerProps
       >
         <Icon name="pin" color={STATUS_HUES.stat} />
         <Column grow>
-          <AppText variant="caption" color={STATUS_HUES.stat} numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color={STATUS_HUES.stat}
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {heading}
           </AppText>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {summary}
           </AppText>
         </Column>
       </Touchable>
-      <Button
-        mode="contained"
-        accessibilityLabel="Mark read"
-        buttonColor={palette.card}
-        textColor={statColors.text}
-        disabled={!isConnected || markRead.isPending}
-        hitSlop={spacing.xs}
-        labelStyle={styles.buttonLabel}
-        style={styles.button}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      <RowButton
+        label="Mark read"
+        hue={STATUS_HUES.stat}
+        isOnTint
+        disabled={!isConnected}
+        isPending={markRead.isPending}
         onPress={() => markRead.mutate()}
-      >
-        Mark read
-      </Button>
+      />
       {isExpanded && (
         <BottomSheet
           title={title}
@@ -118,6 +110,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  button: { borderRadius: radii.round },
-  buttonLabel: { ...typography.label, marginHorizontal: spacing.md },
 });

@@ -3,7 +3,6 @@ import { getConversationPath } from '@hearthline/contracts/messaging/rules';
 import { router } from 'expo-router';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
-import { RowButton } from '../../components/shared/RowButton';
 import { useOutbox } from '../../context/messaging';
 
 /** Also reaches a message whose conversation has left the list, because the user was removed. */
@@ -16,13 +15,10 @@ export function RefusedMessagesBanner(): ReactNode {
   return (
     <NoticeBanner
       message={`${formatCount(refusedEntries.length, 'message')} couldn’t be sent`}
-      action={
-        <RowButton
-          label="Review"
-          hue="red"
-          onPress={() => router.navigate(getConversationPath(firstEntry.conversationId))}
-        />
-      }
+      action={{
+        label: 'Review',
+        onPress: () => router.navigate(getConversationPath(firstEntry.conversationId)),
+      }}
     />
   );
 }

@@ -65,7 +65,7 @@ export const ThreadItemView = memo(function ThreadItemView({
         <AppText
           variant="caption"
           color="secondary"
-          numberOfLines={1}
+
           style={[styles.header, indentStyle]}
         >
           {showsSender ? `${message.senderName} · ${time}` : time}

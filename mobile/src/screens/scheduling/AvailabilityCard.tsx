@@ -15,11 +15,11 @@ import { StyleSheet, View } from 'react-native';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RowButton } from '../../components/shared/RowButton';
-import { SectionHeading } from '../../components/shared/SectionHeading';
+import { Section } from '../../components/shared/Section';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { usePermission } from '../../context/account';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Row, useHasLargeText } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { radii, spacing } from '../../design-system/tokens';
 import { useApiQuery } from '../../hooks/api';
@@ -32,27 +32,30 @@ function DayTimeline({
   blocks: AvailabilityBlock[];
 }): ReactNode {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const hours = blocks.map(formatMinuteRange).join('\n') || 'Unavailable';
   return (
     <Row accessible aria-label={`${WEEKDAY_NAMES[weekday]}: ${hours}`} gap="sm">
       <AppText variant="label" style={styles.weekday}>
         {formatShortWeekday(weekday)}
       </AppText>
-      <View style={[styles.track, { backgroundColor: palette.recessed }]}>
-        {blocks.map(({ startMin, endMin }) => (
-          <View
-            key={startMin}
-            style={[
-              styles.block,
-              {
-                backgroundColor: palette.primary,
-                left: `${(startMin / MINUTES_PER_DAY) * 100}%`,
-                width: `${((endMin - startMin) / MINUTES_PER_DAY) * 100}%`,
-              },
-            ]}
-          />
-        ))}
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.track, { backgroundColor: palette.recessed }]}>
+          {blocks.map(({ startMin, endMin }) => (
+            <View
+              key={startMin}
+              style={[
+                styles.block,
+                {
+                  backgroundColor: palette.primary,
+                  left: `${(startMin / MINUTES_PER_DAY) * 100}%`,
+                  width: `${((endMin - startMin) / MINUTES_PER_DAY) * 100}%`,
+                },
+              ]}
+            />
+          ))}
+        </View>
+      )}
       <AppText
         variant="label"
         align="right"
@@ -77,18 +80,17 @@ export function AvailabilityCard({ employeeId }: { employeeId: string }): ReactN
   if (!isPermitted) return null;
 
   return (
-    <Column gap="xs">
-      <SectionHeading
-        title="Availability"
-        accessory={
-          <RowButton
-            label="Edit"
-            accessibilityLabel="Edit availability"
-            requiresConnection
-            onPress={() => router.push(`/availability/${employeeId}`)}
-          />
-        }
-      />
+    <Section
+      title="Availability"
+      accessory={
+        <RowButton
+          label="Edit"
+          accessibilityLabel="Edit availability"
+          requiresConnection
+          onPress={() => router.push(`/availability/${employeeId}`)}
+        />
+      }
+    >
       <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {({ blocks }) => (
           <ContentCard>
@@ -108,7 +110,7 @@ export function AvailabilityCard({ employeeId }: { employeeId: string }): ReactN
           </ContentCard>
         )}
       </QueryBoundary>
-    </Column>
+    </Section>
   );
 }
 

@@ -20,6 +20,7 @@ import { RecordList } from '../../components/shared/RecordList';
 import { RoundButton } from '../../components/shared/RoundButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { SearchField } from '../../components/shared/SearchField';
+import { SearchToggle } from '../../components/shared/SearchToggle';
 import type { StateMessageProps } from '../../components/shared/StateMessage';
 import { useAgencyNow, useAgencyToday } from '../../context/account';
 import { useAdapters } from '../../context/environment';
@@ -96,7 +97,6 @@ export function ShiftListScreen(): ReactNode {
   const date = dateSchema.safeParse(params.date).data ?? today;
   const status = shiftFilterSchema.safeParse(params.status).data;
   const [isPickingDate, setIsPickingDate] = useState(false);
-  // Undefined while the search field is closed.
   const [search, setSearch] = useState<string>();
   const isSearching = search !== undefined;
 
@@ -123,11 +123,7 @@ export function ShiftListScreen(): ReactNode {
       subtitleAction={{ label: 'Go to date', onPress: () => setIsPickingDate(true) }}
       headerActions={
         <>
-          <RoundButton
-            icon={isSearching ? 'close' : 'magnify'}
-            label={isSearching ? 'Close search' : 'Search shifts'}
-            onPress={() => setSearch(isSearching ? undefined : '')}
-          />
+          <SearchToggle label="Search shifts" search={search} onChange={setSearch} />
           <RoundButton
             icon="plus"
             label="Add shift"
@@ -153,7 +149,12 @@ export function ShiftListScreen(): ReactNode {
         header={
           <>
             {isSearching ? (
-              <SearchField autoFocus placeholder="Client or employee" onSearch={setSearch} />
+              <SearchField
+                autoFocus
+                placeholder="Client or employee"
+                initialText={search}
+                onSearch={setSearch}
+              />
             ) : (
               <View style={cardStyle}>
                 <WeekStrip
@@ -173,7 +174,7 @@ export function ShiftListScreen(): ReactNode {
             />
             {status === 'open' && (
               <ActionButton
-                label="All open shifts, next 4 weeks"
+                label="See the next 4 weeks"
                 variant="tonal"
                 onPress={() => router.push('/open-shifts')}
               />

@@ -10,7 +10,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { AppText } from '../../design-system/AppText';
-import { Column } from '../../design-system/layout';
+import { Column, useHasLargeText } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 
 const TIME_COLUMN_WIDTH = 62;
@@ -31,6 +31,7 @@ function describeShift(shift: Shift): string {
 }
 
 export const ShiftRow = memo(function ShiftRow({ shift, action }: ShiftRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const [exception] = shift.openExceptions;
   const exceptionHue = exception && STATUS_HUES[exception.type];
   const startTime = formatTime(shift.start);
@@ -38,14 +39,16 @@ export const ShiftRow = memo(function ShiftRow({ shift, action }: ShiftRowProps)
   return (
     <RecordRow
       leading={
-        <Column gap="xs" style={{ minWidth: TIME_COLUMN_WIDTH }}>
-          <AppText variant="label" tabular>
-            {startTime}
-          </AppText>
-          <AppText variant="caption" color="secondary">
-            {duration}
-          </AppText>
-        </Column>
+        !hasLargeText && (
+          <Column gap="xs" style={{ minWidth: TIME_COLUMN_WIDTH }}>
+            <AppText variant="label" tabular>
+              {startTime}
+            </AppText>
+            <AppText variant="caption" color="secondary">
+              {duration}
+            </AppText>
+          </Column>
+        )
       }
       title={shift.clientName}
       subtitle={describeShift(shift)}
@@ -55,6 +58,8 @@ export const ShiftRow = memo(function ShiftRow({ shift, action }: ShiftRowProps)
       edgeHue={shift.status === 'open' ? STATUS_HUES.open : exceptionHue}
       action={action}
       onPress={() => router.push(`/shifts/${shift.id}`)}
-    />
+    >
+      {hasLargeText && <AppText variant="label">{`${startTime} · ${duration}`}</AppText>}
+    </RecordRow>
   );
 });

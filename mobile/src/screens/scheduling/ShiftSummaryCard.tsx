@@ -8,7 +8,7 @@ import { ProgressBar } from '../../components/charts/ProgressBar';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { StatusTag } from '../../components/shared/StatusTag';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row, useIsNarrow } from '../../design-system/layout';
+import { Column, Row, SplitRow, useIsNarrow } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 
 function describeDates({ start, end }: Shift): string {
@@ -22,12 +22,12 @@ export function ShiftSummaryCard({ shift }: { shift: Shift }): ReactNode {
   return (
     <ContentCard>
       <Column gap="xxs">
-        <Row gap="sm" justify="space-between">
+        <SplitRow gap="sm">
           <AppText variant="label" color="secondary">
             {describeDates(shift)}
           </AppText>
           <StatusTag label={SHIFT_STATUS_LABELS[shift.status]} hue={STATUS_HUES[shift.status]} />
-        </Row>
+        </SplitRow>
         <AppText variant={isNarrow ? 'title' : 'headline'}>
           {formatTimeRange(shift.start, shift.end)}
         </AppText>

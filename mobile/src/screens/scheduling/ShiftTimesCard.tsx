@@ -4,10 +4,12 @@ import type { ShiftDetail } from '@hearthline/contracts/scheduling/schemas';
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../components/shared/ContentCard';
 import { AppText } from '../../design-system/AppText';
-import { Row } from '../../design-system/layout';
+import { Column, Row, useHasLargeText } from '../../design-system/layout';
 import type { ForegroundColor } from '../../design-system/palette';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { sizes, spacing } from '../../design-system/tokens';
+
+const COLUMN_TITLES = ['Scheduled', 'Actual'];
 
 const ROW_STYLE = {
   minHeight: sizes.control,
@@ -23,6 +25,20 @@ interface TimesRowProps {
 }
 
 function TimesRow({ label, scheduled, actual, actualColor }: TimesRowProps): ReactNode {
+  const color = actual ? actualColor : 'secondary';
+  if (useHasLargeText()) {
+    return (
+      <Column accessible style={ROW_STYLE}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText variant="label" color="secondary">
+          Scheduled {scheduled}
+        </AppText>
+        <AppText variant="label" color={color}>
+          Actual {actual ?? 'not recorded'}
+        </AppText>
+      </Column>
+    );
+  }
   return (
     <Row
       accessible
@@ -34,13 +50,7 @@ function TimesRow({ label, scheduled, actual, actualColor }: TimesRowProps): Rea
       <AppText grow align="right" color="secondary" tabular>
         {scheduled}
       </AppText>
-      <AppText
-        grow
-        align="right"
-        variant="bodyStrong"
-        color={actual ? actualColor : 'secondary'}
-        tabular
-      >
+      <AppText grow align="right" variant="bodyStrong" color={color} tabular>
         {actual ?? '—'}
       </AppText>
     </Row>
@@ -49,6 +59,7 @@ function TimesRow({ label, scheduled, actual, actualColor }: TimesRowProps): Rea
 
 export function ShiftTimesCard({ shift }: { shift: ShiftDetail }): ReactNode {
   const { start, end, clockInAt, clockOutAt } = shift;
+  const hasLargeText = useHasLargeText();
   const isLate = shift.openExceptions.some(({ type }) => type === 'late_clock_in');
   return (
     <RowGroup>
@@ -56,12 +67,12 @@ export function ShiftTimesCard({ shift }: { shift: ShiftDetail }): ReactNode {
         <AppText grow variant="heading" role="heading">
           Times
         </AppText>
-        <AppText grow align="right" variant="label" color="secondary">
-          Scheduled
-        </AppText>
-        <AppText grow align="right" variant="label" color="secondary">
-          Actual
-        </AppText>
+        {!hasLargeText &&
+          COLUMN_TITLES.map((title) => (
+            <AppText key={title} grow align="right" variant="label" color="secondary">
+              {title}
+            </AppText>
+          ))}
       </Row>
       <TimesRow
         label="Clock-in"

@@ -7,14 +7,12 @@ import { RowGroup } from '../../components/shared/ContentCard';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RecordRow } from '../../components/shared/RecordRow';
 import { RowButton } from '../../components/shared/RowButton';
-import { SectionHeading } from '../../components/shared/SectionHeading';
+import { Section } from '../../components/shared/Section';
 import { ShowMoreButton } from '../../components/shared/ShowMoreButton';
 import { SkeletonRows } from '../../components/shared/Skeleton';
 import { TintedIcon } from '../../components/shared/TintedIcon';
 import { useAgencyToday, usePermission } from '../../context/account';
-import { Column } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
-import { spacing } from '../../design-system/tokens';
 import { useApiList } from '../../hooks/api';
 
 const PAGE_SIZE = 5;
@@ -36,20 +34,19 @@ export function UpcomingShiftsCard({ employeeId, clientId }: UpcomingShiftsCardP
   if (!isPermitted) return null;
 
   return (
-    <Column gap="sm" style={{ paddingTop: spacing.sm }}>
-      <SectionHeading
-        title="Upcoming shifts"
-        accessory={
-          clientId !== undefined && (
-            <RowButton
-              label="Add"
-              accessibilityLabel="Add shift"
-              requiresConnection
-              onPress={() => router.push(`/shifts/new?clientId=${clientId}`)}
-            />
-          )
-        }
-      />
+    <Section
+      title="Upcoming shifts"
+      accessory={
+        clientId !== undefined && (
+          <RowButton
+            label="Add"
+            accessibilityLabel="Add shift"
+            requiresConnection
+            onPress={() => router.push(`/shifts/new?clientId=${clientId}`)}
+          />
+        )
+      }
+    >
       <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {(shifts) => (
           <RowGroup>
@@ -74,6 +71,6 @@ export function UpcomingShiftsCard({ employeeId, clientId }: UpcomingShiftsCardP
           </RowGroup>
         )}
       </QueryBoundary>
-    </Column>
+    </Section>
   );
 }

@@ -5,6 +5,7 @@ import { ContentCard } from '../../components/shared/ContentCard';
 import { RowButton } from '../../components/shared/RowButton';
 import { AppText } from '../../design-system/AppText';
 import { Column, Row } from '../../design-system/layout';
+import { spacing } from '../../design-system/tokens';
 
 const NO_COLUMN = '';
 
@@ -58,9 +59,9 @@ export function ColumnMappingCard({
           );
         }
         return header ? (
-          <Row key={key} accessible gap="md" align="flex-start">
+          <Row key={key} accessible align="flex-start" wrap style={{ columnGap: spacing.md }}>
             <AppText color="secondary">{label}</AppText>
-            <Column grow>
+            <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
               <AppText variant="bodyStrong" align="right">
                 {header}
               </AppText>

@@ -9,11 +9,11 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ContentCard, RowGroup } from '../../components/shared/ContentCard';
 import { DetailRow } from '../../components/shared/DetailRow';
+import { DetailSkeleton } from '../../components/shared/DetailSkeleton';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenScroll } from '../../components/shared/ScreenScroll';
-import { SkeletonCard, SkeletonRows } from '../../components/shared/Skeleton';
 import { StatusTag } from '../../components/shared/StatusTag';
 import { useApiQuery } from '../../hooks/api';
 import { getRunTag, getRunTitle, IMPORT_SOURCE_APPEARANCES } from './import-run-labels';
@@ -48,15 +48,7 @@ function ImportRunView({ kind, id }: { kind: ImportRunKind; id: string }): React
   return (
     <ScreenLayout title={query.data ? getRunTitle(query.data) : 'Import'} permission="imports.use">
       <ScreenScroll onRefresh={query.refetch}>
-        <QueryBoundary
-          query={query}
-          skeleton={
-            <>
-              <SkeletonCard />
-              <SkeletonRows rowCount={3} />
-            </>
-          }
-        >
+        <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
           {(run) => <ImportRunCards run={run} />}
         </QueryBoundary>
       </ScreenScroll>

@@ -1,16 +1,15 @@
 import { formatCount, formatNumber } from '@hearthline/contracts/format';
 import type { ImportSource } from '@hearthline/contracts/sync/history';
 import type { RowError } from '@hearthline/contracts/sync/schemas';
-import { useState, type ReactNode } from 'react';
-import { ActionButton } from '../../components/shared/ActionButton';
+import type { ReactNode } from 'react';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { StatusTag } from '../../components/shared/StatusTag';
+import { useVisibleItems } from '../../components/shared/use-visible-items';
 import { AppText } from '../../design-system/AppText';
-import { Row } from '../../design-system/layout';
+import { Row, useHasLargeText } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 
 const INITIAL_VISIBLE_COUNT = 5;
-const MORE_COUNT = 50;
 
 interface RowErrorsCardProps {
   errors: RowError[];
@@ -25,29 +24,24 @@ export function RowErrorsCard({
   errorCount,
   source = 'file',
 }: RowErrorsCardProps): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
+  const { visibleItems, moreButton } = useVisibleItems(errors, INITIAL_VISIBLE_COUNT);
+  const hasLargeText = useHasLargeText();
   if (errorCount === 0) return null;
 
   const isFile = source === 'file';
-  const hasHiddenErrors = visibleCount < errors.length;
+
   return (
     <ContentCard title={formatCount(errorCount, 'row error')}>
-      {errors.slice(0, visibleCount).map(({ rowNumber, message }, index) => (
-        <Row key={index} accessible gap="sm" align="flex-start">
+      {visibleItems.map(({ rowNumber, message }, index) => (
+        <Row key={index} accessible gap="sm" align="flex-start" wrap={hasLargeText}>
           <StatusTag
             label={`Row ${formatNumber(isFile ? rowNumber : rowNumber + 1)}`}
             hue={STATUS_HUES.failed}
           />
-          <AppText grow>{message}</AppText>
+          <AppText>{message}</AppText>
         </Row>
       ))}
-      {hasHiddenErrors && (
-        <ActionButton
-          label="Show more"
-          variant="text"
-          onPress={() => setVisibleCount(visibleCount + MORE_COUNT)}
-        />
-      )}
+      {moreButton}
       <AppText variant="label" color="secondary">
         {errorCount > errors.length ? `The first ${formatNumber(errors.length)} are listed. ` : ''}
         Rows with errors are left out.{' '}

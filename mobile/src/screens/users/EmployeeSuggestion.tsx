@@ -6,7 +6,6 @@ import type { NewUser } from '@hearthline/contracts/users/schemas';
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
-import { RowButton } from '../../components/shared/RowButton';
 import { useApiList } from '../../hooks/api';
 import { playSelectionHaptic } from '../../services/haptics';
 
@@ -48,13 +47,11 @@ export function EmployeeSuggestion(): ReactNode {
       icon="card-account-details-outline"
       title={formatEmployeeName(employee.name, employee.discipline)}
       message="This employee has the same email."
-      action={
-        <RowButton
-          label="Link"
-          accessibilityLabel={`Link ${employee.name}`}
-          onPress={() => linkEmployee(employee)}
-        />
-      }
+      action={{
+        label: 'Link',
+        accessibilityLabel: `Link ${employee.name}`,
+        onPress: () => linkEmployee(employee),
+      }}
     />
   );
 }

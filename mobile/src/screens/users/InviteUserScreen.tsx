@@ -9,17 +9,12 @@ import { useAppForm } from '../../components/form/use-app-form';
 import { goBack } from '../../components/navigation/actions';
 import { EmployeeField } from '../../components/people/PersonField';
 import { ContentCard } from '../../components/shared/ContentCard';
-import { ScreenLayout } from '../../components/shared/ScreenLayout';
-import { usePermission } from '../../context/account';
 import { useApiMutation } from '../../hooks/api';
 import { EmployeeSuggestion } from './EmployeeSuggestion';
 import { RoleFields } from './RoleFields';
 import { EMPLOYEE_LINK_TEXT } from './user-labels';
 
-const TITLE = 'Invite User';
-
 export function InviteUserScreen(): ReactNode {
-  const isPermitted = usePermission('users.manage');
   const form = useAppForm(newUserSchema, {
     displayName: '',
     email: '',
@@ -32,11 +27,11 @@ export function InviteUserScreen(): ReactNode {
     onSuccess: goBack,
     onError: form.showServerError,
   });
-  if (!isPermitted) return <ScreenLayout title={TITLE} permission="users.manage" />;
 
   return (
     <FormLayout
-      title={TITLE}
+      title="Invite User"
+      permission="users.manage"
       submitLabel="Send invitation"
       isDirty={form.formState.isDirty}
       isPending={invite.isPending}

@@ -3,7 +3,7 @@ import type { User, UserDetail } from '@hearthline/contracts/users/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ContentCard } from '../../components/shared/ContentCard';
-import { InitialsAvatar } from '../../components/shared/InitialsAvatar';
+import { ProfileHeader } from '../../components/shared/ProfileHeader';
 import { QueryBoundary } from '../../components/shared/QueryBoundary';
 import { RoundButton } from '../../components/shared/RoundButton';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
@@ -12,7 +12,7 @@ import { SkeletonCard, SkeletonRows } from '../../components/shared/Skeleton';
 import { StatusTag } from '../../components/shared/StatusTag';
 import { useAccount, useAgencyNow } from '../../context/account';
 import { AppText } from '../../design-system/AppText';
-import { Column, Row } from '../../design-system/layout';
+import { Row } from '../../design-system/layout';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { useApiQuery } from '../../hooks/api';
 import { ActivationButton } from './ActivationButton';
@@ -30,22 +30,15 @@ function ProfileCard({ user }: { user: User }): ReactNode {
   };
   return (
     <ContentCard>
-      <Row gap="md">
-        <InitialsAvatar
-          name={user.displayName}
-          size="lg"
-          hue={user.status === 'active' ? 'indigo' : 'slate'}
-        />
-        <Column grow gap="xxs">
-          <Row gap="xs" justify="space-between" wrap>
-            <AppText variant="title">{user.displayName}</AppText>
-            <StatusTag {...tag} />
-          </Row>
-          <AppText variant="label" color="secondary" selectable>
-            {user.email}
-          </AppText>
-        </Column>
-      </Row>
+      <ProfileHeader name={user.displayName} hue={user.status === 'active' ? 'indigo' : 'slate'}>
+        <Row gap="xs" justify="space-between" wrap>
+          <AppText variant="title">{user.displayName}</AppText>
+          <StatusTag {...tag} />
+        </Row>
+        <AppText variant="label" color="secondary" selectable>
+          {user.email}
+        </AppText>
+      </ProfileHeader>
     </ContentCard>
   );
 }

@@ -106,7 +106,11 @@ export function UserListScreen(): ReactNode {
         hasFixedHeader
         header={
           <>
-            <SearchField placeholder="Search by name or email" onSearch={setSearch} />
+            <SearchField
+              placeholder="Search by name or email"
+              initialText={search}
+              onSearch={setSearch}
+            />
             <FilterChips<Filter>
               options={listFilterOptions(countsQuery.data)}
               value={filter}

@@ -1,1 +1,1 @@
-export { EditCredentialScreen as default } from '../../../../src/screens/credentials/CredentialFormScreen';
+export { EditCredentialScreen as default } from '../../../../src/screens/credentials/CredentialFormScreens';

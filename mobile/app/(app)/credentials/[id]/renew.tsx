@@ -1,1 +1,1 @@
-export { RenewCredentialScreen as default } from '../../../../src/screens/credentials/CredentialFormScreen';
+export { RenewCredentialScreen as default } from '../../../../src/screens/credentials/CredentialFormScreens';

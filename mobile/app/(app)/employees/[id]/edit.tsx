@@ -1,1 +1,1 @@
-export { EditEmployeeScreen as default } from '../../../../src/screens/directory/EmployeeFormScreen';
+export { EditEmployeeScreen as default } from '../../../../src/screens/directory/EmployeeFormScreens';

@@ -17,7 +17,7 @@ import { StatusTag } from '../../../components/shared/StatusTag';
 import { TintedIcon } from '../../../components/shared/TintedIcon';
 import { useAgencyToday } from '../../../context/account';
 import { AppText } from '../../../design-system/AppText';
-import { Column, Row } from '../../../design-system/layout';
+import { Column, Row, SplitRow } from '../../../design-system/layout';
 import { EvidenceCard } from './EvidenceCard';
 import { getObligationAppearance } from './obligation-appearance';
 
@@ -26,13 +26,15 @@ function SummaryCard({ obligation }: { obligation: Obligation }): ReactNode {
   const { icon, hue } = getObligationAppearance(obligation, today);
   return (
     <ContentCard>
-      <Row gap="md">
-        <TintedIcon name={icon} hue={hue} />
-        <AppText grow variant="label" color="secondary">
-          {CATEGORY_LABELS[obligation.category]}
-        </AppText>
+      <SplitRow>
+        <Row gap="md">
+          <TintedIcon name={icon} hue={hue} />
+          <AppText grow variant="label" color="secondary">
+            {CATEGORY_LABELS[obligation.category]}
+          </AppText>
+        </Row>
         <StatusTag label={describeObligationStatus(obligation)} hue={hue} />
-      </Row>
+      </SplitRow>
       <Column gap="xs">
         <AppText variant="title" selectable>
           {obligation.title}

@@ -61,10 +61,12 @@ export function ObligationForm({ id, initialValues = {} }: ObligationFormProps):
   return (
     <FormLayout
       title={id ? 'Edit Obligation' : 'New Obligation'}
+      permission="compliance.manage"
       isDirty={form.formState.isDirty}
       isPending={create.isPending || update.isPending}
-      onSubmit={form.handleSubmit((body) =>
-        id ? update.submit({ params: { id }, body }) : create.submit({ body }),
+      onSubmit={form.handleSubmit(
+        (body) => (id ? update.submit({ params: { id }, body }) : create.submit({ body })),
+        form.showValidationError,
       )}
     >
       <ContentCard title="What is due">
@@ -72,7 +74,7 @@ export function ObligationForm({ id, initialValues = {} }: ObligationFormProps):
           control={control}
           name="title"
           label="Title"
-          placeholder="Renew the agency license"
+          placeholder="Such as license renewal"
           returnKeyType="done"
         />
         <RequirementInput code={requirementCode} onChange={linkRequirement} />

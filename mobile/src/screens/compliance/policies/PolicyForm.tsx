@@ -124,14 +124,14 @@ export function PolicyForm({ policy, draft, saveDraft, clearDraft }: PolicyFormP
             control={form.control}
             name="title"
             label="Title"
-            placeholder="Infection Control"
+            placeholder="Such as Infection Control"
             autoCapitalize="words"
             returnKeyType="done"
           />
         </View>
         <RichTextEditor
           // The editor's page reads its colors once, so a change of theme mounts it again.
-          key={colorScheme}
+          surfaceKey={colorScheme}
           label="Policy text"
           placeholder="Write or paste the policy"
           initialHtml={form.getValues('html')}

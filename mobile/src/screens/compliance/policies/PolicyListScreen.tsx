@@ -115,7 +115,7 @@ export function PolicyListScreen(): ReactNode {
         hasFixedHeader
         header={
           <>
-            <SearchField placeholder="Search policies" onSearch={setSearch} />
+            <SearchField placeholder="Search policies" initialText={search} onSearch={setSearch} />
             <FilterChips<Filter>
               options={listFilterOptions(search ? undefined : countsQuery.data)}
               value={filter}

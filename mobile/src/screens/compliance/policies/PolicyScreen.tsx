@@ -6,7 +6,6 @@ import { ActionButton } from '../../../components/shared/ActionButton';
 import { ButtonRow } from '../../../components/shared/ButtonRow';
 import { NoticeBanner } from '../../../components/shared/NoticeBanner';
 import { RoundButton } from '../../../components/shared/RoundButton';
-import { RowButton } from '../../../components/shared/RowButton';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
 import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { usePermission } from '../../../context/account';
@@ -103,14 +102,11 @@ function PolicyView({
               hue={STATUS_HUES.pending}
               icon="information-outline"
               message={`Version ${publishedVersion} stays in force until this draft is published.`}
-              action={
-                <RowButton
-                  label="Read"
-                  accessibilityLabel="Read the version in force"
-                  hue={STATUS_HUES.pending}
-                  onPress={() => router.push(`/policies/${id}/versions/${publishedVersion}`)}
-                />
-              }
+              action={{
+                label: 'Read',
+                accessibilityLabel: 'Read the version in force',
+                onPress: () => router.push(`/policies/${id}/versions/${publishedVersion}`),
+              }}
             />
           )
         }

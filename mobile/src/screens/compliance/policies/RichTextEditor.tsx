@@ -55,9 +55,12 @@ function ToolButton({ icon, label, isActive, onPress }: ToolButtonProps): ReactN
 type RichTextEditorProps = Pick<
   EditorSurfaceProps,
   'label' | 'placeholder' | 'initialHtml' | 'onChange' | 'onFocusChange'
->;
+> & {
+  /** A change loads the editor's page again, with the current `initialHtml`. */
+  surfaceKey: string;
+};
 
-export function RichTextEditor(surfaceProps: RichTextEditorProps): ReactNode {
+export function RichTextEditor({ surfaceKey, ...surfaceProps }: RichTextEditorProps): ReactNode {
   const { EditorSurface } = useAdapters();
   const palette = usePalette();
   const cardStyle = useCardStyle();
@@ -97,6 +100,7 @@ export function RichTextEditor(surfaceProps: RichTextEditorProps): ReactNode {
         <ToolButton icon="link-variant" label="Link" onPress={() => setIsLinkSheetOpen(true)} />
       </Row>
       <EditorSurface
+        key={surfaceKey}
         {...surfaceProps}
         ref={editorRef}
         editorStyle={editorStyle}

@@ -17,6 +17,7 @@ import { openDrawerScreen } from '../../../components/navigation/actions';
 import { ContentCard, RowGroup } from '../../../components/shared/ContentCard';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
 import { ScreenLoader } from '../../../components/shared/ScreenLoader';
+import { ScreenScroll } from '../../../components/shared/ScreenScroll';
 import { StateMessage } from '../../../components/shared/StateMessage';
 import { useAccount } from '../../../context/account';
 import { AppText } from '../../../design-system/AppText';
@@ -62,12 +63,19 @@ function AdoptionForm({ initialRequirements }: { initialRequirements: Requiremen
   if (requirements.length === 0) {
     return (
       <ScreenLayout title={TITLE}>
-        <StateMessage
-          icon="calendar-check-outline"
-          hue={STATUS_HUES.done}
-          title="All set"
-          hint="Every recurring agency-wide requirement has an obligation."
-        />
+        <ScreenScroll>
+          <StateMessage
+            icon="calendar-check-outline"
+            hue={STATUS_HUES.done}
+            title="All set"
+            hint="Every recurring agency-wide requirement has an obligation."
+            action={{
+              label: 'See obligations',
+              variant: 'tonal',
+              onPress: () => openDrawerScreen('/obligations'),
+            }}
+          />
+        </ScreenScroll>
       </ScreenLayout>
     );
   }
@@ -78,7 +86,7 @@ function AdoptionForm({ initialRequirements }: { initialRequirements: Requiremen
       submitLabel="Add obligations"
       isDirty={form.formState.isDirty}
       isPending={adopt.isPending}
-      onSubmit={form.handleSubmit((body) => adopt.submit({ body }))}
+      onSubmit={form.handleSubmit((body) => adopt.submit({ body }), form.showValidationError)}
     >
       <ContentCard>
         <AppText color="secondary">

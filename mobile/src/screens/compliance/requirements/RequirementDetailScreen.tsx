@@ -107,6 +107,7 @@ export function RequirementDetailScreen(): ReactNode {
             header={<RequirementFacts requirement={requirement} />}
             getSection={() => ({ title: 'Obligations' })}
             renderRow={(obligation) => <ObligationRow obligation={obligation} />}
+            isEmptyStateCompact
             emptyState={{
               icon: 'clipboard-check-outline',
               title: 'No obligation yet',

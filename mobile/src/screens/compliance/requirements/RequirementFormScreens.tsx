@@ -12,9 +12,7 @@ import { useAppForm } from '../../../components/form/use-app-form';
 import { goBack, openDrawerScreen } from '../../../components/navigation/actions';
 import { ActionButton } from '../../../components/shared/ActionButton';
 import { ContentCard } from '../../../components/shared/ContentCard';
-import { ScreenLayout } from '../../../components/shared/ScreenLayout';
 import { ScreenLoader } from '../../../components/shared/ScreenLoader';
-import { usePermission } from '../../../context/account';
 import { useFeedback } from '../../../context/feedback';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
 import { CATEGORY_OPTIONS, RECURRENCE_OPTIONS } from '../options';
@@ -53,6 +51,7 @@ function RequirementForm({ requirement }: { requirement?: Requirement }): ReactN
   return (
     <FormLayout
       title={requirement ? 'Edit Requirement' : 'New Requirement'}
+      permission="compliance.manage"
       isDirty={form.formState.isDirty}
       isPending={create.isPending || update.isPending || deletion.isPending}
       onSubmit={form.handleSubmit((body) =>
@@ -67,6 +66,7 @@ function RequirementForm({ requirement }: { requirement?: Requirement }): ReactN
           name="title"
           label="Title"
           placeholder="What the rule requires"
+          multiline
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('code')}
@@ -105,12 +105,7 @@ function RequirementForm({ requirement }: { requirement?: Requirement }): ReactN
 }
 
 export function NewRequirementScreen(): ReactNode {
-  const isPermitted = usePermission('compliance.manage');
-  return isPermitted ? (
-    <RequirementForm />
-  ) : (
-    <ScreenLayout title="New Requirement" permission="compliance.manage" />
-  );
+  return <RequirementForm />;
 }
 
 export function EditRequirementScreen(): ReactNode {

@@ -62,7 +62,11 @@ export function RequirementListScreen(): ReactNode {
         }}
         header={
           <>
-            <SearchField placeholder="Topic or citation" onSearch={setSearch} />
+            <SearchField
+              placeholder="Topic or citation"
+              initialText={search}
+              onSearch={setSearch}
+            />
             {summary && !search && <CatalogSetupRows summary={summary} />}
             <FilterChips<RequirementFilter>
               options={FILTERS.map((option) => ({

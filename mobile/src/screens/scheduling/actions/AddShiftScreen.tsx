@@ -15,9 +15,8 @@ import { TextField } from '../../../components/form/TextField';
 import { useAppForm } from '../../../components/form/use-app-form';
 import { ClientField, EmployeeField } from '../../../components/people/PersonField';
 import { ContentCard } from '../../../components/shared/ContentCard';
-import { ScreenLayout } from '../../../components/shared/ScreenLayout';
 import { useAgencyToday, usePermission } from '../../../context/account';
-import { Column, Row } from '../../../design-system/layout';
+import { EqualColumns } from '../../../design-system/layout';
 import { useApiMutation } from '../../../hooks/api';
 import { ApiError } from '../../../services/api-client';
 import { AmountFields, amountFormSchema, toShiftAmount } from './AmountFields';
@@ -41,7 +40,6 @@ function describeDuration(startTime: string, endTime: string): string {
 export function AddShiftScreen(): ReactNode {
   const params = useLocalSearchParams();
   const today = useAgencyToday();
-  const isPermitted = usePermission('shifts.manage');
   const canWriteAmounts = usePermission('revenue.read');
   const [needsReason, setNeedsReason] = useState(false);
   const form = useAppForm(formSchema, {
@@ -66,16 +64,18 @@ export function AddShiftScreen(): ReactNode {
       form.showServerError(error);
     },
   });
-  if (!isPermitted) return <ScreenLayout title="Add Shift" permission="shifts.manage" />;
 
   return (
     <FormLayout
       title="Add Shift"
+      permission="shifts.manage"
       submitLabel="Add shift"
       isDirty={form.formState.isDirty}
       isPending={create.isPending}
-      onSubmit={form.handleSubmit(({ rateType, amount, ...fields }) =>
-        create.submit({ body: { ...fields, ...toShiftAmount({ rateType, amount }) } }),
+      onSubmit={form.handleSubmit(
+        ({ rateType, amount, ...fields }) =>
+          create.submit({ body: { ...fields, ...toShiftAmount({ rateType, amount }) } }),
+        form.showValidationError,
       )}
     >
       <ContentCard title="Who">
@@ -93,20 +93,17 @@ export function AddShiftScreen(): ReactNode {
       </ContentCard>
       <ContentCard title="When">
         <DateTimeField control={control} name="date" label="Date" mode="date" />
-        <Row gap="sm" align="flex-start">
-          <Column grow>
-            <DateTimeField control={control} name="startTime" label="Start" mode="time" />
-          </Column>
-          <Column grow>
-            <DateTimeField
-              control={control}
-              name="endTime"
-              label="End"
-              mode="time"
-              hint={describeDuration(startTime, endTime)}
-            />
-          </Column>
-        </Row>
+        <EqualColumns gap="sm">
+          <DateTimeField control={control} name="startTime" label="Start" mode="time" />
+
+          <DateTimeField
+            control={control}
+            name="endTime"
+            label="End"
+            mode="time"
+            hint={describeDuration(startTime, endTime)}
+          />
+        </EqualColumns>
         <SelectField control={control} name="weekCount" label="Repeat" options={REPEAT_OPTIONS} />
       </ContentCard>
       <ContentCard title="Billing" accessory="Optional">

@@ -2,8 +2,8 @@ import { MAX_AMOUNT_CENTS, parseCents } from '@hearthline/contracts/money';
 import type { ShiftAmount } from '@hearthline/contracts/scheduling/action-schemas';
 import type { ReactNode } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput } from 'react-native-paper';
 import { z } from 'zod';
+import { MONEY_INPUT_PROPS } from '../../../components/form/money-input';
 import { TextField } from '../../../components/form/TextField';
 import type { FieldBinding } from '../../../components/form/use-app-form';
 import { SegmentedTabs } from '../../../components/shared/SegmentedTabs';
@@ -63,10 +63,8 @@ export function AmountFields<Values extends FieldValues, Output>({
         name={name}
         label={rateType.value === 'hourly' ? 'Hourly rate' : 'Amount'}
         hint={hint}
-        placeholder="0.00"
-        left={<TextInput.Affix text="$" />}
+        {...MONEY_INPUT_PROPS}
         keyboardType="decimal-pad"
-        returnKeyType="done"
       />
     </>
   );

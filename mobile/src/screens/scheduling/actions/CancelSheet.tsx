@@ -25,7 +25,7 @@ export function CancelSheet({ shift, onDismiss }: ShiftSheetProps): ReactNode {
         control={form.control}
         name="reason"
         label="Reason (optional)"
-        placeholder="Client in the hospital, family visiting…"
+        placeholder="Such as a hospital stay"
         returnKeyType="done"
       />
       {shift.seriesId !== null && (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { InitialsAvatar } from '../../../components/shared/InitialsAvatar';
 import { AppText } from '../../../design-system/AppText';
 import { Icon, type IconName } from '../../../design-system/Icon';
-import { Column, Row } from '../../../design-system/layout';
+import { Column, Row, SplitRow } from '../../../design-system/layout';
 import type { ForegroundColor } from '../../../design-system/palette';
 import { STATUS_HUES } from '../../../design-system/status-hues';
 import { spacing } from '../../../design-system/tokens';
@@ -69,13 +69,15 @@ export function CandidateRow({
 }): ReactNode {
   return (
     <Column gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}>
-      <Row gap="md">
-        <InitialsAvatar name={candidate.name} />
-        <AppText grow variant="bodyStrong" numberOfLines={2}>
-          {formatEmployeeName(candidate.name, candidate.discipline)}
-        </AppText>
+      <SplitRow>
+        <Row gap="md">
+          <InitialsAvatar name={candidate.name} />
+          <AppText grow variant="bodyStrong">
+            {formatEmployeeName(candidate.name, candidate.discipline)}
+          </AppText>
+        </Row>
         {action}
-      </Row>
+      </SplitRow>
       <Row wrap align="flex-start" style={{ rowGap: spacing.xs }}>
         {listReasons(candidate).map(({ icon, text, color }) => (
           <Row key={icon} gap="xs" align="flex-start" style={{ minWidth: '50%', maxWidth: '100%' }}>

@@ -4,14 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { RowGroup } from '../../../components/shared/ContentCard';
 import { QueryBoundary } from '../../../components/shared/QueryBoundary';
 import { RecordRow } from '../../../components/shared/RecordRow';
-import { RoundButton } from '../../../components/shared/RoundButton';
 import { RowButton } from '../../../components/shared/RowButton';
 import { SearchField } from '../../../components/shared/SearchField';
-import { SectionHeading } from '../../../components/shared/SectionHeading';
+import { SearchToggle } from '../../../components/shared/SearchToggle';
+import { Section } from '../../../components/shared/Section';
 import { ShowMoreButton } from '../../../components/shared/ShowMoreButton';
 import { SkeletonRows } from '../../../components/shared/Skeleton';
 import { TintedIcon } from '../../../components/shared/TintedIcon';
-import { Column } from '../../../design-system/layout';
 import { useApiList } from '../../../hooks/api';
 import { CandidateRow } from './CandidateRow';
 
@@ -23,7 +22,6 @@ interface CandidatesCardProps {
 }
 
 export function CandidatesCard({ shiftId, onSelect }: CandidatesCardProps): ReactNode {
-  // Undefined while the search field is closed.
   const [search, setSearch] = useState<string>();
   const isSearching = search !== undefined;
   const query = useApiList(
@@ -33,18 +31,18 @@ export function CandidatesCard({ shiftId, onSelect }: CandidatesCardProps): Reac
   );
 
   return (
-    <Column gap="sm">
-      <SectionHeading
-        title="Best matches"
-        accessory={
-          <RoundButton
-            icon={isSearching ? 'close' : 'magnify'}
-            label={isSearching ? 'Close search' : 'Search employees'}
-            onPress={() => setSearch(isSearching ? undefined : '')}
-          />
-        }
-      />
-      {isSearching && <SearchField autoFocus placeholder="Employee name" onSearch={setSearch} />}
+    <Section
+      title="Best matches"
+      accessory={<SearchToggle label="Search employees" search={search} onChange={setSearch} />}
+    >
+      {isSearching && (
+        <SearchField
+          autoFocus
+          placeholder="Employee name"
+          initialText={search}
+          onSearch={setSearch}
+        />
+      )}
       <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={PAGE_SIZE} />}>
         {(candidates) => (
           <RowGroup>
@@ -73,6 +71,6 @@ export function CandidatesCard({ shiftId, onSelect }: CandidatesCardProps): Reac
           </RowGroup>
         )}
       </QueryBoundary>
-    </Column>
+    </Section>
   );
 }

@@ -13,7 +13,7 @@ import { DateTimeInput } from '../../../components/form/DateTimeField';
 import { SwitchInput } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
 import { useAppForm } from '../../../components/form/use-app-form';
-import { Column, Row } from '../../../design-system/layout';
+import { Column, EqualColumns } from '../../../design-system/layout';
 import type { ShiftSheetProps } from './shift-sheet';
 import { ShiftFormSheet } from './ShiftFormSheet';
 
@@ -42,25 +42,22 @@ function ClockField({ control, name, label, scheduledAt }: ClockFieldProps): Rea
         onChange={(isOn) => onChange(isOn ? toWallClock(scheduledAt) : null)}
       />
       {value && (
-        <Row gap="sm" align="flex-start">
-          <Column grow>
-            <DateTimeInput
-              mode="date"
-              label={`${label} date`}
-              value={value.date}
-              onChange={(date) => onChange({ ...value, date })}
-            />
-          </Column>
-          <Column grow>
-            <DateTimeInput
-              mode="time"
-              label={`${label} time`}
-              value={value.time}
-              error={error?.message}
-              onChange={(time) => onChange({ ...value, time })}
-            />
-          </Column>
-        </Row>
+        <EqualColumns gap="sm">
+          <DateTimeInput
+            mode="date"
+            label={`${label} date`}
+            value={value.date}
+            onChange={(date) => onChange({ ...value, date })}
+          />
+
+          <DateTimeInput
+            mode="time"
+            label={`${label} time`}
+            value={value.time}
+            error={error?.message}
+            onChange={(time) => onChange({ ...value, time })}
+          />
+        </EqualColumns>
       )}
     </Column>
   );

@@ -13,9 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { FormLayout } from '../../../components/form/FormLayout';
 import { goBack } from '../../../components/navigation/actions';
 import { RowGroup } from '../../../components/shared/ContentCard';
-import { getVisibleData, QueryBoundary } from '../../../components/shared/QueryBoundary';
-import { ScreenLayout } from '../../../components/shared/ScreenLayout';
-import { ScreenScroll } from '../../../components/shared/ScreenScroll';
+import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { SkeletonRows } from '../../../components/shared/Skeleton';
 import { useFeedback } from '../../../context/feedback';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
@@ -94,15 +92,14 @@ function AvailabilityForm({ employee }: { employee: EmployeeAvailability }): Rea
 export function AvailabilityEditorScreen(): ReactNode {
   const { employeeId } = useLocalSearchParams<{ employeeId: string }>();
   const query = useApiQuery(availabilityRoutes.getAvailability, { params: { id: employeeId } });
-  const employee = getVisibleData(query);
-  if (employee) return <AvailabilityForm employee={employee} />;
   return (
-    <ScreenLayout title="Availability" permission="shifts.manage">
-      <ScreenScroll>
-        <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-          {() => null}
-        </QueryBoundary>
-      </ScreenScroll>
-    </ScreenLayout>
+    <ScreenLoader
+      title="Availability"
+      permission="shifts.manage"
+      query={query}
+      skeleton={<SkeletonRows />}
+    >
+      {(employee) => <AvailabilityForm employee={employee} />}
+    </ScreenLoader>
   );
 }

@@ -50,7 +50,7 @@ export function AvailabilityList(): ReactNode {
       emptyState={search || weekday !== undefined ? NO_MATCHES_STATE : NO_EMPLOYEES_STATE}
       header={
         <>
-          <SearchField placeholder="Search employees" onSearch={setSearch} />
+          <SearchField placeholder="Search employees" initialText={search} onSearch={setSearch} />
           <FilterChips
             options={WEEKDAY_OPTIONS}
             value={weekdayFilter}

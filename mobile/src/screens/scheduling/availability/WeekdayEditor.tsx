@@ -2,7 +2,7 @@ import { WEEKDAY_NAMES } from '@hearthline/contracts/scheduling/labels';
 import type { ReactNode } from 'react';
 import { RoundButton } from '../../../components/shared/RoundButton';
 import { AppText } from '../../../design-system/AppText';
-import { Column, Row } from '../../../design-system/layout';
+import { Column, Row, SplitRow } from '../../../design-system/layout';
 import { spacing } from '../../../design-system/tokens';
 
 interface WeekdayEditorProps {
@@ -18,14 +18,14 @@ export function WeekdayEditor({ weekday, canAdd, onAdd, children }: WeekdayEdito
   return (
     <Column padding="sm" style={{ paddingLeft: spacing.lg }}>
       <Row gap="md">
-        <AppText grow variant="bodyStrong">
-          {weekdayName}
-        </AppText>
-        {children.length === 0 && (
-          <AppText variant="label" color="secondary">
-            Unavailable
-          </AppText>
-        )}
+        <SplitRow grow>
+          <AppText variant="bodyStrong">{weekdayName}</AppText>
+          {children.length === 0 && (
+            <AppText variant="label" color="secondary">
+              Unavailable
+            </AppText>
+          )}
+        </SplitRow>
         <RoundButton
           icon="plus"
           label={`Add hours on ${weekdayName}`}

@@ -1,7 +1,7 @@
 import type { Shift } from '@hearthline/contracts/scheduling/schemas';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../../design-system/Icon';
+import { SelectionMark } from '../../../components/shared/SelectionMark';
 import { sizes, spacing } from '../../../design-system/tokens';
 import { Touchable } from '../../../design-system/Touchable';
 import { playSelectionHaptic } from '../../../services/haptics';
@@ -33,11 +33,7 @@ export const SelectableShiftRow = memo(function SelectableShiftRow({
             onToggle(shift.id);
           }}
         >
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            color={isSelected ? 'primary' : 'outline'}
-            size="lg"
-          />
+          <SelectionMark isSelected={isSelected} />
         </Touchable>
       }
     />

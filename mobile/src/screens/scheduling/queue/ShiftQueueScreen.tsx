@@ -9,6 +9,7 @@ import { ButtonRow } from '../../../components/shared/ButtonRow';
 import { FilterChips } from '../../../components/shared/FilterChips';
 import { RecordList } from '../../../components/shared/RecordList';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
+import { toggleId } from '../../../components/shared/toggle-id';
 import { STATUS_HUES } from '../../../design-system/status-hues';
 import { useApiList, useApiQuery } from '../../../hooks/api';
 import { CompleteShiftsButton } from '../actions/CompleteShiftsButton';
@@ -40,10 +41,6 @@ const VIEWS: Record<
     emptyHint: 'Completed shifts without open exceptions will show up here.',
   },
 };
-
-function toggleId(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
-}
 
 export function ShiftQueueScreen(): ReactNode {
   const view = queueViewSchema.safeParse(useLocalSearchParams().view).data ?? 'exceptions';

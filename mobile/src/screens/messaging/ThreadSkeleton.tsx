@@ -1,7 +1,5 @@
-import type { Conversation } from '@hearthline/contracts/messaging/schemas';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { StateMessage } from '../../components/shared/StateMessage';
+import { View } from 'react-native';
 import { Gutter } from '../../design-system/layout';
 import { usePalette } from '../../design-system/palette';
 import { radii, sizes } from '../../design-system/tokens';
@@ -22,19 +20,5 @@ export function ThreadSkeleton(): ReactNode {
         <View key={index} style={[layout, bubbleStyle]} />
       ))}
     </Gutter>
-  );
-}
-
-export function EmptyThread({ conversation }: { conversation: Conversation }): ReactNode {
-  const readers =
-    conversation.type === 'group' ? 'this group’s members' : `you and ${conversation.title}`;
-  return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-      <StateMessage
-        icon="message-lock-outline"
-        title="No messages yet"
-        hint={`Only ${readers} can read what you send here.`}
-      />
-    </ScrollView>
   );
 }

@@ -3,7 +3,7 @@ import { ActionButton } from '../../components/shared/ActionButton';
 
 const MORE_COUNT = 50;
 
-/** The first items of a ranked list, and the button that shows more of them. */
+/** The first items of a list, and the button that shows more of them. */
 export function useVisibleItems<Item>(
   items: Item[],
   initialCount: number,

@@ -10,9 +10,7 @@ import { useAppForm } from '../../components/form/use-app-form';
 import { goBack } from '../../components/navigation/actions';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
-import { ScreenLayout } from '../../components/shared/ScreenLayout';
 import { ScreenLoader } from '../../components/shared/ScreenLoader';
-import { usePermission } from '../../context/account';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { useApiMutation, useApiQuery } from '../../hooks/api';
 
@@ -60,6 +58,7 @@ function EmployeeForm({ employee }: { employee?: EmployeeDetail }): ReactNode {
     <FormLayout
       title={employee ? 'Edit Employee' : 'Add Employee'}
       subtitle={employee?.name}
+      permission="directory.edit"
       isDirty={form.formState.isDirty}
       isPending={create.isPending || update.isPending}
       onSubmit={form.handleSubmit((body) =>
@@ -128,12 +127,7 @@ function EmployeeForm({ employee }: { employee?: EmployeeDetail }): ReactNode {
 }
 
 export function NewEmployeeScreen(): ReactNode {
-  const canEdit = usePermission('directory.edit');
-  return canEdit ? (
-    <EmployeeForm />
-  ) : (
-    <ScreenLayout title="Add Employee" permission="directory.edit" />
-  );
+  return <EmployeeForm />;
 }
 
 export function EditEmployeeScreen(): ReactNode {
