@@ -22,6 +22,12 @@ export const RECENT_NOTES: DemoNote[] = [
     text: 'Diabetes visit. Frank has been out of Lantus for two days. Alert, skin intact, denies nausea. Glucose 268, BP 134/80, HR 78, T 98.2. Called the pharmacy and Dr. Luna; delivery is today. Taught ordering refills a week ahead, and he repeated it back. Recheck tomorrow.',
   },
   {
+    clientName: 'Frank Delgado',
+    employeeName: 'Owen Pruitt',
+    ageHours: 9,
+    text: '8-10am. Frank was alert and said he is out of Lantus. Called nurse Hannah at 8:30. Helped with shower and made breakfast. He ate all of it and drank 10 oz. Reminded him to check his feet. Back tomorrow.',
+  },
+  {
     clientName: 'Walter Okafor',
     employeeName: 'Luis Ortega',
     ageHours: 20,

@@ -30,26 +30,22 @@ const CLIENT_NAMES = splitNames(`Ruth Castillo, Harold Jennings, Walter Okafor, 
   Alberto Lozano, Margaret Featherstone-Whitaker`);
 
 function createEmployeeRecord(name: string, discipline: string, index: number): EmployeeRecord {
-  const mailbox = name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/ .*|\P{ASCII}/gu, '');
-  return {
-    externalId: `B-${101 + index}`,
-    name,
-    discipline,
-    phone: `(512) 555-0${110 + index}`,
-    email: `${mailbox}@bluebonnet.example`,
-  };
+  return { externalId: `B-${101 + index}`, name, discipline, phone: `(512) 555-0${110 + index}` };
+}
+
+function createEmailAddress(name: string): string {
+  const asciiFirstName = name.normalize('NFD').replace(/ .*|\P{ASCII}/gu, '');
+  return `${asciiFirstName.toLowerCase()}@bluebonnet.example`;
 }
 
 export const DEMO_NURSES = NURSE_NAMES.map((name, index) =>
   createEmployeeRecord(name, getCyclicItem(['RN', 'LVN'], index), index),
 );
 
-export const DEMO_AIDES = AIDE_NAMES.map((name, index) =>
-  createEmployeeRecord(name, getCyclicItem(['CNA', 'HHA'], index), NURSE_NAMES.length + index),
-);
+export const DEMO_AIDES = AIDE_NAMES.map((name, index) => ({
+  ...createEmployeeRecord(name, getCyclicItem(['CNA', 'HHA'], index), NURSE_NAMES.length + index),
+  email: createEmailAddress(name),
+}));
 
 export const DEMO_EMPLOYEES = [
   ...DEMO_NURSES,

@@ -41,7 +41,7 @@ export function createShiftRecords(date: string, now: Date): ShiftRecord[] {
   const daysAhead = countDaysBetween(getZonedDate(now, timezone), date);
 
   return WEEKLY_VISITS.filter((visit) => visit.weekday === new Date(date).getUTCDay()).map(
-    (visit) => {
+    (visit, index) => {
       const externalId = `${date}-${visit.id}`;
       const start = getZonedInstant(date, visit.startHour * 60, timezone);
       const end = getZonedInstant(date, visit.endHour * 60, timezone);
@@ -50,6 +50,8 @@ export function createShiftRecords(date: string, now: Date): ShiftRecord[] {
         getSeededFraction(`${externalId} open`) < getOpenProbability(daysAhead)
           ? undefined
           : visit.employee;
+      // A few of yesterday's clock-outs arrive a day late, so that the shift queue lists them.
+      const isClockOutLate = daysAhead === -1 && index % 20 === 3;
       return {
         externalId,
         clientExternalId: visit.client.externalId,
@@ -60,6 +62,7 @@ export function createShiftRecords(date: string, now: Date): ShiftRecord[] {
         payerName: visit.payerName,
         cancelled,
         ...(employee && !cancelled && createClockFields(visit, externalId, start, end, now)),
+        ...(isClockOutLate && { clockOutAt: null }),
       };
     },
   );

@@ -13,12 +13,15 @@ const DEMO_RESOURCES = [
     id: externalId,
     name: [{ text: name }],
   })),
-  ...DEMO_EMPLOYEES.map(({ externalId, name, discipline, phone }) => ({
+  ...DEMO_EMPLOYEES.map(({ externalId, name, discipline, phone, email }) => ({
     resourceType: 'Practitioner',
     id: externalId,
     name: [{ text: name }],
     qualification: [{ code: { text: discipline } }],
-    telecom: [{ system: 'phone', value: phone }],
+    telecom: [
+      { system: 'phone', value: phone },
+      ...(email ? [{ system: 'email', value: email }] : []),
+    ],
   })),
 ];
 
