@@ -1,82 +1,92 @@
-import { startSession } from '@hearthline/server/modules/auth/sessions';
 import type { Page } from 'playwright-core';
-import { waitForText } from '../browser/actions';
-import type { PreviewBrowser } from '../browser/preview-browser';
-import { TEST_LOGINS } from '../demo/logins';
-import { runAsUser } from '../demo/users';
-import type { LocalServer } from '../local-server';
+import { createPage, openScenario, waitForLayout, type CaptureContext } from './open-scenario';
 import type { Scenario } from './scenario';
+import { findTextFaults } from './text-faults';
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
-const VARIANTS = [
-  { ...LARGE_PHONE, colorScheme: 'light' },
-  { ...LARGE_PHONE, colorScheme: 'dark' },
-  { ...SMALL_PHONE, colorScheme: 'dark' },
-  { ...SMALL_PHONE, colorScheme: 'light' },
-] as const;
 
-const SETTLE_DELAY_MS = 300;
-
-async function openScenario(
-  page: Page,
-  server: LocalServer,
-  { path, network, prepare }: Scenario,
-): Promise<void> {
-  const isDataRequest = (url: URL): boolean =>
-    url.origin === server.url && !url.pathname.startsWith('/auth/me');
-  if (network === 'loading') await page.route(isDataRequest, () => undefined);
-  if (network === 'error') {
-    await page.route(isDataRequest, (route) =>
-      route.fulfill({
-        status: 500,
-        json: { code: 'internal_error', message: 'Something went wrong on our side. Try again.' },
-      }),
-    );
-  }
-
-  await page.goto(path);
-  await page.getByRole('heading').first().waitFor();
-  await prepare?.(page, server);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  if (network !== 'loading')
-    await page
-      .getByRole('progressbar', { name: 'Loading', exact: true })
-      .first()
-      .waitFor({ state: 'hidden' });
-  if (network === 'offline') {
-    await page.context().setOffline(true);
-    await waitForText(page, /^Offline/);
-  }
+interface Variant {
+  phone: typeof LARGE_PHONE;
+  colorScheme: 'light' | 'dark';
+  /** How many times to scroll down by one page for another image. */
+  maxScrollCount?: number;
 }
 
-/** PNGs of one scenario: light and dark, on a large and a small phone. */
+export interface TextSize {
+  fontScale?: number;
+  outputDirectory: string;
+  variants: Variant[];
+}
+
+export const DEFAULT_TEXT: TextSize = {
+  outputDirectory: 'screenshots',
+  variants: [
+    { phone: LARGE_PHONE, colorScheme: 'light' },
+    { phone: LARGE_PHONE, colorScheme: 'dark' },
+    { phone: SMALL_PHONE, colorScheme: 'dark' },
+    { phone: SMALL_PHONE, colorScheme: 'light' },
+  ],
+};
+
+export const LARGE_TEXT: TextSize = {
+  fontScale: 2,
+  outputDirectory: 'screenshots/large-text',
+  variants: [
+    { phone: SMALL_PHONE, colorScheme: 'light' },
+    { phone: LARGE_PHONE, colorScheme: 'light', maxScrollCount: 2 },
+  ],
+};
+
+interface Capture {
+  images: Buffer[];
+  textFaults: string[];
+}
+
+/** Scrolls the view at the center of the screen. Resolves to false if that is at its end. */
+function scrollOnePage(page: Page): Promise<boolean> {
+  return page.evaluate(() => {
+    let element = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+    while (element && getComputedStyle(element).overflowY !== 'auto')
+      element = element.parentElement;
+    if (!element) return false;
+    const previousOffset = element.scrollTop;
+    element.scrollTop += element.clientHeight;
+    return element.scrollTop > previousOffset;
+  });
+}
+
 export async function captureScenario(
-  previewBrowser: PreviewBrowser,
-  server: LocalServer,
+  context: CaptureContext,
   scenario: Scenario,
-): Promise<Buffer[]> {
-  const { login = 'owner' } = scenario;
-  const session =
-    login &&
-    (await runAsUser(server.dependencies, TEST_LOGINS[login], (context) =>
-      startSession(context, context),
-    ));
-  const page = await previewBrowser.createPage(session ?? undefined);
+  { fontScale, variants }: TextSize,
+): Promise<Capture> {
+  const page = await createPage(context, scenario.login);
   page.on('pageerror', (error) => console.error(`${scenario.name}: ${error.stack}`));
   const devtools = await page.context().newCDPSession(page);
+  if (fontScale) await page.addInitScript(`localStorage.setItem('fontScale', '${fontScale}')`);
+
+  const images: Buffer[] = [];
+  const textFaults: string[] = [];
+  async function captureImage(): Promise<void> {
+    await waitForLayout(page);
+    images.push(await page.screenshot());
+  }
 
   try {
-    const images: Buffer[] = [];
-    for (const { viewport, insets, colorScheme } of VARIANTS) {
-      await page.setViewportSize(viewport);
+    for (const { phone, colorScheme, maxScrollCount = 0 } of variants) {
+      await page.setViewportSize(phone.viewport);
       await page.emulateMedia({ colorScheme });
-      await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      if (images.length === 0) await openScenario(page, server, scenario);
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      images.push(await page.screenshot());
+      await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+      if (images.length === 0) await openScenario(context, page, scenario);
+      await captureImage();
+      for (let count = 0; count < maxScrollCount && (await scrollOnePage(page)); count++) {
+        await captureImage();
+      }
+      const faults = await findTextFaults(page);
+      textFaults.push(...faults.map((fault) => `${phone.viewport.width} px: ${fault}`));
     }
-    return images;
+    return { images, textFaults: [...new Set(textFaults)] };
   } finally {
     await page.close();
   }

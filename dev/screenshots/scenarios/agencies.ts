@@ -1,29 +1,27 @@
-import { fillField, pressButton, waitForText } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import { addStates, LIST_STATES, SHEET_STATES, type Scenario, type Step } from '../scenario';
+import { fillField, pressButton, waitForText } from '../steps';
+
+const deleteCreatedKey: Step = (_page, { dependencies }) =>
+  dependencies.database.deleteFrom('apiKeys').where('name', '=', 'Payroll').execute();
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'settings', path: '/settings' }, [
-    'loading',
-    'error',
-    'offline',
-    'empty',
-    'not-permitted',
-  ]),
-  {
-    name: 'settings-threshold',
-    path: '/settings',
-    prepare: (page) => pressButton(page, /^Late clock-in/),
-  },
-  { name: 'settings-new-key', path: '/settings', prepare: (page) => pressButton(page, 'New key') },
-  {
-    name: 'settings-created-key',
-    path: '/settings',
-    async prepare(page, { dependencies }) {
-      await pressButton(page, 'New key');
-      await fillField(page, 'Key name', 'Payroll');
-      await pressButton(page, 'Create key');
-      await waitForText(page, 'Copy your key');
-      await dependencies.database.deleteFrom('apiKeys').where('name', '=', 'Payroll').execute();
+  ...addStates({ name: 'settings', path: '/settings' }, LIST_STATES),
+  ...addStates(
+    { name: 'settings-threshold', path: '/settings', steps: [pressButton(/^Late clock-in/)] },
+    SHEET_STATES,
+    { invalid: [fillField('Minutes after the shift’s start', ''), pressButton('Save')] },
+  ),
+  ...addStates(
+    { name: 'settings-new-key', path: '/settings', steps: [pressButton('New key')] },
+    SHEET_STATES,
+    {
+      invalid: [pressButton('Create key')],
+      created: [
+        fillField('Key name', 'Payroll'),
+        pressButton('Create key'),
+        waitForText('Copy your key'),
+        deleteCreatedKey,
+      ],
     },
-  },
+  ),
 ];

@@ -1,31 +1,33 @@
-import { pressButton } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import { addStates, QUERY_STATES, RECORD_STATES, type Scenario } from '../scenario';
+import { fillField, pressButton, searchWithoutMatches } from '../steps';
+
+const FILTERED_PATH = '/audit-log?entity=user&from=2026-01-01';
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'audit-log', path: '/audit-log' }, [
-    'loading',
-    'error',
-    'offline',
-    'not-permitted',
-  ]),
-  { name: 'audit-log-filtered', path: '/audit-log?entity=user&from=2026-01-01' },
+  ...addStates({ name: 'audit-log', path: '/audit-log' }, RECORD_STATES),
+  { name: 'audit-log-filtered', path: FILTERED_PATH },
   { name: 'audit-log-empty', path: '/audit-log?action=suspend' },
-  {
-    name: 'audit-filter',
-    path: '/audit-log?entity=user&from=2026-01-01',
-    prepare: (page) => pressButton(page, 'Filter entries'),
-  },
-  {
-    name: 'audit-filter-person',
-    path: '/audit-log',
-    async prepare(page) {
-      await pressButton(page, 'Filter entries');
-      await pressButton(page, /^Person/);
+  ...addStates({ name: 'audit-activity', path: '/activity?entity=user' }, RECORD_STATES),
+  { name: 'audit-activity-empty', path: '/activity?action=suspend' },
+  ...addStates(
+    { name: 'audit-filter', path: FILTERED_PATH, steps: [pressButton('Filter entries')] },
+    [],
+    {
+      invalid: [pressButton(/^To: /), fillField('Picker value', '2025-01-01'), pressButton('Done')],
     },
-  },
+  ),
+  ...addStates(
+    {
+      name: 'audit-filter-person',
+      path: '/audit-log',
+      steps: [pressButton('Filter entries'), pressButton(/^Person/)],
+    },
+    QUERY_STATES,
+    { 'no-matches': [searchWithoutMatches()] },
+  ),
   {
     name: 'audit-event',
     path: '/audit-log?action=role_change',
-    prepare: (page) => pressButton(page, /changed the role/),
+    steps: [pressButton(/changed the role/)],
   },
 ];

@@ -1,58 +1,80 @@
-import type { Page } from 'playwright-core';
-import { pressButton } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import {
+  addStates,
+  FORM_STATES,
+  LIST_STATES,
+  QUERY_STATES,
+  RECORD_STATES,
+  SHEET_STATES,
+  type Scenario,
+} from '../scenario';
+import {
+  fillField,
+  followButton,
+  overrideResponse,
+  pressButton,
+  pressControl,
+  pressFirstButton,
+  searchWithoutMatches,
+  waitForText,
+} from '../steps';
 
-/** A scenario for the DON that presses `buttonNames` in order. */
-function createScenario(name: string, path: string, ...buttonNames: (string | RegExp)[]): Scenario {
-  async function preparePage(page: Page): Promise<void> {
-    for (const buttonName of buttonNames) await pressButton(page, buttonName);
-  }
-  return { name, path, login: 'don', prepare: preparePage };
-}
-
-/** The demo's scorer never fails, so the response is changed to that of a failed note. */
-async function openFailedNote(page: Page): Promise<void> {
-  await page.route(/\/notes\/[\da-f-]{36}$/, async (route) => {
-    const response = await route.fetch();
-    const failure = {
-      status: 'failed',
-      score: null,
-      findings: [],
-      alerts: [],
-      nextAttemptAt: new Date().toISOString(),
-    };
-    await route.fulfill({ response, json: { ...(await response.json()), ...failure } });
-  });
-  await pressButton(page, /^Walter Okafor/);
-}
+const NOTE_PATH = followButton('/notes', /^Walter Okafor/);
+const ALERT_PATH = followButton('/clinical-alerts', /· \d+ notes$/);
 
 export const scenarios: Scenario[] = [
-  ...withStates(createScenario('notes', '/notes'), [
-    'loading',
-    'error',
-    'offline',
-    'empty',
-    'not-permitted',
-  ]),
-  createScenario('note-detail', '/notes', /^Walter Okafor/),
-  createScenario('note-detail-risks', '/notes', /^Eleanor Vance/),
-  { name: 'note-detail-failed', path: '/notes', login: 'don', prepare: openFailedNote },
-  createScenario('note-override', '/notes', /^Walter Okafor/, 'Override'),
-  createScenario('note-new', '/notes/new'),
-  createScenario('note-new-invalid', '/notes/new', 'Save note'),
-  ...withStates(createScenario('clinical-alerts', '/clinical-alerts'), [
-    'loading',
-    'offline',
-    'empty',
-  ]),
-  createScenario('clinical-alerts-acknowledge', '/clinical-alerts', /^Acknowledge Fall/),
-  {
-    name: 'clinical-alerts-closed',
-    path: '/clinical-alerts',
-    login: 'don',
-    prepare: (page) => page.getByText('Acknowledged', { exact: true }).click(),
-  },
-  ...withStates(createScenario('care-metrics', '/care-metrics'), ['loading', 'empty']),
-  createScenario('vital-limits', '/vital-limits'),
-  createScenario('vital-limits-edit', '/vital-limits/edit'),
+  ...addStates({ name: 'notes', path: '/notes' }, LIST_STATES, {
+    'no-matches': [searchWithoutMatches()],
+  }),
+  ...addStates({ name: 'note-detail', path: NOTE_PATH }, RECORD_STATES, {
+    failed: [
+      overrideResponse(/^\/notes\/[\da-f-]{36}$/, {
+        status: 'failed',
+        score: null,
+        findings: [],
+        alerts: [],
+        nextAttemptAt: new Date().toISOString(),
+      }),
+      waitForText('Scoring failed'),
+    ],
+  }),
+  { name: 'note-detail-risks', path: followButton('/clinical-alerts', /^Fall/) },
+  ...addStates(
+    { name: 'note-override', path: NOTE_PATH, steps: [pressButton('Override')] },
+    SHEET_STATES,
+    { invalid: [pressButton('Save score')] },
+  ),
+  ...addStates({ name: 'note-new', path: '/notes/new', login: 'don' }, FORM_STATES, {
+    invalid: [pressButton('Save note')],
+  }),
+  ...addStates({ name: 'clinical-alerts', path: '/clinical-alerts' }, LIST_STATES, {
+    closed: [pressControl('tab', 'Acknowledged')],
+  }),
+  ...addStates(
+    {
+      name: 'clinical-alert-acknowledge',
+      path: '/clinical-alerts',
+      steps: [pressFirstButton(/^Acknowledge /)],
+    },
+    SHEET_STATES,
+    { invalid: [pressButton('Acknowledge')] },
+  ),
+  ...addStates({ name: 'clinical-alert-notes', path: ALERT_PATH }, LIST_STATES),
+  ...addStates({ name: 'care-metrics', path: '/care-metrics' }, LIST_STATES),
+  ...addStates(
+    { name: 'care-metric-target', path: '/care-metrics', steps: [pressFirstButton(/^Target /)] },
+    SHEET_STATES,
+    { invalid: [(page) => page.getByRole('textbox').clear(), pressButton('Save')] },
+  ),
+  ...addStates({ name: 'vital-limits', path: '/vital-limits' }, LIST_STATES),
+  ...addStates(
+    {
+      name: 'vital-limits-client-picker',
+      path: '/vital-limits',
+      steps: [pressButton(/^Add a client/)],
+    },
+    [...QUERY_STATES, 'empty'],
+  ),
+  ...addStates({ name: 'vital-limits-edit', path: '/vital-limits/edit' }, RECORD_STATES, {
+    invalid: [fillField('Alert at or below', ''), pressButton('Save')],
+  }),
 ];

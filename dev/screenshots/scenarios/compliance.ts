@@ -1,64 +1,113 @@
-import { pressButton } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import {
+  addStates,
+  FORM_STATES,
+  LIST_STATES,
+  QUERY_STATES,
+  RECORD_STATES,
+  SHEET_STATES,
+  type Scenario,
+} from '../scenario';
+import {
+  fillField,
+  followButton,
+  overrideResponse,
+  pressButton,
+  pressControl,
+  scrollToButton,
+  searchWithoutMatches,
+  waitForText,
+} from '../steps';
 
-const LIST_SCREEN_NAMES = ['compliance', 'obligations', 'requirements', 'policies'];
-
-/** A scenario that opens `path` and presses the buttons in order. */
-function createScenario(name: string, path: string, ...buttonNames: (string | RegExp)[]): Scenario {
-  return {
-    name,
-    path,
-    async prepare(page): Promise<void> {
-      for (const buttonName of buttonNames) await pressButton(page, buttonName);
-    },
-  };
-}
-
-const OVERDUE_ROW = /^Annual emergency drill/;
-const PUBLISHED_ROW = /^Infection Control/;
-const REVISED_ROW = /^Emergency Preparedness/;
+const OBLIGATION_PATH = followButton('/obligations', /^Annual emergency drill/);
+const DONE_OBLIGATION_PATH = followButton('/obligations?status=done', /^Review access logs/);
+const AGENCY_REQUIREMENT_PATH = followButton('/requirements', /^Report quality figures/);
 
 export const scenarios: Scenario[] = [
-  ...LIST_SCREEN_NAMES.flatMap((name) =>
-    withStates({ name, path: `/${name}` }, [
-      'loading',
-      'error',
-      'offline',
-      'empty',
-      'not-permitted',
-    ]),
+  ...addStates({ name: 'compliance', path: '/compliance' }, LIST_STATES, {
+    readiness: [scrollToButton(/^Credential readiness/)],
+  }),
+  ...addStates(
+    { name: 'compliance-binder', path: '/compliance', steps: [pressButton('Survey binder')] },
+    SHEET_STATES,
+    {
+      invalid: [
+        pressButton(/^To: /),
+        fillField('Picker value', '2020-01-01'),
+        pressButton('Done'),
+        pressButton('Share PDF'),
+      ],
+    },
   ),
+  ...addStates({ name: 'obligations', path: '/obligations' }, LIST_STATES),
+  { name: 'obligations-done', path: '/obligations?status=done' },
+  ...addStates({ name: 'obligation-detail', path: OBLIGATION_PATH }, RECORD_STATES),
+  { name: 'obligation-detail-done', path: DONE_OBLIGATION_PATH },
+  ...addStates(
+    {
+      name: 'obligation-evidence',
+      path: DONE_OBLIGATION_PATH,
+      steps: [pressButton('Edit evidence')],
+    },
+    SHEET_STATES,
+  ),
+  ...addStates(
+    { name: 'obligation-complete', path: OBLIGATION_PATH, steps: [pressButton('Mark done')] },
+    SHEET_STATES,
+    {
+      invalid: [
+        pressButton(/^Completed on: /),
+        fillField('Picker value', '2099-01-01'),
+        pressButton('Done'),
+        pressButton('Save as done'),
+      ],
+    },
+  ),
+  ...addStates(
+    { name: 'obligation-void', path: OBLIGATION_PATH, steps: [pressButton('Void as a mistake')] },
+    SHEET_STATES,
+    { invalid: [pressButton('Void obligation')] },
+  ),
+  ...addStates(
+    { name: 'obligation-edit', path: followButton(OBLIGATION_PATH, 'Edit obligation') },
+    RECORD_STATES,
+    { invalid: [fillField('Reminder days', '14, -3'), pressButton('Save')] },
+  ),
+  ...addStates({ name: 'obligation-new', path: '/obligations/new' }, FORM_STATES, {
+    invalid: [pressButton('Save')],
+  }),
+  ...addStates(
+    { name: 'obligation-link', path: '/obligations/new', steps: [pressButton(/^Regulation/)] },
+    QUERY_STATES,
+    { 'no-matches': [searchWithoutMatches()] },
+  ),
+  ...addStates({ name: 'requirements', path: '/requirements' }, LIST_STATES, {
+    'no-matches': [searchWithoutMatches()],
+  }),
+  ...addStates(
+    { name: 'requirement-detail', path: followButton(OBLIGATION_PATH, /^26 TAC/) },
+    LIST_STATES,
+  ),
+  ...addStates({ name: 'requirement-new', path: '/requirements/new' }, FORM_STATES, {
+    invalid: [pressButton('Save')],
+  }),
+  ...addStates(
+    { name: 'requirement-edit', path: followButton(AGENCY_REQUIREMENT_PATH, 'Edit requirement') },
+    RECORD_STATES,
+    { invalid: [fillField('Title', ''), pressButton('Save')] },
+  ),
+  ...addStates(
+    { name: 'requirement-adoption', path: '/requirements/adopt', login: 'newOwner' },
+    RECORD_STATES,
+    {
+      invalid: [pressControl('switch'), pressButton('Add obligations')],
+      empty: [overrideResponse(/requirements$/, { items: [] }), waitForText('All set')],
+    },
+  ),
+  ...addStates({ name: 'license-types', path: '/license-types' }, RECORD_STATES),
   {
-    name: 'compliance-readiness',
-    path: '/compliance',
-    prepare: (page) =>
-      page.getByRole('button', { name: /^Credential readiness/ }).scrollIntoViewIfNeeded(),
-  },
-  createScenario('compliance-binder', '/compliance', 'Survey binder'),
-  createScenario('obligations-done', '/obligations?status=done'),
-  createScenario('obligation-detail', '/obligations', OVERDUE_ROW),
-  createScenario('obligation-detail-done', '/obligations?status=done', /^Review access logs/),
-  createScenario('obligation-complete', '/obligations', OVERDUE_ROW, 'Mark done'),
-  createScenario('obligation-void', '/obligations', OVERDUE_ROW, 'Void as a mistake'),
-  createScenario('obligation-edit', '/obligations', OVERDUE_ROW, 'Edit obligation'),
-  createScenario('obligation-new-invalid', '/obligations/new', 'Save'),
-  createScenario('obligation-link', '/obligations/new', /^Regulation/),
-  createScenario('requirement-detail', '/obligations', OVERDUE_ROW, /^26 TAC/),
-  createScenario('requirement-new', '/requirements/new'),
-  {
-    name: 'requirement-adoption',
-    path: '/requirements/adopt',
+    name: 'license-types-invalid',
+    path: '/license-types',
     login: 'newOwner',
-    prepare: (page) => page.getByRole('switch').first().click(),
+    steps: [pressButton('Save')],
   },
-  ...withStates({ name: 'license-types', path: '/license-types' }, ['loading', 'not-permitted']),
-  createScenario('policy-reader', '/policies', PUBLISHED_ROW),
-  createScenario('policy-newer-draft', '/policies', REVISED_ROW),
-  createScenario('policy-actions', '/policies', PUBLISHED_ROW, 'More actions'),
-  createScenario('policy-send', '/policies', PUBLISHED_ROW, 'Send'),
-  createScenario('policy-history', '/policies', REVISED_ROW, 'More actions', 'Version history'),
-  createScenario('policy-version', '/policies', REVISED_ROW, 'Read the version in force'),
-  createScenario('policy-editor', '/policies', PUBLISHED_ROW, 'Edit'),
-  createScenario('policy-new', '/policies/new'),
-  createScenario('policy-link', '/policies/new', 'Link'),
 ];

@@ -1,45 +1,63 @@
-import type { Page } from 'playwright-core';
-import { pressButton, waitForText } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import {
+  addStates,
+  FORM_STATES,
+  LIST_STATES,
+  RECORD_STATES,
+  SHEET_STATES,
+  type LinkedPath,
+  type Scenario,
+} from '../scenario';
+import {
+  fillField,
+  followButton,
+  overrideResponse,
+  pressButton,
+  scrollToButton,
+  searchWithoutMatches,
+} from '../steps';
 
-async function openEmployee(page: Page): Promise<void> {
-  await page.getByPlaceholder('Search employees').fill('grace');
-  await pressButton(page, /^Grace Kim/);
-  await waitForText(page, 'Details');
-}
+const CLIENTS_PATH = '/directory?tab=client';
+const EMPLOYEE_PATH: LinkedPath = {
+  from: '/directory',
+  steps: [
+    (page) => page.getByPlaceholder('Search employees').fill('grace'),
+    pressButton(/^Grace Kim/),
+  ],
+};
+const LONG_NAME_PATH: LinkedPath = {
+  from: CLIENTS_PATH,
+  steps: [
+    (page) => page.getByPlaceholder('Search clients').fill('margaret'),
+    pressButton(/^Margaret/),
+  ],
+};
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'directory', path: '/directory' }, [
-    'loading',
-    'error',
-    'offline',
-    'empty',
-    'not-permitted',
-  ]),
-  { name: 'directory-clients', path: '/directory?tab=client' },
-  {
-    name: 'directory-client',
-    path: '/directory?tab=client',
-    prepare: (page) => pressButton(page, /^Agnes Moreau/),
-  },
-  {
-    name: 'directory-client-new',
-    path: '/directory?tab=client',
-    prepare: (page) => pressButton(page, 'Add client'),
-  },
-  { name: 'directory-employee', path: '/directory', prepare: openEmployee },
-  { name: 'directory-employee-don', path: '/directory', login: 'don', prepare: openEmployee },
-  {
-    name: 'directory-employee-edit',
-    path: '/directory',
-    async prepare(page) {
-      await openEmployee(page);
-      await pressButton(page, 'Edit employee');
-    },
-  },
-  {
-    name: 'directory-employee-new',
-    path: '/employees/new',
-    prepare: (page) => pressButton(page, 'Save'),
-  },
+  ...addStates({ name: 'directory', path: '/directory' }, LIST_STATES, {
+    'no-matches': [searchWithoutMatches()],
+  }),
+  ...addStates({ name: 'directory-clients', path: CLIENTS_PATH }, ['empty']),
+  ...addStates({ name: 'directory-client', path: LONG_NAME_PATH }, RECORD_STATES, {
+    edit: [
+      overrideResponse(/^\/clients\/[\da-f-]{36}$/, { syncedAt: null }),
+      pressButton('Edit client'),
+    ],
+  }),
+  ...addStates(
+    { name: 'directory-client-new', path: CLIENTS_PATH, steps: [pressButton('Add client')] },
+    SHEET_STATES,
+    { invalid: [pressButton('Save')] },
+  ),
+  ...addStates({ name: 'directory-employee', path: EMPLOYEE_PATH }, RECORD_STATES, {
+    availability: [scrollToButton(/^Edit availability/)],
+  }),
+  { name: 'directory-employee-don', path: EMPLOYEE_PATH, login: 'don' },
+  ...addStates(
+    { name: 'directory-employee-edit', path: followButton(EMPLOYEE_PATH, 'Edit employee') },
+    RECORD_STATES,
+    { invalid: [fillField('Email (optional)', 'grace'), pressButton('Save')] },
+  ),
+  ...addStates({ name: 'directory-employee-new', path: '/employees/new' }, FORM_STATES, {
+    invalid: [pressButton('Save')],
+  }),
 ];

@@ -1,89 +1,95 @@
-import type { Page } from 'playwright-core';
-import { chooseFile, getSampleFilePath, pressButton, waitForText } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import {
+  addStates,
+  FORM_STATES,
+  LIST_STATES,
+  QUERY_STATES,
+  SHEET_STATES,
+  type Scenario,
+  type Step,
+} from '../scenario';
+import {
+  chooseFile,
+  chooseSampleFile,
+  fillField,
+  pressButton,
+  pressControl,
+  waitForText,
+  scrollToButton,
+} from '../steps';
 
-const ALL_STATES: Parameters<typeof withStates>[1] = [
-  'loading',
-  'error',
-  'offline',
-  'empty',
-  'not-permitted',
-];
-
-function selectTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
-}
-
-function chooseCsv(page: Page, lines: string[]): Promise<void> {
-  const buffer = Buffer.from(lines.join('\n'));
-  return chooseFile(page, 'Choose file', { name: 'export.csv', mimeType: 'text/csv', buffer });
-}
+const ROW_ERROR_CSV = `month,category,amount
+2026-10,Private pay,48200
+2026-10,Rent,abc
+2026-10,Wages,26150.40`;
 
 /** `fraction` is the position along the slider, 0 to 1. */
-async function moveSlider(page: Page, fraction: number): Promise<void> {
-  const slider = page.getByRole('slider');
-  const { width = 0, height = 0 } = (await slider.boundingBox()) ?? {};
-  await slider.click({ position: { x: width * fraction, y: height / 2 } });
+function moveSlider(fraction: number): Step {
+  return async (page) => {
+    const slider = page.getByRole('slider');
+    const { width = 0, height = 0 } = (await slider.boundingBox()) ?? {};
+    await slider.click({ position: { x: width * fraction, y: height / 2 } });
+  };
 }
 
+/** Answers an import with its preview, which has the same fields and saves nothing. */
+const stubImport: Step = (page, server) =>
+  page.route(`${server.url}/imports/pnl`, (route) =>
+    route.continue({ url: `${server.url}/imports/pnl/preview` }),
+  );
+
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'revenue', path: '/revenue' }, ALL_STATES),
-  {
-    name: 'revenue-monthly',
-    path: '/revenue',
-    async prepare(page) {
-      await selectTab(page, 'Monthly');
-      await pressButton(page, /^\w+ \d{4}: /);
+  ...addStates({ name: 'revenue', path: '/revenue' }, LIST_STATES, {
+    monthly: [pressControl('tab', 'Monthly'), pressButton(/^\w+ \d{4}: /)],
+    clients: [pressControl('tab', 'Client'), scrollToButton(/^Show \d+ more/)],
+  }),
+  ...addStates({ name: 'projection', path: '/projection' }, LIST_STATES, {
+    gain: [moveSlider(0.92)],
+    loss: [moveSlider(0.4)],
+  }),
+  ...addStates({ name: 'pnl', path: '/pnl' }, LIST_STATES, {
+    year: [pressControl('tab', 'Year to date')],
+    'no-actuals': [pressButton('Next period')],
+    'budget-menu': [pressButton('Budget')],
+  }),
+  ...addStates(
+    { name: 'pnl-budget-line', path: '/pnl', steps: [pressButton(/^Marketing/)] },
+    SHEET_STATES,
+  ),
+  ...addStates(
+    {
+      name: 'pnl-budget-add',
+      path: '/pnl',
+      steps: [pressButton('Budget'), pressButton(/^Add a line/)],
     },
-  },
-  {
-    name: 'revenue-clients',
-    path: '/revenue',
-    async prepare(page) {
-      await selectTab(page, 'Client');
-      await page.getByRole('button', { name: /^Show \d+ more/ }).scrollIntoViewIfNeeded();
+    SHEET_STATES,
+    { invalid: [pressButton('Save')] },
+  ),
+  ...addStates(
+    {
+      name: 'pnl-budget-copy',
+      path: '/pnl',
+      steps: [pressButton('Budget'), pressButton(/^Copy from actuals/)],
     },
-  },
-  ...withStates({ name: 'projection', path: '/projection' }, ALL_STATES),
-  { name: 'projection-gain', path: '/projection', prepare: (page) => moveSlider(page, 0.92) },
-  { name: 'projection-loss', path: '/projection', prepare: (page) => moveSlider(page, 0.4) },
-  ...withStates({ name: 'pnl', path: '/pnl' }, ALL_STATES),
-  { name: 'pnl-year', path: '/pnl', prepare: (page) => selectTab(page, 'Year to date') },
-  { name: 'pnl-no-actuals', path: '/pnl', prepare: (page) => pressButton(page, 'Next period') },
-  { name: 'pnl-budget-line', path: '/pnl', prepare: (page) => pressButton(page, /^Marketing/) },
-  { name: 'pnl-budget-menu', path: '/pnl', prepare: (page) => pressButton(page, 'Budget') },
-  {
-    name: 'pnl-budget-copy',
-    path: '/pnl',
-    async prepare(page) {
-      await pressButton(page, 'Budget');
-      await pressButton(page, /^Copy from actuals/);
+    SHEET_STATES,
+    { invalid: [fillField('Change (%)', 'five'), pressButton('Set budget')] },
+  ),
+  ...addStates({ name: 'pnl-budget-import', path: '/imports/budget' }, FORM_STATES),
+  ...addStates({ name: 'pnl-import', path: '/imports/pnl' }, FORM_STATES, {
+    invalid: [chooseFile('export.csv', ROW_ERROR_CSV)],
+    result: [
+      stubImport,
+      chooseFile('export.csv', ROW_ERROR_CSV),
+      pressButton('Import 2 rows'),
+      waitForText('2 rows imported'),
+    ],
+    refused: [chooseFile('export.csv', 'Balance Sheet\n,Oct 2026\nChecking,1200')],
+  }),
+  ...addStates(
+    {
+      name: 'pnl-import-preview',
+      path: '/imports/pnl',
+      steps: [chooseSampleFile('pnl-quickbooks-layout.csv')],
     },
-  },
-  { name: 'pnl-import-start', path: '/imports/pnl' },
-  {
-    name: 'pnl-import-preview',
-    path: '/imports/pnl',
-    async prepare(page) {
-      await chooseFile(page, 'Choose file', getSampleFilePath('pnl-quickbooks-layout.csv'));
-      await waitForText(page, 'Nothing saved yet');
-    },
-  },
-  {
-    name: 'pnl-import-row-error',
-    path: '/imports/pnl',
-    login: 'newOwner',
-    prepare: (page) =>
-      chooseCsv(page, [
-        'month,category,amount',
-        '2026-10,Private pay,48200',
-        '2026-10,Rent,abc',
-        '2026-10,Wages,26150.40',
-      ]),
-  },
-  {
-    name: 'pnl-import-refused',
-    path: '/imports/pnl',
-    prepare: (page) => chooseCsv(page, ['Balance Sheet', ',Oct 2026', 'Checking,1200']),
-  },
+    QUERY_STATES,
+  ),
 ];

@@ -1,9 +1,10 @@
-import { pressButton } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import { addStates, QUERY_STATES, type Scenario } from '../scenario';
+import { pressButton } from '../steps';
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'home', path: '/' }, ['loading', 'error', 'empty']),
+  ...addStates({ name: 'home', path: '/' }, [...QUERY_STATES, 'empty'], {
+    drawer: [pressButton('Open menu')],
+  }),
   { name: 'home-don', path: '/', login: 'don' },
   { name: 'home-staff', path: '/', login: 'staff' },
-  { name: 'drawer', path: '/', prepare: (page) => pressButton(page, 'Open menu') },
 ];

@@ -1,97 +1,102 @@
-import type { Page } from 'playwright-core';
-import { chooseFile, fillField, pressButton, waitForText } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import {
+  addStates,
+  QUERY_STATES,
+  RECORD_STATES,
+  SHEET_STATES,
+  type Scenario,
+  type Step,
+} from '../scenario';
+import {
+  chooseFile,
+  disconnectNetwork,
+  fillField,
+  followButton,
+  overrideResponse,
+  pressButton,
+  pressControl,
+  searchWithoutMatches,
+  waitForText,
+} from '../steps';
 
-const UNKNOWN_CONVERSATION_PATH = '/conversations/00000000-0000-4000-8000-000000000000';
+const DIRECT_PATH = followButton('/messages', /^Priya Raman, /);
+const STAT_PATH = followButton('/messages', /^Clinical On-Call, /);
+const DETAILS_PATH = followButton(followButton('/messages', /^Office Team, /), 'Group details');
 
-function createThreadScenario(
-  name: string,
-  title: string,
-  performSteps?: (page: Page) => Promise<unknown>,
-): Scenario {
-  return {
-    name,
-    path: '/messages',
-    async prepare(page) {
-      await pressButton(page, new RegExp(`^${title}, `));
-      await page.getByRole('textbox', { name: 'Message' }).waitFor();
-      await performSteps?.(page);
-    },
-  };
-}
-
-async function attachPdf(page: Page, byteCount: number): Promise<void> {
-  await pressButton(page, 'Attach a photo or file');
-  const buffer = Buffer.alloc(byteCount, '%PDF-');
-  await chooseFile(page, 'Choose file', {
-    name: 'Care plan.pdf',
-    mimeType: 'application/pdf',
-    buffer,
-  });
-}
-
-async function openFromGroupDetails(page: Page, buttonName: string): Promise<void> {
-  await pressButton(page, 'Group details');
-  await pressButton(page, buttonName);
+function attachPdf(byteCount: number): Step[] {
+  return [
+    pressButton('Attach a photo or file'),
+    chooseFile('Care plan.pdf', Buffer.alloc(byteCount, '%PDF-')),
+  ];
 }
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'messages', path: '/messages' }, ['loading', 'error', 'empty', 'offline']),
-  {
-    name: 'messages-search',
-    path: '/messages',
-    prepare: (page) => pressButton(page, 'Search conversations'),
-  },
-  ...withStates({ name: 'new-conversation', path: '/conversations/new' }, [
-    'loading',
-    'error',
-    'empty',
-  ]),
-  {
-    name: 'new-conversation-group',
-    path: '/conversations/new',
-    async prepare(page) {
-      await page.getByRole('tab', { name: 'Group' }).click();
-      await fillField(page, 'Group name', 'Weekend On-Call');
-      await pressButton(page, /^Grace Kim/);
-      await pressButton(page, /^Luis Ortega/);
+  ...addStates({ name: 'messages', path: '/messages' }, [...QUERY_STATES, 'empty'], {
+    'no-matches': [pressButton('Search conversations'), searchWithoutMatches()],
+  }),
+  ...addStates(
+    { name: 'conversation-new', path: '/conversations/new' },
+    [...QUERY_STATES, 'empty'],
+    {
+      group: [
+        pressControl('tab', 'Group'),
+        fillField('Group name', 'Weekend On-Call'),
+        pressButton(/^Grace Kim/),
+      ],
+      invalid: [pressControl('tab', 'Group'), pressButton('Create group')],
     },
-  },
-  ...withStates({ name: 'conversation-unavailable', path: UNKNOWN_CONVERSATION_PATH }, [
-    'loading',
-    'error',
-  ]),
-  createThreadScenario('conversation-stat', 'Clinical On-Call'),
-  createThreadScenario('conversation-group', 'Scheduling'),
-  { ...createThreadScenario('conversation-staff', 'Priya Raman'), login: 'staff' },
+  ),
+  ...addStates({ name: 'conversation', path: DIRECT_PATH }, RECORD_STATES, {
+    empty: [overrideResponse(/\/messages$/, { items: [] }), waitForText('No messages yet')],
+    compose: [
+      ...attachPdf(240_000),
+      pressControl('switch', 'STAT'),
+      fillField('Message', 'The surveyor is asking for this one.'),
+    ],
+    'too-large': attachPdf(25 * 1024 * 1024),
+    queued: [
+      waitForText(/scored low/),
+      disconnectNetwork(),
+      fillField('Message', 'I’ll start the incident report.'),
+      pressButton('Send'),
+      waitForText(/^Queued/),
+    ],
+  }),
+  { name: 'conversation-stat', path: STAT_PATH },
+  ...addStates(
+    { name: 'conversation-pinned', path: STAT_PATH, steps: [pressButton(/^Pinned /)] },
+    SHEET_STATES,
+  ),
+  { name: 'conversation-group', path: '/messages', steps: [pressButton(/^Scheduling, /)] },
   {
-    ...createThreadScenario('conversation-receipts', 'Dana Whitfield', (page) =>
-      pressButton(page, /Not read by/),
-    ),
-    login: 'admin',
+    name: 'conversation-staff',
+    path: '/messages',
+    login: 'staff',
+    steps: [pressButton(/^Priya Raman, /)],
   },
-  createThreadScenario('conversation-compose', 'Priya Raman', async (page) => {
-    await attachPdf(page, 240_000);
-    await page.getByRole('switch', { name: 'STAT' }).click();
-    await fillField(page, 'Message', 'The surveyor is asking for this one.');
-  }),
-  createThreadScenario('conversation-too-large', 'Priya Raman', (page) =>
-    attachPdf(page, 25 * 1024 * 1024),
+  ...addStates(
+    {
+      name: 'conversation-receipts',
+      path: '/messages',
+      login: 'admin',
+      steps: [pressButton(/^Dana Whitfield, /), pressButton(/Not read by/)],
+    },
+    SHEET_STATES,
   ),
-  createThreadScenario('conversation-queued', 'Priya Raman', async (page) => {
-    await waitForText(page, /scored low/);
-    await page.context().setOffline(true);
-    await fillField(page, 'Message', 'I’ll start the incident report.');
-    await pressButton(page, 'Send');
-    await waitForText(page, /^Queued/);
-  }),
-  createThreadScenario('group-details', 'Clinical On-Call', (page) =>
-    pressButton(page, 'Group details'),
+  {
+    name: 'conversation-receipts-group',
+    path: STAT_PATH,
+    login: 'don',
+    steps: [pressButton(/Not read by/)],
+  },
+  ...addStates({ name: 'group-details', path: DETAILS_PATH }, QUERY_STATES),
+  ...addStates(
+    { name: 'group-rename', path: DETAILS_PATH, steps: [pressButton('Rename')] },
+    SHEET_STATES,
+    { invalid: [fillField('Group name', ''), pressButton('Save')] },
   ),
-  createThreadScenario('group-rename', 'Scheduling', (page) =>
-    openFromGroupDetails(page, 'Rename'),
-  ),
-  createThreadScenario('group-add-members', 'Scheduling', (page) =>
-    openFromGroupDetails(page, 'Add people'),
+  ...addStates(
+    { name: 'group-add-members', path: followButton(DETAILS_PATH, 'Add people') },
+    QUERY_STATES,
+    { 'no-matches': [searchWithoutMatches()] },
   ),
 ];

@@ -1,32 +1,13 @@
-import type { Page } from 'playwright-core';
-import { waitForText } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
-
-async function reloadWithPermission(
-  page: Page,
-  permission: string,
-  expectedText: string,
-): Promise<void> {
-  await page.evaluate(`localStorage.setItem('pushPermission', '${permission}')`);
-  await page.reload();
-  await waitForText(page, expectedText);
-}
+import { addStates, QUERY_STATES, type Scenario } from '../scenario';
+import { restartWithItem, waitForText } from '../steps';
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'notifications', path: '/notifications' }, [
-    'loading',
-    'error',
-    'offline',
-    'empty',
-  ]),
-  {
-    name: 'notifications-denied',
-    path: '/notifications',
-    prepare: (page) => reloadWithPermission(page, 'denied', 'Notifications are off'),
-  },
+  ...addStates({ name: 'notifications', path: '/notifications' }, [...QUERY_STATES, 'empty'], {
+    denied: [restartWithItem('pushPermission', 'denied'), waitForText('Notifications are off')],
+  }),
   {
     name: 'notifications-permission',
     path: '/',
-    prepare: (page) => reloadWithPermission(page, 'undetermined', 'Stay reachable'),
+    steps: [restartWithItem('pushPermission', 'undetermined'), waitForText('Stay reachable')],
   },
 ];

@@ -1,71 +1,120 @@
-import { pressButton } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import { format, subWeeks } from 'date-fns';
+import {
+  addStates,
+  FORM_STATES,
+  LIST_STATES,
+  QUERY_STATES,
+  RECORD_STATES,
+  SHEET_STATES,
+  type Scenario,
+  type Step,
+} from '../scenario';
+import {
+  fillField,
+  followButton,
+  pressButton,
+  pressControl,
+  pressFirstButton,
+  scrollToButton,
+  searchWithoutMatches,
+  waitForText,
+} from '../steps';
 
-const EXCEPTION_ROW_NAME = /^(Late clock-in|Clocked in|Missed visit)/;
-const READY_PATH = '/shift-queue?view=ready';
-const PATTERN_PATH = '/availability?view=pattern';
+const READY_QUEUE_PATH = '/shift-queue?view=ready';
+const EXCEPTION_SHIFT_PATH = followButton('/shift-queue', /Late clock-in|Clocked in|Missed visit/);
+const OPEN_SHIFT_PATH = followButton('/open-shifts', /Unassigned/);
+const COMPLETED_SHIFT_PATH = followButton(READY_QUEUE_PATH, /Completed$/);
+const PROCESSED_SHIFT_PATH = followButton(
+  `/shifts?date=${format(subWeeks(new Date(), 1), 'yyyy-MM-dd')}`,
+  /Processed$/,
+);
 
-/** Presses the first match of each name, in order. */
-function pressButtons(...names: (string | RegExp)[]): Scenario['prepare'] {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
-  };
-}
+/** Answers an assignment with a filled shift, and saves nothing. */
+const stubAssignment: Step = (page) =>
+  page.route(/\/assign$/, async (route) => {
+    const response = await route.fetch({
+      url: route
+        .request()
+        .url()
+        .replace(/\/assign$/, ''),
+      method: 'GET',
+    });
+    const employee = { employeeName: 'Tanya Brooks', employeePhone: '(512) 555-0116' };
+    await route.fulfill({ response, json: { ...(await response.json()), ...employee } });
+  });
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'shifts', path: '/shifts' }, [
-    'loading',
-    'error',
-    'empty',
-    'not-permitted',
-  ]),
-  {
-    name: 'shifts-search',
-    path: '/shifts?status=staffed',
-    prepare: (page) => pressButton(page, 'Search shifts'),
-  },
-  { name: 'shift-detail', path: '/', prepare: (page) => pressButton(page, EXCEPTION_ROW_NAME) },
-  { name: 'shift-detail-open', path: '/', prepare: (page) => pressButton(page, /^Open shift at/) },
-  {
-    name: 'shift-resolve',
-    path: '/',
-    async prepare(page) {
-      await pressButton(page, EXCEPTION_ROW_NAME);
-      await pressButton(page, /^Resolve/);
-    },
-  },
-  { name: 'shift-assign', path: '/open-shifts', prepare: pressButtons(/Unassigned/, /^Assign /) },
-  {
-    name: 'shift-cancel',
-    path: '/open-shifts',
-    prepare: pressButtons(/Unassigned/, 'Cancel shift'),
-  },
-  {
-    name: 'shift-clock-times',
-    path: READY_PATH,
-    prepare: pressButtons(/Completed$/, 'Correct clock times'),
-  },
-  { name: 'shift-amount', path: READY_PATH, prepare: pressButtons(/Completed$/, 'Adjust amount') },
-  { name: 'shift-add', path: '/shifts/new' },
+  ...addStates({ name: 'shifts', path: '/shifts' }, LIST_STATES, {
+    'no-matches': [pressButton('Search shifts'), searchWithoutMatches()],
+  }),
   { name: 'shifts-open', path: '/shifts?status=open' },
-  ...withStates({ name: 'open-shifts', path: '/open-shifts' }, ['empty']),
-  ...withStates({ name: 'shift-queue', path: '/shift-queue' }, ['loading', 'error', 'empty']),
-  ...withStates({ name: 'shift-queue-ready', path: READY_PATH }, ['offline']),
-  { name: 'shift-queue-unclocked', path: '/shift-queue?view=unclocked' },
-  ...withStates({ name: 'availability', path: '/availability' }, [
-    'loading',
-    'error',
-    'empty',
-    'not-permitted',
-  ]),
-  { name: 'availability-editor', path: '/availability', prepare: pressButtons(/^Alma Treviño/) },
-  ...withStates({ name: 'availability-pattern', path: PATTERN_PATH }, ['loading', 'empty']),
+  ...addStates({ name: 'shift-detail', path: EXCEPTION_SHIFT_PATH }, RECORD_STATES),
+  { name: 'shift-detail-open', path: OPEN_SHIFT_PATH },
   {
-    name: 'availability-pattern-unfilled',
-    path: PATTERN_PATH,
-    async prepare(page) {
-      await page.getByRole('tab', { name: 'Unfilled hours' }).click();
-      await page.getByRole('slider').click();
-    },
+    name: 'shift-detail-processed',
+    path: PROCESSED_SHIFT_PATH,
+    steps: [scrollToButton(/^Reopen shift/)],
   },
+  ...addStates(
+    { name: 'shift-resolve', path: EXCEPTION_SHIFT_PATH, steps: [pressButton(/^Resolve/)] },
+    SHEET_STATES,
+    { invalid: [pressButton('Mark resolved')] },
+  ),
+  ...addStates(
+    { name: 'shift-assign', path: OPEN_SHIFT_PATH, steps: [pressFirstButton(/^Assign /)] },
+    SHEET_STATES,
+    { filled: [stubAssignment, pressButton('Confirm'), waitForText('Shift filled')] },
+  ),
+  ...addStates(
+    { name: 'shift-cancel', path: OPEN_SHIFT_PATH, steps: [pressButton('Cancel shift')] },
+    SHEET_STATES,
+  ),
+  ...addStates(
+    {
+      name: 'shift-clock-times',
+      path: COMPLETED_SHIFT_PATH,
+      steps: [pressButton('Correct clock times')],
+    },
+    SHEET_STATES,
+    { invalid: [pressButton('Save')] },
+  ),
+  ...addStates(
+    { name: 'shift-amount', path: COMPLETED_SHIFT_PATH, steps: [pressButton('Adjust amount')] },
+    SHEET_STATES,
+    { invalid: [fillField('Amount', 'abc'), pressButton('Save')] },
+  ),
+  ...addStates(
+    { name: 'shift-reopen', path: PROCESSED_SHIFT_PATH, steps: [pressButton('Reopen shift')] },
+    SHEET_STATES,
+    { invalid: [pressButton('Reopen')] },
+  ),
+  ...addStates({ name: 'shift-add', path: '/shifts/new' }, FORM_STATES, {
+    invalid: [pressButton('Add shift')],
+  }),
+  ...addStates({ name: 'open-shifts', path: '/open-shifts' }, LIST_STATES),
+  ...addStates({ name: 'shift-queue', path: '/shift-queue' }, LIST_STATES),
+  ...addStates({ name: 'shift-queue-ready', path: READY_QUEUE_PATH }, ['offline'], {
+    confirm: [pressButton('Process all')],
+  }),
+  ...addStates({ name: 'shift-queue-unclocked', path: '/shift-queue?view=unclocked' }, ['empty'], {
+    selected: [pressControl('checkbox')],
+  }),
+  ...addStates({ name: 'availability', path: '/availability' }, LIST_STATES),
+  ...addStates(
+    { name: 'availability-edit', path: followButton('/availability', /^Alma Treviño/) },
+    RECORD_STATES,
+    {
+      invalid: [
+        pressFirstButton(/day end: /),
+        fillField('Picker value', '01:00'),
+        pressButton('Done'),
+        pressButton('Save'),
+      ],
+    },
+  ),
+  ...addStates(
+    { name: 'availability-pattern', path: '/availability?view=pattern' },
+    [...QUERY_STATES, 'empty'],
+    { unfilled: [pressControl('tab', 'Unfilled hours'), pressControl('slider')] },
+  ),
 ];

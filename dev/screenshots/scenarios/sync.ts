@@ -1,51 +1,42 @@
-import type { Page } from 'playwright-core';
-import { chooseFile, getSampleFilePath, pressButton, waitForText } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import {
+  addStates,
+  FORM_STATES,
+  LIST_STATES,
+  QUERY_STATES,
+  RECORD_STATES,
+  type Scenario,
+} from '../scenario';
+import { chooseFile, chooseSampleFile, followButton, pressButton, waitForText } from '../steps';
 
-function chooseTextFile(page: Page, name: string, text: string): Promise<void> {
-  return chooseFile(page, 'Choose file', { name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
+const HISTORY_PATH = '/imports?view=history';
+const CLIENTS_CSV = 'ID,Name\nC-401,Ruth Castillo\nC-402,Harold Jennings\nC-999,';
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'imports', path: '/imports' }, ['empty']),
-  ...withStates({ name: 'import-history', path: '/imports?view=history' }, [
-    'loading',
-    'error',
-    'empty',
-  ]),
-  {
-    name: 'import-run',
-    path: '/imports?view=history',
-    prepare: (page) => pressButton(page, /^Availability sync/),
-  },
-  { name: 'import-start', path: '/imports/shifts' },
-  {
-    name: 'import-preview',
-    path: '/imports/employees',
-    prepare: (page) =>
-      chooseFile(page, 'Choose file', getSampleFilePath('caregivers-windows-1252.csv')),
-  },
+  ...addStates({ name: 'imports', path: '/imports' }, LIST_STATES),
+  ...addStates({ name: 'import-history', path: HISTORY_PATH }, [...QUERY_STATES, 'empty']),
+  ...addStates(
+    { name: 'import-run', path: followButton(HISTORY_PATH, /^Availability sync/) },
+    RECORD_STATES,
+  ),
+  ...addStates({ name: 'import-file', path: '/imports/clients' }, FORM_STATES, {
+    refused: [chooseFile('clients.pdf', '%PDF-1.7')],
+    result: [
+      chooseFile('clients.csv', CLIENTS_CSV),
+      pressButton('Import 2 clients'),
+      waitForText('2 clients imported'),
+    ],
+  }),
+  ...addStates(
+    {
+      name: 'import-preview',
+      path: '/imports/employees',
+      steps: [chooseSampleFile('caregivers-windows-1252.csv')],
+    },
+    QUERY_STATES,
+  ),
   {
     name: 'import-mapping',
     path: '/imports/employees',
-    prepare: (page) => chooseTextFile(page, 'team.csv', 'Name,Skill,Cell\nLinh Tran,LPN,555-0113'),
-  },
-  {
-    name: 'import-refused',
-    path: '/imports/clients',
-    prepare: (page) => chooseTextFile(page, 'clients.pdf', '%PDF-1.7'),
-  },
-  {
-    name: 'import-result',
-    path: '/imports/clients',
-    async prepare(page) {
-      await chooseTextFile(
-        page,
-        'clients.csv',
-        'ID,Name\nC-401,Ruth Castillo\nC-402,Harold Jennings\nC-999,',
-      );
-      await pressButton(page, 'Import 2 clients');
-      await waitForText(page, '2 clients imported');
-    },
+    steps: [chooseFile('team.csv', 'Name,Skill,Cell\nLinh Tran,LPN,555-0113')],
   },
 ];

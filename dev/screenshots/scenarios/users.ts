@@ -1,47 +1,34 @@
-import { pressButton, waitForText } from '../../browser/actions';
-import { withStates, type Scenario } from '../scenario';
+import {
+  addStates,
+  FORM_STATES,
+  LIST_STATES,
+  RECORD_STATES,
+  SHEET_STATES,
+  type Scenario,
+} from '../scenario';
+import { fillField, followButton, pressButton, waitForText } from '../steps';
+
+const USER_PATH = followButton('/users', /^Marcus Bell/);
 
 export const scenarios: Scenario[] = [
-  ...withStates({ name: 'users', path: '/users' }, [
-    'loading',
-    'error',
-    'offline',
-    'empty',
-    'not-permitted',
-  ]),
-  { name: 'user-invite', path: '/users/new' },
-  {
-    name: 'user-invite-errors',
-    path: '/users/new',
-    prepare: (page) => pressButton(page, 'Send invitation'),
-  },
-  { name: 'user-detail', path: '/users', prepare: (page) => pressButton(page, /^Marcus Bell/) },
-  { name: 'user-invited', path: '/users', prepare: (page) => pressButton(page, /^Nina/) },
-  { name: 'user-reset-request', path: '/users', prepare: (page) => pressButton(page, /^Luis/) },
-  {
-    name: 'user-role',
-    path: '/users',
-    async prepare(page) {
-      await pressButton(page, /^Marcus Bell/);
-      await pressButton(page, 'Change role');
-    },
-  },
-  {
-    name: 'user-edit',
-    path: '/users',
-    async prepare(page) {
-      await pressButton(page, /^Grace Kim/);
-      await pressButton(page, 'Edit user');
-    },
-  },
-  { name: 'forgot-password', path: '/forgot-password', login: null },
-  {
-    name: 'forgot-password-sent',
-    path: '/forgot-password?email=sam@bluebonnet.example',
-    login: null,
-    async prepare(page) {
-      await pressButton(page, 'Ask for a reset');
-      await waitForText(page, 'Request sent');
-    },
-  },
+  ...addStates({ name: 'users', path: '/users' }, LIST_STATES),
+  ...addStates({ name: 'user-invite', path: '/users/new' }, FORM_STATES, {
+    invalid: [pressButton('Send invitation')],
+    'employee-match': [
+      fillField('Work email', 'owen@bluebonnet.example'),
+      waitForText(/^Owen Pruitt/),
+    ],
+  }),
+  ...addStates({ name: 'user-detail', path: USER_PATH }, RECORD_STATES),
+  { name: 'user-invited', path: followButton('/users', /^Nina/) },
+  { name: 'user-reset-request', path: followButton('/users', /^Luis/) },
+  ...addStates(
+    { name: 'user-role', path: USER_PATH, steps: [pressButton('Change role')] },
+    SHEET_STATES,
+  ),
+  ...addStates(
+    { name: 'user-edit', path: USER_PATH, steps: [pressButton('Edit user')] },
+    SHEET_STATES,
+    { invalid: [fillField('Full name', ''), pressButton('Save')] },
+  ),
 ];
