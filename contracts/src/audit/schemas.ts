@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, pageQuerySchema } from '../fields';
+import { dateSchema, idSchema, instantSchema, pageQuerySchema } from '../fields';
 import { AUDIT_ACTIONS, AUDIT_ENTITIES } from './vocabulary';
 
 export const auditEventSchema = z.object({
@@ -19,15 +19,26 @@ export const auditEventSchema = z.object({
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;
 
+const boundSchema = z.union([dateSchema, instantSchema], 'Enter a date, or a time with its offset');
+
+export function isDateBound(bound: string): boolean {
+  return !bound.includes('T');
+}
+
+function isOrdered({ from, to }: { from?: string; to?: string }): boolean {
+  if (!from || !to || isDateBound(from) !== isDateBound(to)) return true;
+  return Date.parse(from) <= Date.parse(to);
+}
+
 export const auditFilterSchema = z
   .object({
     userId: idSchema.optional(),
     action: z.enum(AUDIT_ACTIONS).optional(),
     entity: z.enum(AUDIT_ENTITIES).optional(),
-    from: dateSchema.optional().describe("The first date, in the agency's time zone"),
-    to: dateSchema.optional().describe('The last date, inclusive'),
+    from: boundSchema.optional().describe("The first instant, or date in the agency's time zone"),
+    to: boundSchema.optional().describe('The last instant or date, inclusive'),
   })
-  .refine(({ from, to }) => !from || !to || from <= to, {
+  .refine(isOrdered, {
     path: ['to'],
     error: 'Choose a date on or after the start date',
   });

@@ -129,6 +129,16 @@ describe('the list', () => {
     expect(events.map(({ at }) => at)).toEqual(includedInstants);
   });
 
+  test('a range of instants includes both of its ends', async () => {
+    const { agency, ownerClient } = await createTestAgency();
+    const instants = [13, 12, 11, 10].map((hour) => `2026-03-02T${hour}:00:00-06:00`);
+    for (const at of instants) await createAuditEvent(agency, { at });
+
+    const events = await listEvents(ownerClient, `from=2026-03-02T17:00:00Z&to=${instants[1]}`);
+
+    expect(events.map(({ at }) => at)).toEqual(instants.slice(1, 3));
+  });
+
   test.each(['from=2026-03-09&to=2026-03-08', 'action=unknown', 'cursor=abc'])(
     'rejects %s',
     async (query) => {

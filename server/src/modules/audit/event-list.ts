@@ -1,4 +1,9 @@
-import type { AuditEvent, AuditFilter, AuditListQuery } from '@hearthline/contracts/audit/schemas';
+import {
+  isDateBound,
+  type AuditEvent,
+  type AuditFilter,
+  type AuditListQuery,
+} from '@hearthline/contracts/audit/schemas';
 import { AUDIT_ENTITIES, type AuditEntity } from '@hearthline/contracts/audit/vocabulary';
 import { addCalendarDays } from '@hearthline/contracts/calendar';
 import { instantSchema, type Page } from '@hearthline/contracts/fields';
@@ -30,8 +35,14 @@ export function matchAuditFilter(context: AgencyContext, filter: AuditFilter): R
   if (userId) conditions.push(sql`user_id = ${userId}`);
   if (action) conditions.push(sql`action = ${action}`);
   if (entity) conditions.push(sql`entity = ${entity}`);
-  if (from) conditions.push(sql`at >= ${getDayStart(from)}`);
-  if (to) conditions.push(sql`at < ${getDayStart(addCalendarDays(to, 1))}`);
+  if (from) conditions.push(sql`at >= ${isDateBound(from) ? getDayStart(from) : new Date(from)}`);
+  if (to) {
+    conditions.push(
+      isDateBound(to)
+        ? sql`at < ${getDayStart(addCalendarDays(to, 1))}`
+        : sql`at <= ${new Date(to)}`,
+    );
+  }
   return sql<boolean>`${sql.join(conditions, sql` and `)}`;
 }
 

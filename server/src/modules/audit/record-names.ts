@@ -4,7 +4,6 @@ import { formatDate } from '@hearthline/contracts/format';
 import { sql, type RawBuilder } from 'kysely';
 import { groupBy } from '../../infrastructure/collections';
 import type { UserContext } from '../../infrastructure/context';
-import { matchAnyId } from '../../infrastructure/database/expressions';
 
 export interface RecordReference {
   entity: AuditEntity;
@@ -13,77 +12,110 @@ export interface RecordReference {
 
 export type RecordNameLookup = (reference: RecordReference) => string | undefined;
 
-interface NameRow {
-  id: string;
-  /** A Buffer is an encrypted value. */
-  name: string | Buffer | null;
-  date?: string;
+interface NameRow extends RecordReference {
+  name: string | null;
+  encryptedName: Buffer | null;
+  date: string | null;
+}
+
+/** SQL fragments. `from` calls the record's table `records`. */
+interface NameSource {
+  from: RawBuilder<unknown>;
+  name?: RawBuilder<unknown>;
+  encryptedName?: RawBuilder<unknown>;
+  date?: RawBuilder<unknown>;
+}
+
+function getClientNameSource(from: RawBuilder<unknown>, date?: RawBuilder<unknown>): NameSource {
+  return {
+    from: sql`${from} join clients on clients.id = client_id`,
+    encryptedName: sql`clients.name`,
+    date,
+  };
 }
 
 /** Undefined for an entity whose records have no name, or none that an owner may see. */
-function selectNames(context: UserContext, entity: AuditEntity): RawBuilder<NameRow> | undefined {
+function getNameSource(context: UserContext, entity: AuditEntity): NameSource | undefined {
   switch (entity) {
     case 'user':
-      return sql`select id, display_name as name from users`;
+      return { from: sql`users records`, name: sql`display_name` };
     case 'api_key':
-      return sql`select id, name from api_keys`;
+      return { from: sql`api_keys records`, name: sql`name` };
     case 'employee':
     case 'availability':
-      return sql`select id, name from employees`;
+      return { from: sql`employees records`, name: sql`name` };
     case 'client':
-      return sql`select id, name from clients`;
+      return { from: sql`clients records`, encryptedName: sql`name` };
     case 'shift':
-      return sql`select shifts.id, name, start_date as date
-        from shifts join clients on clients.id = client_id`;
+      return getClientNameSource(sql`shifts records`, sql`start_date`);
     case 'exception':
-      return sql`select shift_exceptions.id, name, start_date as date
-        from shift_exceptions join shifts on shifts.id = shift_id
-        join clients on clients.id = client_id`;
+      return getClientNameSource(
+        sql`shift_exceptions records join shifts on shifts.id = shift_id`,
+        sql`start_date`,
+      );
     case 'credential':
-      return sql`select credentials.id, name || ' (' || type || ')' as name
-        from credentials join employees on employees.id = employee_id`;
+      return {
+        from: sql`credentials records join employees on employees.id = employee_id`,
+        name: sql`name || ' (' || type || ')'`,
+      };
     case 'conversation':
-      return sql`select conversations.id, name
-        from conversations join conversation_members on conversation_id = conversations.id
-        where user_id = ${context.user.id}`;
+      return {
+        from: sql`conversations records join conversation_members
+          on conversation_id = records.id and user_id = ${context.user.id}`,
+        encryptedName: sql`name`,
+      };
     case 'note':
-      return sql`select notes.id, clients.name from notes join clients on clients.id = client_id`;
+      return getClientNameSource(sql`notes records`);
     case 'clinical_alert':
-      return sql`select clinical_alerts.id, clients.name
-        from clinical_alerts join clients on clients.id = client_id`;
+      return getClientNameSource(sql`clinical_alerts records`);
     case 'policy':
-      return sql`select policies.id, title as name
-        from policies join policy_versions on policy_id = policies.id and version = current_version`;
+      return {
+        from: sql`policies records join policy_versions
+          on policy_id = records.id and version = current_version`,
+        encryptedName: sql`title`,
+      };
     case 'obligation':
-      return sql`select id, title as name from obligations`;
+      return { from: sql`obligations records`, encryptedName: sql`title` };
     case 'requirement':
-      return sql`select id, title as name from agency_requirements`;
+      return { from: sql`agency_requirements records`, encryptedName: sql`title` };
     default:
       return undefined;
   }
 }
 
-/** Runs at most one query per entity. Names are the records' current ones. */
+function selectNames(
+  entity: AuditEntity,
+  references: RecordReference[],
+  { from, name = sql`null`, encryptedName = sql`null`, date = sql`null` }: NameSource,
+): RawBuilder<NameRow> {
+  const ids = [...new Set(references.map(({ id }) => id))].filter(
+    (id) => idSchema.safeParse(id).success,
+  );
+  return sql`
+    select ${sql.lit(entity)} as entity, records.id, (${name})::text as name,
+      ${encryptedName}::bytea as encrypted_name, ${date}::date as date
+    from ${from} where records.id = any(${ids}::uuid[])`;
+}
+
+/** Names are the records' current ones. */
 export async function loadRecordNames(
   context: UserContext,
   references: RecordReference[],
 ): Promise<RecordNameLookup> {
-  const names = new Map<string, string>();
-  for (const [entity, group] of groupBy(references, (reference) => reference.entity)) {
-    const nameQuery = selectNames(context, entity);
-    if (!nameQuery) continue;
+  const queries = [...groupBy(references, ({ entity }) => entity)].flatMap(([entity, group]) => {
+    const source = getNameSource(context, entity);
+    return source ? selectNames(entity, group, source) : [];
+  });
+  if (queries.length === 0) return () => undefined;
 
-    const ids = [...new Set(group.map(({ id }) => id))].filter(
-      (id) => idSchema.safeParse(id).success,
-    );
-    const { rows } = await sql<NameRow>`
-      select * from (${nameQuery}) as records where ${matchAnyId('id', ids)}
-    `.execute(context.database);
-    for (const { id, name, date } of rows) {
-      const text = typeof name === 'string' ? name : context.cipher.decryptText(name);
-      if (text)
-        names.set(`${entity} ${id}`, date ? `${text} on ${formatDate(date, 'monthDay')}` : text);
-    }
+  const { rows } = await sql<NameRow>`${sql.join(queries, sql` union all `)}`.execute(
+    context.database,
+  );
+  const names = new Map<string, string>();
+  for (const { entity, id, name, encryptedName, date } of rows) {
+    const text = name ?? context.cipher.decryptText(encryptedName);
+    if (text)
+      names.set(`${entity} ${id}`, date ? `${text} on ${formatDate(date, 'monthDay')}` : text);
   }
   return ({ entity, id }) => names.get(`${entity} ${id.toLowerCase()}`);
 }
