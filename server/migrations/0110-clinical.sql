@@ -35,8 +35,11 @@ create table notes (
   foreign key (agency_id, employee_id) references employees,
   foreign key (agency_id, reviewed_by) references users (agency_id, id)
 );
-create index on notes (agency_id, review_rank, written_at desc, id desc);
-create index on notes (agency_id, review_rank, written_at desc, id desc) where reviewed_at is null;
+-- The ids of a filtered page of notes come from one of these indexes alone.
+create index on notes (agency_id, review_rank, written_at desc, id desc)
+  include (client_id, employee_id, reviewed_at);
+create index on notes (agency_id, review_rank, written_at desc, id desc)
+  include (client_id, employee_id) where reviewed_at is null;
 create index on notes (agency_id, client_id, written_at, id);
 create index on notes (agency_id, written_at) include (score);
 create index on notes (agency_id, next_attempt_at) where next_attempt_at is not null;

@@ -9,7 +9,12 @@ import { acquireAgencyLock } from '../../../infrastructure/database/locks';
 import { publishChange } from '../../../infrastructure/realtime/changes';
 import { recordAuditEvents } from '../../audit/service';
 import type { Finding } from '../risks/finding';
-import { loadFindings, type NoteFinding, type StoredFinding } from './stored-findings';
+import {
+  loadFindings,
+  saveFindings,
+  type NoteFinding,
+  type StoredFinding,
+} from './stored-findings';
 
 const MAX_ALERT_AGE_HOURS = 14 * 24;
 
@@ -117,6 +122,16 @@ export async function replaceFindings(
     ),
   );
 
+  // Findings without an alert, which is most of an imported history, are saved before the lock is
+  // taken, so that a note saved meanwhile does not wait for them.
+  const hasAlert = (finding: NoteFinding): boolean =>
+    raisedFindings.has(finding) || Boolean(findPrevious(finding)?.alertId);
+  await saveFindings(
+    context,
+    findings.filter((finding) => !hasAlert(finding)),
+    () => null,
+  );
+
   await lockAgencyAlerts(context);
   const alertIdsByKey = await raiseAlerts(context, [...raisedFindings]);
   await context.database
@@ -128,18 +143,11 @@ export async function replaceFindings(
       ),
     )
     .execute();
-  await upsertRows(context, 'noteFindings', findings, (item) => ({
-    id: randomUUID(),
-    noteId: item.noteId,
-    clientId: item.clientId,
-    writtenAt: item.writtenAt,
-    severity: item.finding.severity,
-    finding: context.cipher.encryptJson(item.finding),
-    alertId:
-      (raisedFindings.has(item)
-        ? alertIdsByKey.get(getAlertKey(item))
-        : findPrevious(item)?.alertId) ?? null,
-  }));
+  await saveFindings(
+    context,
+    findings.filter(hasAlert),
+    (finding) => findPrevious(finding)?.alertId ?? alertIdsByKey.get(getAlertKey(finding)) ?? null,
+  );
   publishChange(context, 'clinicalAlerts');
   return {
     raisedFindings: [...raisedFindings],

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { AgencyContext } from '../../../infrastructure/context';
+import { upsertRows } from '../../../infrastructure/database/bulk-upsert';
 import { matchAnyId } from '../../../infrastructure/database/expressions';
 import type { Finding } from '../risks/finding';
 
@@ -27,4 +29,20 @@ export async function loadFindings(
     .orderBy('writtenAt')
     .execute();
   return rows.map((row) => ({ ...row, finding: cipher.decryptJson<Finding>(row.finding) }));
+}
+
+export function saveFindings(
+  context: AgencyContext,
+  findings: NoteFinding[],
+  getAlertId: (finding: NoteFinding) => string | null,
+): Promise<void> {
+  return upsertRows(context, 'noteFindings', findings, (item) => ({
+    id: randomUUID(),
+    noteId: item.noteId,
+    clientId: item.clientId,
+    writtenAt: item.writtenAt,
+    severity: item.finding.severity,
+    finding: context.cipher.encryptJson(item.finding),
+    alertId: getAlertId(item),
+  }));
 }

@@ -30,24 +30,26 @@ export async function queryNotes(
   conditions: Expression<SqlBool>[],
   limit: number,
 ): Promise<(Note & { reviewRank: number })[]> {
-  // The page is cut before the joins. Otherwise PostgreSQL may start at clients and read every note.
+  // PostgreSQL plans for an agency of average size. The page's ids are selected first, and the people
+  // by subqueries, so that it has no reason to read all of a large agency's notes or employees.
   const page = database
     .selectFrom('notes')
-    .selectAll()
+    .select('id')
     .where((builder) => builder.and(conditions))
     .orderBy(REVIEW_ORDER)
     .limit(limit);
   const rows = await database
-    .selectFrom(page.as('notes'))
-    .innerJoin('clients', 'clients.id', 'notes.clientId')
-    .innerJoin('employees', 'employees.id', 'notes.employeeId')
+    .selectFrom(page.as('page'))
+    .innerJoin('notes', 'notes.id', 'page.id')
     .select([
       'notes.id',
       'clientId',
-      'clients.name as clientName',
+      sql<Buffer>`(select name from clients where id = client_id)`.as('clientName'),
       'employeeId',
-      'employees.name as employeeName',
-      'discipline as employeeDiscipline',
+      sql<string>`(select name from employees where id = employee_id)`.as('employeeName'),
+      sql<string>`(select discipline from employees where id = employee_id)`.as(
+        'employeeDiscipline',
+      ),
       'writtenAt',
       'notes.status',
       'score',

@@ -39,9 +39,13 @@ async function attemptScoring({ dependencies }: AgencyScope, note: ClaimedNote):
 async function scoreClaimedNotes(scope: AgencyScope, notes: ClaimedNote[]): Promise<void> {
   const attempts: Attempt[] = [];
   for (let index = 0; index < notes.length; index += CONCURRENT_ATTEMPT_COUNT) {
-    const group = notes.slice(index, index + CONCURRENT_ATTEMPT_COUNT);
-    attempts.push(...(await Promise.all(group.map((note) => attemptScoring(scope, note)))));
-    await yieldToEventLoop();
+    const runningAttempts: Promise<Attempt>[] = [];
+    for (const note of notes.slice(index, index + CONCURRENT_ATTEMPT_COUNT)) {
+      runningAttempts.push(attemptScoring(scope, note));
+      // Redaction and the rubric are CPU-bound, so other requests get a turn after every note.
+      await yieldToEventLoop();
+    }
+    attempts.push(...(await Promise.all(runningAttempts)));
   }
   await runAgencyTransaction(scope, async (context) => {
     const retries = await saveAttempts(context, scope.dependencies.noteScorer.name, attempts);
