@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { formatCount } from '@hearthline/contracts/format';
 import { Command } from 'commander';
 import { z } from 'zod';
+import { runAgencyTransaction } from '../infrastructure/database/transactions';
 import type { Dependencies } from '../infrastructure/dependencies';
 import { reencryptColumns } from '../infrastructure/encryption/column-rotation';
 import {
@@ -34,12 +35,18 @@ async function requireFileVolume(dependencies: Dependencies): Promise<void> {
   }
 }
 
+async function clearKeyedHashes(dependencies: Dependencies): Promise<void> {
+  for (const { id } of await dependencies.database.selectFrom('agencies').select('id').execute()) {
+    await runAgencyTransaction(await getOperatorScope(dependencies, id), clearExternalIdHashes);
+  }
+}
+
 async function rotateKeys(dependencies: Dependencies): Promise<string> {
   await requireServersOnCurrentKey(dependencies);
   await requireFileVolume(dependencies);
   const valueCount = await reencryptColumns(dependencies);
   const fileCount = await reencryptStoredFiles(dependencies);
-  await clearExternalIdHashes(dependencies);
+  await clearKeyedHashes(dependencies);
   // A server may have started with outdated settings in the meantime.
   await requireServersOnCurrentKey(dependencies);
   await unregisterOldKeys(dependencies);

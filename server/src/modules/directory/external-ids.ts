@@ -2,7 +2,7 @@ import { MAX_SYNC_RECORD_COUNT } from '@hearthline/contracts/sync/schemas';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { iterateBatches } from '../../infrastructure/batches';
 import type { AgencyContext } from '../../infrastructure/context';
-import type { Dependencies } from '../../infrastructure/dependencies';
+import { acquireAgencyLock } from '../../infrastructure/database/locks';
 import type { Cipher } from '../../infrastructure/encryption/cipher';
 
 // A client's external id is encrypted, so a keyed hash of it lets a sync load only the people that
@@ -42,15 +42,10 @@ export async function matchReferencedPeople(
   return sql`(external_id_hash is null or external_id_hash = any(${hashes}::bytea[]))`;
 }
 
-/** For a key rotation, in all agencies. Each person's next import stores a hash with the new key. */
-export async function clearExternalIdHashes({ database }: Dependencies): Promise<void> {
-  for (const { id } of await database.selectFrom('agencies').select('id').execute()) {
-    for (const table of ['employees', 'clients'] as const) {
-      await database
-        .updateTable(table)
-        .set({ externalIdHash: null })
-        .where('agencyId', '=', id)
-        .execute();
-    }
+/** For a key rotation. Each person's next import stores a hash with the new key. */
+export async function clearExternalIdHashes(context: AgencyContext): Promise<void> {
+  await acquireAgencyLock(context, 'directory');
+  for (const table of ['employees', 'clients'] as const) {
+    await context.database.updateTable(table).set({ externalIdHash: null }).execute();
   }
 }

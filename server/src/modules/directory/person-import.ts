@@ -17,7 +17,8 @@ import {
   quoteValue,
   type SourceRow,
 } from '../../infrastructure/imports/rows';
-import { matchReferencedPeople, normalizeExternalId } from './external-ids';
+import { matchReferencedPeople } from './external-ids';
+import { matchPerson } from './match-person';
 import { PersonIndex, type IndexedPerson } from './person-index';
 
 interface PersonFields {
@@ -27,7 +28,7 @@ interface PersonFields {
 
 export type IncomingPerson<Fields> = Partial<Fields> & {
   externalId?: string | null;
-  /** The person's ids in other systems, such as an MRN. They are compared and never stored. */
+  /** From a FHIR resource: its identifiers, such as an MRN. They are compared and never stored. */
   otherIds?: string[];
   name: string;
 };
@@ -36,8 +37,12 @@ export type StoredPerson<Fields> = Fields &
   IndexedPerson & {
     /** False for a person who was added in the app. */
     isSynced: boolean;
-    /** `wasAbsent` marks a person who was deactivated for missing from a file. */
-    lastImported: Partial<Fields> & { wasAbsent?: boolean };
+    lastImported: Partial<Fields> & {
+      /** Marks a person who was deactivated for missing from a file. */
+      wasAbsent?: boolean;
+      /** The id of the person's FHIR resource. */
+      resourceId?: string | null;
+    };
   };
 
 /** What differs between the employee and the client import. */
@@ -46,25 +51,6 @@ interface PersonStore<Fields> {
   defaultFields: Fields;
   loadPeople(condition: Expression<SqlBool>): Promise<StoredPerson<Fields>[]>;
   savePeople(people: StoredPerson<Fields>[]): Promise<void>;
-}
-
-function matchPerson<Fields>(
-  index: PersonIndex<StoredPerson<Fields>>,
-  { externalId, otherIds = [], name }: IncomingPerson<Fields>,
-): StoredPerson<Fields> | undefined {
-  if (!externalId) return index.findByName(name);
-
-  // An unknown id still belongs to a namesake who was imported without one, with another spelling
-  // of it, or with one of `otherIds`.
-  const normalizedIds = [externalId, ...otherIds].map(normalizeExternalId);
-  const namesakes = index
-    .listByName(name)
-    .filter((person) =>
-      person.externalId
-        ? normalizedIds.includes(normalizeExternalId(person.externalId))
-        : person.isSynced,
-    );
-  return index.findByExternalId(externalId) ?? (namesakes.length === 1 ? namesakes[0] : undefined);
 }
 
 function mergePerson<Fields extends PersonFields>(
@@ -81,7 +67,11 @@ function mergePerson<Fields extends PersonFields>(
     ...stored,
     ...changedFields,
     externalId: stored.externalId ?? externalId ?? null,
-    lastImported: { ...lastImported, ...changedFields },
+    lastImported: {
+      ...lastImported,
+      ...changedFields,
+      ...(otherIds && { resourceId: externalId }),
+    },
   };
   const isChanged =
     Object.keys(changedFields).length > 0 || person.externalId !== stored.externalId;

@@ -57,6 +57,10 @@ export class PersonIndex<Person extends IndexedPerson> {
     return this.#byExternalId.get(externalId);
   }
 
+  listByNormalizedId(externalId: string): Person[] {
+    return this.#byNormalizedId.get(normalizeExternalId(externalId)) ?? [];
+  }
+
   listByName(name: string): Person[] {
     return this.#byName.get(normalizeText(name)) ?? [];
   }
@@ -89,8 +93,8 @@ export class PersonIndex<Person extends IndexedPerson> {
   }
 
   #findByNormalizedId(externalId: string): Person | undefined {
-    const people = this.#byNormalizedId.get(normalizeExternalId(externalId));
-    return people?.length === 1 ? people[0] : undefined;
+    const people = this.listByNormalizedId(externalId);
+    return people.length === 1 ? people[0] : undefined;
   }
 }
 

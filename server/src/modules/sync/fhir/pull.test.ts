@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { FHIR_CLIENT_CREDENTIALS, startFhirServerMock } from '../../../../../dev/fhir-server-mock';
 import { listRows, runInAgency } from '../../../../../test/factories/agencies';
 import { runDueJobs, runScheduledJob } from '../../../../../test/factories/jobs';
@@ -75,17 +75,54 @@ test('a second pull changes nothing', async () => {
   });
 });
 
-test.each([
-  ['the same name is one client', 'Ruth Hall 1', 1],
-  ['another name is a second client', 'Opal Greer', 2],
-])('a patient whose identifier is a stored id and who has %s', async (_case, name, clientCount) => {
-  const patient = buildPatient('1', { identifier: [{ value: '00412' }] });
-  const { adminClient } = await createConnectedAgency([patient]);
-  await adminClient.put('/sync/clients', { records: [{ externalId: '00412', name }] });
+describe('with clients who were imported under their MRNs', () => {
+  async function createImportedAgency(id, mrn, name) {
+    const patient = buildPatient(id, { identifier: [{ value: mrn }], name: [{ text: name }] });
+    const { adminClient } = await createConnectedAgency([patient]);
+    const records = [
+      { externalId: '7', name: 'Ruth Hall' },
+      { externalId: '12', name: 'Opal Greer' },
+    ];
+    await adminClient.put('/sync/clients', { records });
+    return { adminClient, patient };
+  }
 
-  await pullDirectory(adminClient);
+  async function listClientNames(client) {
+    return (await listItems(client, '/clients')).map(({ name }) => name);
+  }
 
-  expect(await listItems(adminClient, '/clients')).toHaveLength(clientCount);
+  test.each([
+    ['an MRN and a name match', ['p1', '7', 'Ruth Ann Hall'], ['Opal Greer', 'Ruth Ann Hall']],
+    ['an MRN alone does not match', ['p1', '7', 'Tom Lee'], ['Opal Greer', 'Ruth Hall', 'Tom Lee']],
+    ['an MRN wins over a resource id', ['12', '7', 'Ruth Hall'], ['Opal Greer', 'Ruth Hall']],
+  ])('%s', async (_title, identity, expectedNames) => {
+    const { adminClient } = await createImportedAgency(...identity);
+
+    await pullDirectory(adminClient);
+
+    expect(await listClientNames(adminClient)).toEqual(expectedNames);
+  });
+
+  test('a matched client stays one client after a name change', async () => {
+    const { adminClient, patient } = await createImportedAgency('p1', '7', 'Ruth Hall');
+    await pullDirectory(adminClient);
+    patient.name = [{ text: 'Ruth Vance' }];
+
+    await pullDirectory(adminClient);
+
+    expect(await listClientNames(adminClient)).toEqual(['Opal Greer', 'Ruth Vance']);
+  });
+
+  test('a resource id that is another client’s MRN is a row error', async () => {
+    const { adminClient } = await createImportedAgency('12', '99', 'Tom Lee');
+
+    expect(await pullDirectory(adminClient)).toMatchObject({
+      updatedCount: 0,
+      errors: [
+        { message: expect.stringContaining('the ID under which “Opal Greer” was imported') },
+      ],
+    });
+  });
 });
 
 test('authenticates with OAuth client credentials', async () => {
