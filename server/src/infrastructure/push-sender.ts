@@ -20,9 +20,15 @@ export interface Push extends PushContent {
   tokens: PushToken[];
 }
 
+export interface PushResult {
+  /** Tokens that can never work again. */
+  deadTokens: string[];
+  /** Set when the send should be retried. */
+  error?: unknown;
+}
+
 export interface PushSender {
   register(context: UserContext, pushToken: PushToken): Promise<void>;
-  /** Resolves to the tokens that can never work again. Rejects when the send should be retried. */
-  send(push: Push): Promise<{ deadTokens: string[] }>;
+  send(push: Push): Promise<PushResult>;
   unregister(context: AgencyContext, token: string): Promise<void>;
 }

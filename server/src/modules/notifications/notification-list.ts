@@ -62,7 +62,7 @@ export async function listNotifications(
   return buildPage(notifications, limit, (last) => [last.createdAt, last.id]);
 }
 
-async function recordRead(context: UserContext, entityId?: string): Promise<void> {
+function recordRead(context: UserContext, entityId?: string): void {
   recordAuditEvent(context, { action: 'mark_read', entity: 'notification', entityId });
   publishChange(context, 'notifications', [context.user.id]);
 }
@@ -79,7 +79,7 @@ export async function markNotificationRead(
     .returningAll()
     .executeTakeFirst();
   if (!row) throw new NotFoundError('Notification');
-  await recordRead(context, notificationId);
+  recordRead(context, notificationId);
   return toNotification(context, row);
 }
 
@@ -90,7 +90,7 @@ export async function markAllNotificationsRead(context: UserContext): Promise<vo
     .where('readAt', 'is', null)
     .where(matchVisibleNotifications(context))
     .execute();
-  await recordRead(context);
+  recordRead(context);
 }
 
 export async function deleteExpiredNotifications({ database, now }: AgencyContext): Promise<void> {

@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import type { PushPriority } from '@hearthline/contracts/notifications/schemas';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import type { JobRunner } from '../../infrastructure/jobs/supervised-runner';
@@ -9,7 +10,8 @@ import type { Push } from '../../infrastructure/push-sender';
 
 const POLL_INTERVAL_MS = 250;
 const ERROR_DELAY_MS = 1000;
-const MAX_CLAIMED_COUNT = 500;
+// With this many in flight, only urgent pushes are claimed: a longer queue at the gateway would time out.
+const MAX_CLAIMED_COUNT = 200;
 const MAX_ATTEMPT_COUNT = 8;
 // Doubles with each attempt. It exceeds the gateway's timeout, so two attempts never overlap.
 const FIRST_RETRY_DELAY_SECONDS = 15;
@@ -21,11 +23,14 @@ interface Delivery extends Push {
 }
 
 /** Moves `next_attempt_at` before sending, so a killed process's deliveries become due again. */
-export async function claimDueDeliveries({ database }: Dependencies): Promise<Delivery[]> {
+export async function claimDueDeliveries(
+  { database }: Dependencies,
+  minPriority: PushPriority = 'normal',
+): Promise<Delivery[]> {
   const now = new Date();
   const { rows } = await sql<Delivery>`
     with due as materialized (
-      select ctid from push_deliveries where next_attempt_at <= ${now}
+      select ctid from push_deliveries where next_attempt_at <= ${now} and priority >= ${minPriority}
       order by priority desc, next_attempt_at limit ${sql.lit(MAX_CLAIMED_COUNT)}
       for update skip locked
     ), claimed as (
@@ -56,19 +61,15 @@ async function attemptDelivery(
   { agencyId, attemptCount, hasAccess, ...push }: Delivery,
 ): Promise<boolean> {
   if (!hasAccess) return true;
-  try {
-    const { deadTokens } = await pushSender.send(push);
-    for (const token of deadTokens) {
-      await database
-        .deleteFrom('pushTokens')
-        .where((expression) => expression.and({ agencyId, token }))
-        .execute();
-    }
-    return true;
-  } catch (error) {
-    logger.warn({ err: error, attemptCount }, 'push failed');
-    return attemptCount >= MAX_ATTEMPT_COUNT;
+  const { deadTokens, error } = await pushSender.send(push);
+  for (const token of deadTokens) {
+    await database
+      .deleteFrom('pushTokens')
+      .where((expression) => expression.and({ agencyId, token }))
+      .execute();
   }
+  if (error) logger.warn({ err: error, attemptCount }, 'push failed');
+  return !error || attemptCount >= MAX_ATTEMPT_COUNT;
 }
 
 export async function sendDeliveries(
@@ -92,23 +93,30 @@ export async function sendDeliveries(
 
 export function startPushDispatcher(dependencies: Dependencies): JobRunner {
   const runningSends = new Set<Promise<void>>();
+  let inFlightCount = 0;
   let isStopping = false;
 
   function logError(error: unknown): void {
     dependencies.logger.warn({ err: error }, 'push dispatch failed');
   }
 
+  /** Does not wait for the gateway, so that polling continues while it is slow. */
+  function startSend(deliveries: Delivery[]): void {
+    inFlightCount += deliveries.length;
+    const send: Promise<void> = sendDeliveries(dependencies, deliveries)
+      .catch(logError)
+      .finally(() => {
+        inFlightCount -= deliveries.length;
+        runningSends.delete(send);
+      });
+    runningSends.add(send);
+  }
+
   async function pollDeliveries(): Promise<void> {
     while (!isStopping) {
       try {
-        // The send is not awaited, so a slow reply of the gateway delays no later push.
-        const send: Promise<void> = sendDeliveries(
-          dependencies,
-          await claimDueDeliveries(dependencies),
-        )
-          .catch(logError)
-          .finally(() => runningSends.delete(send));
-        runningSends.add(send);
+        const minPriority = inFlightCount < MAX_CLAIMED_COUNT ? 'normal' : 'high';
+        startSend(await claimDueDeliveries(dependencies, minPriority));
         await delay(POLL_INTERVAL_MS);
       } catch (error) {
         logError(error);

@@ -170,12 +170,15 @@ test('abandons a push after 8 attempts', async () => {
   expect(listPayloads(recipient.device)).toHaveLength(8);
 });
 
-test('a send rejects when the gateway answers with an error status', async () => {
+test('a send fails when the gateway answers with an error status', async () => {
   const pushSender = createGatewayPushSender(`${gateway.url}/wrong-path`);
 
-  const result = pushSender.send({ ...CONTENT, tokens: [{ token: 'abc', platform: 'ios' }] });
+  const { error } = await pushSender.send({
+    ...CONTENT,
+    tokens: [{ token: 'abc', platform: 'ios' }],
+  });
 
-  await expect(result).rejects.toThrow('PUSH_GATEWAY_URL answered with status 404');
+  expect(error.message).toBe('PUSH_GATEWAY_URL answered with status 404');
 });
 
 test('more concurrent sends than one gateway request accepts all arrive', async () => {
@@ -206,6 +209,16 @@ test('sends a push that a killed process had claimed', async () => {
   await sendPushesAfter(1);
 
   expect(listPayloads(recipient.device)).toHaveLength(1);
+});
+
+test('a dispatcher that waits for the gateway claims only urgent pushes', async () => {
+  const recipient = await createRecipient();
+  await enqueueTestPush(recipient);
+  await enqueueTestPush(recipient, { priority: 'high' });
+
+  const deliveries = await claimDueDeliveries(getTestServer().dependencies, 'high');
+
+  expect(deliveries).toMatchObject([{ userId: recipient.user.id, priority: 'high' }]);
 });
 
 test('concurrent dispatchers send a push once', async () => {

@@ -1,7 +1,7 @@
 import { ANDROID_CHANNEL_IDS } from '@hearthline/contracts/notifications/schemas';
 import DataLoader from 'dataloader';
 import { z } from 'zod';
-import type { Push, PushSender } from '../../infrastructure/push-sender';
+import type { Push, PushResult, PushSender } from '../../infrastructure/push-sender';
 import { deletePushToken, savePushToken } from './push-tokens';
 
 const IOS_BUNDLE_ID = 'app.hearthline.mobile';
@@ -22,8 +22,8 @@ const logEntrySchema = z.object({
 });
 const gatewayResponseSchema = z.object({ logs: z.array(logEntrySchema).nullish() });
 
-/** Joins concurrent notifications into one request, and resolves to each one's error, if any. */
-type NotificationBatcher = DataLoader<object, string | undefined>;
+/** Resolves to the error of APNs or FCM, if any. */
+type NotificationPoster = (notification: object) => Promise<string | undefined>;
 
 function buildIosPayload({ id, title, body, path, priority, threadId }: Push): object {
   const isUrgent = priority === 'high';
@@ -78,35 +78,37 @@ async function postNotifications(
   );
 }
 
-async function sendPush(
-  batcher: NotificationBatcher,
-  push: Push,
-): Promise<{ deadTokens: string[] }> {
-  const deadTokenLists = await Promise.all(
+async function sendPush(postNotification: NotificationPoster, push: Push): Promise<PushResult> {
+  const deadTokens: string[] = [];
+  const results = await Promise.allSettled(
     push.tokens.map(async ({ token, platform }) => {
-      const error = await batcher.load({
+      const error = await postNotification({
         tokens: [token],
         platform: GORUSH_PLATFORMS[platform],
         priority: push.priority,
         ...(platform === 'ios' ? buildIosPayload(push) : buildAndroidPayload(push)),
       });
-      if (error === undefined) return [];
-      if (DEAD_TOKEN_PATTERN.test(error)) return [token];
-      throw new Error(`Push to ${platform} failed: ${error}`);
+      if (error === undefined) return;
+      if (!DEAD_TOKEN_PATTERN.test(error)) throw new Error(`Push to ${platform} failed: ${error}`);
+      deadTokens.push(token);
     }),
   );
-  return { deadTokens: deadTokenLists.flat() };
+  return { deadTokens, error: results.find((result) => result.status === 'rejected')?.reason };
 }
 
 /** Sends through the gorush server that the operator runs at `gatewayUrl`. */
 export function createGatewayPushSender(gatewayUrl: string): PushSender {
-  const batcher: NotificationBatcher = new DataLoader(
-    (notifications) => postNotifications(gatewayUrl, notifications),
+  const batcher = new DataLoader(
+    (notifications: readonly object[]) => postNotifications(gatewayUrl, notifications),
     { cache: false, maxBatchSize: MAX_NOTIFICATIONS_PER_REQUEST },
   );
+  const postInBatch: NotificationPoster = (notification) => batcher.load(notification);
+  const postAlone: NotificationPoster = async (notification) =>
+    (await postNotifications(gatewayUrl, [notification]))[0];
   return {
     register: savePushToken,
-    send: (push) => sendPush(batcher, push),
+    // An urgent push does not share a request, so no other push can delay it or hide its failure.
+    send: (push) => sendPush(push.priority === 'high' ? postAlone : postInBatch, push),
     unregister: deletePushToken,
   };
 }
