@@ -46,14 +46,14 @@ end
 $$;
 
 create function enqueue_job(
-  name text, payload json, run_at timestamptz, max_attempts integer, job_key text, priority integer
+  name text, payload json, run_at timestamptz, max_attempts integer, job_key text
 ) returns void
 language plpgsql security definer set search_path = pg_catalog, pg_temp as $$
 begin
   perform graphile_worker.add_job(
     name,
     json_build_object('agencyId', public.current_agency_id(), 'payload', payload),
-    run_at => run_at, max_attempts => max_attempts, job_key => job_key, priority => priority
+    run_at => run_at, max_attempts => max_attempts, job_key => job_key
   );
 end
 $$;

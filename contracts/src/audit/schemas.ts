@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getInstantDate } from '../calendar';
 import { dateSchema, idSchema, instantSchema, pageQuerySchema } from '../fields';
 import { AUDIT_ACTIONS, AUDIT_ENTITIES } from './vocabulary';
 
@@ -26,7 +27,8 @@ export function isDateBound(bound: string): boolean {
 }
 
 function isOrdered({ from, to }: { from?: string; to?: string }): boolean {
-  if (!from || !to || isDateBound(from) !== isDateBound(to)) return true;
+  if (!from || !to) return true;
+  if (isDateBound(from) || isDateBound(to)) return getInstantDate(from) <= getInstantDate(to);
   return Date.parse(from) <= Date.parse(to);
 }
 

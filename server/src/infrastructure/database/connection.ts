@@ -13,6 +13,8 @@ const AGENCY_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 // A new connection has to parse and plan every statement again.
 const IDLE_TIMEOUT_MS = 600_000;
+// Shorter than the time after which a NAT gateway drops an idle connection.
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
@@ -51,6 +53,7 @@ function createPool(databaseUrl: string, logger: Logger, config: pg.PoolConfig):
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // JIT compilation, or starting parallel workers, takes longer than the application's queries.
     options: '-c jit=off -c max_parallel_workers_per_gather=0 -c datestyle=ISO',
     types: createTypeParsers(),
@@ -79,10 +82,10 @@ export function createAgencyPool(databaseUrl: string, logger: Logger): pg.Pool {
   });
 }
 
+type StatementRunner = (text: string, values: readonly unknown[]) => Promise<pg.QueryResult>;
+
 /** The cast drops the cursor overload of `query`, which only Kysely's `stream()` calls. */
-function toKyselyClient(client: pg.PoolClient, release: () => void): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    runPreparedStatement(client, text, values);
+function toKyselyClient(query: StatementRunner, release: () => void): PostgresPoolClient {
   return { query, release } as unknown as PostgresPoolClient;
 }
 
@@ -95,12 +98,15 @@ function createKysely(connect: () => Promise<PostgresPoolClient>): Database {
 export function createDatabase(pool: pg.Pool): Database {
   return createKysely(async () => {
     const client = await pool.connect();
-    return toKyselyClient(client, client.release.bind(client));
+    return toKyselyClient(
+      (text, values) => runPreparedStatement(client, text, values),
+      client.release.bind(client),
+    );
   });
 }
 
-/** Runs every query on `client`. Unlike Kysely's `connection()`, it lets concurrent ones pipeline. */
-export function createClientDatabase(client: pg.PoolClient): Database {
-  const kyselyClient = toKyselyClient(client, () => undefined);
+/** Passes every query to `runStatement`, whose owner holds the connection. */
+export function createTransactionDatabase(runStatement: StatementRunner): Database {
+  const kyselyClient = toKyselyClient(runStatement, () => undefined);
   return createKysely(() => Promise.resolve(kyselyClient));
 }

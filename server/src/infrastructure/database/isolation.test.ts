@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createAgency, listRows, runInAgency } from '../../../../test/factories/agencies';
 import { createClient } from '../../../../test/factories/directory';
@@ -53,6 +54,32 @@ test.each([
   await expect(runInAgency(await createAgency(), runStatement)).rejects.toThrow(
     'permission denied',
   );
+});
+
+test('a failed queued statement fails its transaction with its own error', async () => {
+  const agency = await createAgency();
+
+  const result = runInAgency(agency, async ({ database, queueStatement }) => {
+    await database.insertInto('employees').values({ name: 'Ann', discipline: 'RN' }).execute();
+    queueStatement(sql`select 1 / 0`.compile(database));
+  });
+
+  await expect(result).rejects.toThrow('division by zero');
+  expect(await listRows(agency, 'employees')).toEqual([]);
+});
+
+test('a context cannot be used after its transaction', async () => {
+  const { database } = await runInAgency(await createAgency(), (context) => context);
+
+  await expect(sql`select 1`.execute(database)).rejects.toThrow('after its transaction had ended');
+});
+
+test('an agency connection sees no rows outside a transaction', async () => {
+  await createClient(await createAgency());
+
+  const { rows } = await getTestServer().dependencies.agencyPool.query('select id from clients');
+
+  expect(rows).toEqual([]);
 });
 
 test('a refused call is audited', async () => {

@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { AgencyScope, TransactionContext } from '../context';
 import type { Dependencies } from '../dependencies';
 import { getZonedDate } from '../time-zones';
-import { createClientDatabase, type Database } from './connection';
+import { createTransactionDatabase, type Database } from './connection';
 import { runPreparedStatement } from './prepared-statements';
 
 type TransactionCallback<Scope extends AgencyScope, Result> = (
@@ -24,11 +24,21 @@ async function runTransaction<Scope extends AgencyScope, Result>(
   scope: Scope,
   callback: TransactionCallback<Scope, Result>,
 ): Promise<Result> {
+  let isOpen = true;
   let queuedStatementError: unknown;
+  function runStatement(text: string, values: readonly unknown[]): Promise<pg.QueryResult> {
+    // After this transaction, the connection serves other agencies.
+    if (!isOpen) throw new Error('The statement was sent after its transaction had ended');
+    return runPreparedStatement(client, text, values);
+  }
   function queueStatement({ sql, parameters }: CompiledQuery): void {
-    runPreparedStatement(client, sql, parameters).catch((error: unknown) => {
+    runStatement(sql, parameters).catch((error: unknown) => {
       queuedStatementError ??= error;
     });
+  }
+  function endTransaction(command: 'commit' | 'rollback'): Promise<pg.QueryResult> {
+    isOpen = false;
+    return client.query(command);
   }
 
   const { dependencies, ...principal } = scope;
@@ -37,20 +47,22 @@ async function runTransaction<Scope extends AgencyScope, Result>(
     const now = new Date();
     const result = await callback({
       ...principal,
-      database: createClientDatabase(client),
+      database: createTransactionDatabase(runStatement),
       queueStatement,
       cipher: dependencies.cipher,
       now,
       today: getZonedDate(now, scope.agency.timezone),
     });
     // PostgreSQL answers COMMIT with ROLLBACK when a statement of the transaction has failed.
-    const { command } = await client.query('commit');
-    if (command === 'ROLLBACK') throw new Error('COMMIT rolled back an aborted transaction');
+    const { command } = await endTransaction('commit');
+    if (command === 'ROLLBACK' || queuedStatementError)
+      throw new Error('A statement of the transaction failed');
     return result;
   } catch (error) {
     // Each statement after a failed one fails too, so the earliest error is the cause.
     const cause = queuedStatementError ?? error;
-    await client.query('rollback');
+    // ROLLBACK fails only on a lost connection, which is then the error to report.
+    await endTransaction('rollback');
     throw cause;
   }
 }

@@ -47,7 +47,7 @@ export function handleRoute<Route extends ProtectedRoute>(
   callback: Callback<Route, TransactionContext<RouteScope<Route>>>,
 ): RouteHandler {
   return handleRouteWithoutTransaction(route, (scope, input) =>
-    runAgencyTransaction(scope, async (context) => callback(context, input)),
+    runAgencyTransaction(scope, (context) => callback(context, input)),
   );
 }
 

@@ -7,7 +7,7 @@ import type {
 } from '@hearthline/contracts/sync/schemas';
 
 export interface PlanOptions extends ImportOptions {
-  /** The source need not list every record, so the plan may skip the others and count none as absent. */
+  /** The source need not list every record, so the plan need not load the others; `absentCount` is then unusable. */
   isPartial?: boolean;
 }
 

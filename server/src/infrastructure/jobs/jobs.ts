@@ -2,7 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AgencyContext, AgencyScope } from '../context';
 import type { DB } from '../database/schema.generated';
 
-/** Each runner has its own workers, so slow jobs never delay a push or an email. */
+/** Each runner has its own workers, so slow jobs never delay a STAT reminder or an email. */
 export const RUNNER_NAMES = ['default', 'scoring', 'background'] as const;
 
 /** Work for one agency, retried with exponential backoff when `run` rejects. */
@@ -38,8 +38,6 @@ interface EnqueueOptions {
   runAt?: Date;
   /** Replaces a waiting job that has the same name and key. */
   jobKey?: string;
-  /** Lower runs first. Defaults to 0. */
-  priority?: number;
 }
 
 /** The job exists only if the caller's transaction commits. */
@@ -47,12 +45,12 @@ export async function enqueueJob<Payload>(
   context: AgencyContext,
   job: Job<Payload>,
   payload: Payload,
-  { runAt = context.now, jobKey, priority = 0 }: EnqueueOptions = {},
+  { runAt = context.now, jobKey }: EnqueueOptions = {},
 ): Promise<void> {
   const scopedKey = jobKey === undefined ? null : `${job.name}:${context.agency.id}:${jobKey}`;
   await sql`
     select enqueue_job(
-      ${job.name}, ${JSON.stringify(payload)}, ${runAt}, ${job.maxAttempts}, ${scopedKey}, ${priority}
+      ${job.name}, ${JSON.stringify(payload)}, ${runAt}, ${job.maxAttempts}, ${scopedKey}
     )
   `.execute(context.database);
 }

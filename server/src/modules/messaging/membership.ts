@@ -52,6 +52,11 @@ export function lockConversation(
     .executeTakeFirstOrThrow(() => new NotFoundError('Conversation'));
 }
 
+/** `lockConversation` without a round trip. The next statement must check the membership itself. */
+export function queueConversationLock(context: UserContext, conversationId: string): void {
+  context.queueStatement(selectOwnConversation(context, conversationId).forNoKeyUpdate().compile());
+}
+
 export function listMembers(context: AgencyContext, conversationId: string): Promise<Member[]> {
   return context.database
     .selectFrom('conversationMembers')

@@ -5,7 +5,7 @@ import { ConflictError } from '../../infrastructure/errors';
 import { recordAuditEvent } from '../audit/service';
 import { attachFile } from '../files/attachments';
 import { publishNewMessage } from './events';
-import { lockConversation, selectMemberIds, type ConversationState } from './membership';
+import { lockConversation, queueConversationLock, selectMemberIds } from './membership';
 import {
   MESSAGE_COLUMNS,
   MESSAGE_JOINS,
@@ -24,39 +24,34 @@ interface NewMessage {
 }
 
 /**
- * Stores the message and advances the conversation's counters in one round trip. Resolves to
- * undefined, and changes nothing, if the sender has used this `clientMessageId` before.
+ * Stores the message and advances the conversation's counters. Resolves to undefined, and changes
+ * nothing, if the sender is not a member or has used this `clientMessageId` before.
  */
 async function insertMessage(
   context: UserContext,
-  conversation: ConversationState,
   request: SendRequest,
+  attachmentId: string | null,
 ): Promise<NewMessage | undefined> {
-  const attachment = request.attachmentUrl
-    ? await attachFile(context, request.attachmentUrl, {
-        type: 'conversation',
-        id: conversation.id,
-      })
-    : undefined;
+  queueConversationLock(context, request.conversationId);
   const { rows } = await sql<MessageRow & Omit<NewMessage, 'message'>>`
     with inserted as (
       insert into messages (
         conversation_id, sequence_number, sender_id, client_message_id, body, stat,
         attachment_file_id, sent_at
-      ) values (
-        ${conversation.id}, ${conversation.lastSequenceNumber + 1}, ${context.user.id},
-        ${request.clientMessageId}, ${context.cipher.encryptText(request.body)}, ${request.stat},
-        ${attachment?.id ?? null}, ${context.now}
       )
+      select id, last_sequence_number + 1, user_id, ${request.clientMessageId},
+        ${context.cipher.encryptText(request.body)}, ${request.stat}, ${attachmentId}, ${context.now}
+      from conversations join conversation_members on conversation_id = id
+      where id = ${request.conversationId} and user_id = ${context.user.id}
       on conflict (agency_id, client_message_id, sender_id) do nothing
       returning *
     ), updated_conversation as (
       update conversations set last_sequence_number = sequence_number, last_activity_at = sent_at
-      from inserted where conversations.id = ${conversation.id}
+      from inserted where conversations.id = ${request.conversationId}
     ), updated_sender as (
       update conversation_members members set sent_since_read_count = sent_since_read_count + 1
       from inserted
-      where members.conversation_id = ${conversation.id} and user_id = ${context.user.id}
+      where members.conversation_id = ${request.conversationId} and user_id = ${context.user.id}
     )
     select ${MESSAGE_COLUMNS}, array(
       select user_id from conversation_members join users recipients on recipients.id = user_id
@@ -80,23 +75,31 @@ async function findSentMessage(
   return message;
 }
 
-async function getSentMessage(context: UserContext, clientMessageId: string): Promise<Message> {
-  const message = await findSentMessage(context, clientMessageId);
+/** For a send that stored nothing: refuses a sender who is not a member, or finds the first send. */
+async function getSentMessage(context: UserContext, request: SendRequest): Promise<Message> {
+  await lockConversation(context, request.conversationId);
+  const message = await findSentMessage(context, request.clientMessageId);
   if (!message) throw new Error('No message has the clientMessageId that caused the conflict');
   return message;
 }
 
 /** Idempotent: a repeated `clientMessageId` resolves to the first message and has no effect. */
 export async function sendMessage(context: UserContext, request: SendRequest): Promise<Message> {
-  const conversation = await lockConversation(context, request.conversationId);
+  let attachmentId = null;
   if (request.attachmentUrl) {
+    const { id } = await lockConversation(context, request.conversationId);
     // A retry can name a second upload of the file, which must stay unattached to be deleted.
     const sentMessage = await findSentMessage(context, request.clientMessageId);
     if (sentMessage) return sentMessage;
+    const attachment = await attachFile(context, request.attachmentUrl, {
+      type: 'conversation',
+      id,
+    });
+    attachmentId = attachment.id;
   }
 
-  const newMessage = await insertMessage(context, conversation, request);
-  if (!newMessage) return getSentMessage(context, request.clientMessageId);
+  const newMessage = await insertMessage(context, request, attachmentId);
+  if (!newMessage) return getSentMessage(context, request);
 
   const { message, memberIds, recipientIds } = newMessage;
   if (message.stat) {
@@ -106,7 +109,8 @@ export async function sendMessage(context: UserContext, request: SendRequest): P
     if (recipientIds.length === 0) {
       throw new ConflictError('no_recipients', 'No one else here has an active account');
     }
-    await pinStatMessage(context, message, conversation.type, recipientIds);
+    const { type } = await lockConversation(context, message.conversationId);
+    await pinStatMessage(context, message, type, recipientIds);
   }
 
   enqueueMessagePush(context, message, recipientIds);
@@ -114,7 +118,7 @@ export async function sendMessage(context: UserContext, request: SendRequest): P
     action: 'send',
     entity: 'message',
     entityId: message.id,
-    details: { conversationId: conversation.id, stat: message.stat },
+    details: { conversationId: message.conversationId, stat: message.stat },
   });
   publishNewMessage(context, { message, memberIds });
   return message;

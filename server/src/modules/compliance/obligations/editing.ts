@@ -15,7 +15,7 @@ import { listEligibleOwnerIds } from './owners';
 import { getObligation } from './queries';
 
 /** Audits and announces a change, and returns the changed obligation. */
-export async function recordObligationChange(
+export function recordObligationChange(
   context: AgencyContext,
   id: string,
   entry: Omit<AuditEntry, 'entity' | 'entityId'>,

@@ -54,7 +54,7 @@ interface StoredShiftFilter {
   externalIds: string[];
 }
 
-/** The shifts that start on one of `dates` or have one of `externalIds`. */
+/** The shifts that start on one of `dates`, for `clientIds` if given, or have one of `externalIds`. */
 export async function loadStoredShifts(
   context: AgencyContext,
   { dates, clientIds, externalIds }: StoredShiftFilter,
