@@ -12,10 +12,11 @@ const labelledNoteSchema = z.object({
   clientName: z.string(),
   discipline: z.string(),
   text: z.string(),
-  expectedScoreRange: z.enum(['pass', 'fail']),
+  /** Absent for an excerpt, which has no meaningful score. */
+  expectedScoreRange: z.enum(['pass', 'fail']).optional(),
   expectedAlertKinds: z.array(z.string()),
-  nameMentions: z.array(z.string()),
-  expectedRxcui: z.string().nullable(),
+  nameMentions: z.array(z.string()).default([]),
+  expectedRxcui: z.string().nullish(),
 });
 type LabelledNote = z.infer<typeof labelledNoteSchema>;
 
@@ -57,7 +58,9 @@ async function checkNote(note: LabelledNote): Promise<Check[]> {
 
   const scoreRange = score >= PASSING_SCORE ? 'pass' : 'fail';
   const elements = rubricElements.map(({ key, points }) => `${key} ${points}`).join(', ');
-  addCheck('score side', scoreRange === note.expectedScoreRange, `scored ${score} (${elements})`);
+  if (note.expectedScoreRange) {
+    addCheck('score side', scoreRange === note.expectedScoreRange, `scored ${score} (${elements})`);
+  }
   for (const kind of note.expectedAlertKinds) {
     addCheck(
       'alert recall',

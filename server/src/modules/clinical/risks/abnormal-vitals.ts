@@ -23,16 +23,12 @@ export function detectAbnormalVitals(
   findMentions: MentionFinder,
   thresholds: VitalThresholds,
 ): Detection {
-  const readings = sentences
-    .flatMap((sentence) =>
-      findVitalReadings(sentence).map((reading) => ({
-        ...reading,
-        sentence,
-        level: classifyReading(reading, thresholds),
-      })),
-    )
+  const readings = findVitalReadings(sentences)
+    .map((reading) => ({ reading, level: classifyReading(reading, thresholds) }))
     .filter(({ level }) => level !== 'normal');
-  const descriptions = readings.map(({ level, vital }) => `${level} ${VITALS[vital].displayName}`);
+  const descriptions = readings.map(
+    ({ level, reading }) => `${level} ${VITALS[reading.vital].displayName}`,
+  );
   const meterWarnings = findMentions(GLUCOSE_OUT_OF_RANGE);
   if (meterWarnings.length > 0) descriptions.push('blood sugar beyond the meter’s range');
   const title = [...new Set(descriptions)].join(', ');
@@ -40,6 +36,6 @@ export function detectAbnormalVitals(
     kind: 'abnormal_vital',
     severity: 'high',
     title: title.charAt(0).toUpperCase() + title.slice(1),
-    evidence: [...readings, ...meterWarnings],
+    evidence: [...readings.map(({ reading }) => reading), ...meterWarnings],
   };
 }

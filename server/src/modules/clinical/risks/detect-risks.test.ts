@@ -31,6 +31,15 @@ test.each([
   ['an idiom', 'He fell asleep'],
   ['not a reading', 'Pain 8/10 on 12/25. Novolin 70/30. O2 2L. R 5th toe.'],
   ['a dosing schedule', 'Takes metformin twice daily'],
+  [
+    'about a relative by the gender of the pronoun',
+    'Mr. Jennings is sad. Sister is ill, she fell.',
+  ],
+  ['about an object', 'The picture frame fell'],
+  ['fiction', 'We watched a movie where a man had chest pain'],
+  ['retracted in the next sentence', 'A note says he fell. That was the wrong chart.'],
+  ['a topic word without other signs', 'He has a tattoo on his chest'],
+  ['weak evidence next to reassurance', 'He took quick breaths and was comfortable'],
 ])('skips what is %s', (_reason, text) => {
   expect(listFindings(text)).toEqual([]);
 });
@@ -60,6 +69,15 @@ test.each([
   ['stated as a condition', 'If it gets worse he would shoot himself', 'suicidal_ideation'],
   ['with typos', 'INCISON RED AND SWOLEN', 'wound_infection'],
   ['with another person as its subject', 'His nephew slapped him', 'abuse_neglect'],
+  ['that a treatment did not relieve', 'Nitro did not relieve chest pain', 'chest_pain'],
+  ['in a double negative', 'Cannot walk to the door without gasping', 'respiratory_distress'],
+  ['in a new clause after a history', 'Hx of CVA and HTN, fell in kitchen', 'fall'],
+  ['that a child reports about "Dad"', 'Son stepped out and Dad fell', 'fall'],
+  ['that a relative fears', 'Daughter is afraid he will kill himself', 'suicidal_ideation'],
+  ['that overrides an exception', 'Increased SOB with activity', 'respiratory_distress'],
+  ['from several weak signs', 'Her son mocks her and she flinches', 'abuse_neglect'],
+  ['from a topic word and a sign', 'He describes a misery in his chest', 'chest_pain'],
+  ['with its reading in the next sentence', 'Checked his sugar. It was 48.', 'abnormal_vital'],
 ])('finds a risk %s', (_situation, text, kind) => {
   expect(listFindings(text)).toMatchObject([{ kind }]);
 });
@@ -89,6 +107,12 @@ test.each([
   expect(listFindings(normalText)).toEqual([]);
 });
 
+test('ignores weak evidence that belongs to another finding', () => {
+  const text = 'He is gasping and cannot talk, which is new';
+
+  expect(listFindings(text)).toMatchObject([{ kind: 'respiratory_distress' }]);
+});
+
 test('reports the riskiest of several medications', () => {
   expect(listFindings('Out of lisinopril and Eliquis')).toMatchObject([
     { severity: 'high', medication: { rxcui: '1364430' } },
@@ -109,7 +133,7 @@ test('finds a fall at the end of a 50,000-character sentence, and quotes only it
   expect(detail).toMatch(/^….{1,70} fell$/);
 });
 
-test.each(['development-1', 'development-2'])(
+test.each(['development-1', 'development-2', 'development-8'])(
   'agrees with the labels of %s.jsonl',
   async (name) => {
     const checks = await evaluateNoteFiles([
@@ -126,7 +150,7 @@ describe('on the larger development files', () => {
 
   beforeAll(async () => {
     checks = await evaluateNoteFiles(
-      ['development-3', 'development-4', 'development-5', 'development-6'].map(
+      ['development-3', 'development-4', 'development-5', 'development-6', 'development-7'].map(
         (name) => new URL(`../../../../../test/clinical-notes/${name}.jsonl`, import.meta.url),
       ),
     );

@@ -1,100 +1,68 @@
 import type { VitalThresholds } from '@hearthline/contracts/clinical/vitals';
 import { createNameMatcher } from '../text/client-name';
-import { analyzeText } from '../text/context';
-import { createConceptSearch } from '../text/mentions';
+import { analyzeText, type AnalyzedSentence } from '../text/context';
+import { createConceptSearch, type MentionFinder } from '../text/mentions';
 import { getTokenSpan } from '../text/tokens';
-import { ABUSE_NEGLECT } from '../vocabulary/abuse-neglect';
-import { CHEST_PAIN } from '../vocabulary/chest-pain';
-import type { Concept } from '../vocabulary/concept';
-import { MODIFIERS, type Modifier } from '../vocabulary/context-rule';
-import { FALL } from '../vocabulary/falls';
-import { HOSPITALIZATION } from '../vocabulary/hospitalization';
-import { MENTAL_STATUS_CHANGE } from '../vocabulary/mental-status';
-import { RESPIRATORY_DISTRESS } from '../vocabulary/respiratory-distress';
-import { SUICIDAL_IDEATION } from '../vocabulary/suicidal-ideation';
 import { GLUCOSE_OUT_OF_RANGE } from '../vocabulary/vitals';
-import { WOUND_INFECTION } from '../vocabulary/wounds';
 import { detectAbnormalVitals } from './abnormal-vitals';
+import { EVENT_KINDS } from './event-kinds';
 import type { Detection, Finding } from './finding';
-import { detectMedicationIssue, MEDICATION_CONCEPTS } from './medication-issues';
+import {
+  detectMedicationIssue,
+  detectMedicationTopic,
+  MEDICATION_CONCEPTS,
+} from './medication-issues';
 
 const QUOTE_MARGIN_LENGTH = 60;
 const MAX_SPAN_COUNT = 10;
 
-interface EventKind extends Pick<Finding, 'kind' | 'severity' | 'title'> {
-  concept: Concept;
-  excludingModifiers: readonly Modifier[];
-}
-
-/** An incident matters even when it is usual for the client. A symptom does not. */
-const INCIDENT_MODIFIERS = MODIFIERS.filter((modifier) => modifier !== 'habitual');
-
-/** The kinds that a mention of one concept raises. */
-const EVENT_KINDS: EventKind[] = [
-  {
-    kind: 'chest_pain',
-    severity: 'high',
-    title: 'Chest pain',
-    concept: CHEST_PAIN,
-    excludingModifiers: MODIFIERS,
-  },
-  {
-    kind: 'respiratory_distress',
-    severity: 'high',
-    title: 'Trouble breathing',
-    concept: RESPIRATORY_DISTRESS,
-    excludingModifiers: MODIFIERS,
-  },
-  {
-    kind: 'mental_status_change',
-    severity: 'high',
-    title: 'Change in mental status',
-    concept: MENTAL_STATUS_CHANGE,
-    excludingModifiers: MODIFIERS,
-  },
-  {
-    kind: 'suicidal_ideation',
-    severity: 'high',
-    title: 'Suicidal thoughts',
-    concept: SUICIDAL_IDEATION,
-    excludingModifiers: INCIDENT_MODIFIERS,
-  },
-  {
-    kind: 'fall',
-    severity: 'high',
-    title: 'Fall',
-    concept: FALL,
-    excludingModifiers: INCIDENT_MODIFIERS,
-  },
-  {
-    kind: 'hospitalization',
-    severity: 'high',
-    title: 'Hospital or ER visit',
-    concept: HOSPITALIZATION,
-    excludingModifiers: INCIDENT_MODIFIERS,
-  },
-  {
-    kind: 'abuse_neglect',
-    severity: 'high',
-    title: 'Possible abuse or neglect',
-    concept: ABUSE_NEGLECT,
-    // Abuse has another person as its subject.
-    excludingModifiers: ['negated', 'hypothetical', 'historical'],
-  },
-  {
-    kind: 'wound_infection',
-    severity: 'medium',
-    title: 'Signs of wound infection',
-    concept: WOUND_INFECTION,
-    excludingModifiers: MODIFIERS,
-  },
-];
-
 const searchConcepts = createConceptSearch([
   ...EVENT_KINDS.map(({ concept }) => concept),
+  ...EVENT_KINDS.flatMap(({ topic }) => topic ?? []),
   ...MEDICATION_CONCEPTS,
   GLUCOSE_OUT_OF_RANGE,
 ]);
+
+function hasEvidence({ evidence }: Detection): boolean {
+  return evidence.length > 0;
+}
+
+function detectEvents(sentences: AnalyzedSentence[], findMentions: MentionFinder): Detection[] {
+  const events = EVENT_KINDS.map(({ kind, severity, title, concept, excludingModifiers }) => ({
+    kind,
+    severity,
+    title,
+    evidence: findMentions(concept, excludingModifiers),
+  }));
+  return [...events, detectMedicationIssue(sentences, findMentions)].filter(hasEvidence);
+}
+
+/**
+ * Detections from weak evidence. Within one sentence of any of `events`, wording such as "this is
+ * new" or "help me" belongs to that event, and raises nothing else.
+ */
+function detectTopics(
+  sentences: AnalyzedSentence[],
+  findMentions: MentionFinder,
+  events: Detection[],
+): Detection[] {
+  const eventIndexes = new Set(
+    events.flatMap(({ evidence }) => evidence.map(({ sentence }) => sentence.index)),
+  );
+  const isNearEvent = ({ index }: AnalyzedSentence): boolean =>
+    eventIndexes.has(index - 1) || eventIndexes.has(index) || eventIndexes.has(index + 1);
+
+  const topics = EVENT_KINDS.map(({ kind, severity, title, topic, excludingModifiers }) => ({
+    kind,
+    severity,
+    title,
+    evidence: topic ? findMentions(topic, excludingModifiers) : [],
+  }));
+  return [...topics, detectMedicationTopic(sentences, findMentions)]
+    .filter(hasEvidence)
+    .filter(({ kind }) => !events.some((event) => event.kind === kind))
+    .filter(({ evidence }) => !evidence.some(({ sentence }) => isNearEvent(sentence)));
+}
 
 /** The evidence with the words around it in its sentence. An ellipsis marks where that is cut. */
 function quoteEvidence(
@@ -116,15 +84,11 @@ export function detectRisks(
 ): Finding[] {
   const sentences = analyzeText(text, createNameMatcher(clientName));
   const findMentions = searchConcepts(sentences);
-  const detections: Detection[] = [
-    ...EVENT_KINDS.map(({ kind, severity, title, concept, excludingModifiers }) => ({
-      kind,
-      severity,
-      title,
-      evidence: findMentions(concept, excludingModifiers),
-    })),
+  const events = detectEvents(sentences, findMentions);
+  const detections = [
+    ...events,
+    ...detectTopics(sentences, findMentions, events),
     detectAbnormalVitals(sentences, findMentions, thresholds),
-    detectMedicationIssue(sentences, findMentions),
   ];
   return detections.flatMap(({ evidence, ...detection }) => {
     const [firstEvidence] = evidence;

@@ -7,6 +7,7 @@ import {
   UNNAMED_MEDICATION_ISSUE,
 } from '../vocabulary/medication-issues';
 import { MEDICATIONS_BY_NAME, type Medication } from '../vocabulary/medications';
+import { MEDICATION_TOPIC } from '../vocabulary/topics/medication-issues';
 import type { Detection } from './finding';
 
 export const MEDICATION_CONCEPTS = [
@@ -14,13 +15,14 @@ export const MEDICATION_CONCEPTS = [
   UNNAMED_MEDICATION_ISSUE,
   COMBINED_MEDICATIONS,
   INDIRECT_MEDICATION_ISSUE,
+  MEDICATION_TOPIC,
 ];
 
 /** How many tokens from "missed two doses" the name of its medication can be. */
 const MAX_NAME_DISTANCE = 12;
 
 // A dose that a relative forgot to give, or that is always skipped, is still the client's issue.
-const EXCLUDING_MODIFIERS = ['negated', 'hypothetical', 'historical'] as const;
+const EXCLUDING_MODIFIERS = ['negated', 'hypothetical', 'unrealized', 'historical'] as const;
 const LIST_WORDS = new Set([',', 'and', 'or', '/', '&', '+', 'her', 'his']);
 
 function isHighRisk(medication: Medication | undefined): boolean {
@@ -91,11 +93,7 @@ function findIssueMentions(findMentions: MentionFinder): Mention[] {
     : findMentions(INDIRECT_MEDICATION_ISSUE, EXCLUDING_MODIFIERS);
 }
 
-export function detectMedicationIssue(
-  sentences: AnalyzedSentence[],
-  findMentions: MentionFinder,
-): Detection {
-  const mentions = findIssueMentions(findMentions);
+function buildDetection(sentences: AnalyzedSentence[], mentions: Mention[]): Detection {
   const onlyMedication = mentions.length > 0 ? findOnlyMedication(sentences) : undefined;
   const issues = mentions
     .flatMap((mention) => {
@@ -116,4 +114,18 @@ export function detectMedicationIssue(
     medication,
     evidence: issues.map(({ mention }) => mention),
   };
+}
+
+export function detectMedicationIssue(
+  sentences: AnalyzedSentence[],
+  findMentions: MentionFinder,
+): Detection {
+  return buildDetection(sentences, findIssueMentions(findMentions));
+}
+
+export function detectMedicationTopic(
+  sentences: AnalyzedSentence[],
+  findMentions: MentionFinder,
+): Detection {
+  return buildDetection(sentences, findMentions(MEDICATION_TOPIC, EXCLUDING_MODIFIERS));
 }

@@ -86,7 +86,7 @@ const searchEvidence = createConceptSearch([
 ]);
 
 function countVitalSigns(sentences: AnalyzedSentence[]): number {
-  const vitals = sentences.flatMap(findVitalReadings).map(({ vital }) => vital);
+  const vitals = findVitalReadings(sentences).map(({ vital }) => vital);
   return new Set(vitals.filter((vital) => vital !== 'diastolic')).size;
 }
 

@@ -4,7 +4,7 @@ import { PERSON_RULES } from '../vocabulary/context-person';
 import type { ContextRule, Modifier } from '../vocabulary/context-rule';
 import { TIME_RULES } from '../vocabulary/context-time';
 import type { NameMatcher } from './client-name';
-import { PhraseIndex, selectMatches, selectStartIndexes, type PhraseMatch } from './phrases';
+import { PhraseIndex, selectMatches, type PhraseMatch } from './phrases';
 import { splitSentences, type Sentence } from './tokens';
 
 // The ConText algorithm (Harkema, Dowling, Thornblade and Chapman, 2009): a trigger phrase modifies
@@ -25,9 +25,17 @@ export interface AnalyzedSentence {
 
 const CONTEXT_RULES = [...NEGATION_RULES, ...HYPOTHETICAL_RULES, ...TIME_RULES, ...PERSON_RULES];
 
-const phraseIndex = new PhraseIndex(
-  CONTEXT_RULES.flatMap((rule) => [rule.triggers, rule.pseudoTriggers, rule.terminators]),
-);
+const triggerIndex = new PhraseIndex(CONTEXT_RULES.map(({ triggers }) => triggers));
+
+/** Terminators are frequent words, so they are matched only in a sentence with the rule's trigger. */
+const INDEXED_RULES = CONTEXT_RULES.map((rule) => ({
+  rule,
+  scopeIndex: new PhraseIndex([
+    rule.pseudoTriggers,
+    rule.terminators,
+    rule.pseudoTerminators ?? [],
+  ]),
+}));
 
 function listScopeIndexes(
   tokens: Sentence,
@@ -46,10 +54,18 @@ function listScopeIndexes(
 }
 
 function analyzeSentence(tokens: Sentence, index: number): AnalyzedSentence {
-  const matchesByList = phraseIndex.findMatches(tokens);
+  const triggersByList = triggerIndex.findMatches(tokens);
   const scopes = tokens.map((): Scope[] => []);
-  for (const rule of CONTEXT_RULES.filter(({ triggers }) => matchesByList.has(triggers))) {
-    const terminatorIndexes = selectStartIndexes(matchesByList, rule.terminators);
+  for (const { rule, scopeIndex } of INDEXED_RULES) {
+    const triggers = triggersByList.get(rule.triggers);
+    if (!triggers) continue;
+    const matchesByList = scopeIndex.findMatches(tokens).set(rule.triggers, triggers);
+    const terminators = selectMatches(
+      matchesByList,
+      rule.terminators,
+      rule.pseudoTerminators ?? [],
+    );
+    const terminatorIndexes = new Set(terminators.map(({ firstIndex }) => firstIndex));
     for (const trigger of selectMatches(matchesByList, rule.triggers, rule.pseudoTriggers)) {
       for (const tokenIndex of listScopeIndexes(tokens, trigger, rule, terminatorIndexes)) {
         scopes[tokenIndex]?.push({ modifier: rule.modifier, trigger });

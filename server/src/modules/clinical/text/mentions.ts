@@ -1,7 +1,8 @@
 import type { TextSpan } from '@hearthline/contracts/clinical/schemas';
-import type { Concept, CueRule } from '../vocabulary/concept';
+import type { Concept } from '../vocabulary/concept';
 import { MODIFIERS, type Modifier } from '../vocabulary/context-rule';
 import { hasModifier, type AnalyzedSentence } from './context';
+import { applyCueRule, type CueRuleFinders } from './cue-rules';
 import {
   appendValue,
   PhraseIndex,
@@ -27,68 +28,25 @@ interface MatchedSentence {
   matchesByList: MatchesByList;
 }
 
-/** In text without punctuation, this many characters count as one sentence of distance. */
-const MAX_SENTENCE_LENGTH = 160;
-
-function listPhraseLists({ phrases, exceptions = [], cueRules = [] }: Concept): PhraseList[] {
-  const parts = cueRules.flatMap(({ cue, confirmations, contradictions = [] }) => [
-    cue,
-    ...confirmations,
-    ...contradictions,
-  ]);
-  return [phrases, exceptions, ...parts.flatMap(listPhraseLists)];
-}
-
-/**
- * For each of `cues`, a mention in range that has other words than the cue, if there is one. Both
- * arrays are in order of position, so one pass over them is enough.
- */
-function findNearbyMentions(
-  cues: Mention[],
-  mentions: Mention[],
-  maxSentenceDistance: number,
-): (Mention | undefined)[] {
-  const isFarBefore = (first: Mention, second: Mention): boolean =>
-    second.sentence.index - first.sentence.index > maxSentenceDistance ||
-    second.start - first.start > (maxSentenceDistance + 1) * MAX_SENTENCE_LENGTH;
-
-  let firstIndexInRange = 0;
-  return cues.map((cue) => {
-    for (let index = firstIndexInRange; ; index += 1) {
-      const mention = mentions[index];
-      if (!mention || isFarBefore(cue, mention)) return undefined;
-      if (isFarBefore(mention, cue)) firstIndexInRange = index + 1;
-      else if (!isPartOf(mention, cue)) return mention;
-    }
-  });
-}
-
-function isPartOf(mention: Mention, cue: Mention): boolean {
-  return (
-    mention.sentence === cue.sentence &&
-    mention.indexes.every((index) => cue.indexes.includes(index))
+function listPhraseLists(concept: Concept): PhraseList[] {
+  const {
+    phrases,
+    overridingPhrases = [],
+    exceptions = [],
+    retractions = [],
+    cueRules = [],
+  } = concept;
+  const parts = cueRules.flatMap(({ cue, subject = [], confirmations, contradictions = [] }) =>
+    [cue, subject, confirmations, contradictions].flat(),
   );
+  return [phrases, overridingPhrases, exceptions, retractions, ...parts.flatMap(listPhraseLists)];
 }
 
-/** Each cue that satisfies the rule, followed by its confirmations. */
-function applyCueRule(
-  { cue, confirmations, minCount = 1, contradictions = [], maxSentenceDistance }: CueRule,
-  findPhrases: (concept: Concept) => Mention[],
-  findContradictions: (concept: Concept) => Mention[],
-): Mention[] {
-  const cues = findPhrases(cue);
-  if (cues.length === 0) return cues;
-  const findNearby = (mentions: Mention[]): (Mention | undefined)[] =>
-    findNearbyMentions(cues, mentions, maxSentenceDistance);
-  const nearbyConfirmations = confirmations.map(findPhrases).map(findNearby);
-  const nearbyContradictions = contradictions.map(findContradictions).map(findNearby);
-  return cues.flatMap((cueMention, index) => {
-    const evidence = nearbyConfirmations
-      .map((mentions) => mentions[index])
-      .filter((mention) => mention !== undefined);
-    const isContradicted = nearbyContradictions.some((mentions) => mentions[index]);
-    return evidence.length >= minCount && !isContradicted ? [cueMention, ...evidence] : [];
-  });
+function omitModifiers(
+  modifiers: readonly Modifier[],
+  omittedModifiers: readonly Modifier[],
+): Modifier[] {
+  return modifiers.filter((modifier) => !omittedModifiers.includes(modifier));
 }
 
 /** Indexes `concepts`. The returned function searches a note for all of them in one pass. */
@@ -100,20 +58,23 @@ export function createConceptSearch(
   return (sentences) => {
     const sentencesByList = new Map<PhraseList, MatchedSentence[]>();
     for (const sentence of sentences) {
-      const matchesByList = phraseIndex.findMatches(sentence.tokens);
-      for (const list of matchesByList.keys()) {
-        appendValue(sentencesByList, list, { sentence, matchesByList });
+      const matchedSentence = { sentence, matchesByList: phraseIndex.findMatches(sentence.tokens) };
+      for (const list of matchedSentence.matchesByList.keys()) {
+        appendValue(sentencesByList, list, matchedSentence);
       }
     }
 
     function listMentions(
-      { phrases, exceptions = [], allowedModifiers = [] }: Concept,
+      concept: Concept,
       sharedExceptions: PhraseList,
       excludingModifiers: readonly Modifier[],
     ): Mention[] {
-      const matchedSentences = sentencesByList.get(phrases);
+      const matchedSentences = sentencesByList.get(concept.phrases);
       if (!matchedSentences) return [];
-      const modifiers = excludingModifiers.filter((name) => !allowedModifiers.includes(name));
+      const { phrases, exceptions = [], allowedModifiers } = concept;
+      const modifiers = allowedModifiers
+        ? omitModifiers(excludingModifiers, allowedModifiers)
+        : excludingModifiers;
       const mentions: Mention[] = [];
       for (const { sentence, matchesByList } of matchedSentences) {
         for (const match of selectMatches(matchesByList, phrases, exceptions, sharedExceptions)) {
@@ -127,12 +88,27 @@ export function createConceptSearch(
     }
 
     return (concept, excludingModifiers = MODIFIERS) => {
-      const { exceptions = [], cueRules = [] } = concept;
-      const findPhrases = (part: Concept): Mention[] =>
-        listMentions(part, exceptions, excludingModifiers);
-      const findContradictions = (part: Concept): Mention[] => listMentions(part, [], ['negated']);
-      return listMentions(concept, [], excludingModifiers).concat(
-        ...cueRules.map((rule) => applyCueRule(rule, findPhrases, findContradictions)),
+      const { overridingPhrases = [], exceptions = [], retractions = [], cueRules = [] } = concept;
+      // It is often another person who helps the client up or calls the nurse.
+      const confirmationModifiers = omitModifiers(excludingModifiers, ['otherPerson']);
+      const finders: CueRuleFinders = {
+        findCues: (part) => listMentions(part, exceptions, excludingModifiers),
+        findConfirmations: (part) => listMentions(part, exceptions, confirmationModifiers),
+        findContradictions: (part) => listMentions(part, [], ['negated']),
+      };
+      const mentions = listMentions(concept, [], excludingModifiers).concat(
+        listMentions({ phrases: overridingPhrases }, [], excludingModifiers),
+        ...cueRules
+          .filter(({ cue }) => sentencesByList.has(cue.phrases))
+          .map((rule) => applyCueRule(rule, finders)),
+      );
+      if (mentions.length === 0) return mentions;
+      const retractionIndexes = new Set(
+        sentencesByList.get(retractions)?.map(({ sentence }) => sentence.index),
+      );
+      return mentions.filter(
+        ({ sentence: { index } }) =>
+          !retractionIndexes.has(index) && !retractionIndexes.has(index + 1),
       );
     };
   };

@@ -1,5 +1,7 @@
-import { FREQUENT_WORDS } from '../vocabulary/word-classes';
-import { MIN_PREFIX_LENGTH, parsePhrase, type Slot, type WordSlot } from './phrase-syntax';
+import { FREQUENT_WORDS } from '../vocabulary/frequent-words';
+import { CLAUSE_BOUNDARIES } from '../vocabulary/word-classes';
+import { getWordId, registerWord } from './lexicon';
+import { parsePhrase, type Slot, type WordSlot } from './phrase-syntax';
 import type { Sentence, Token } from './tokens';
 
 /** An array of phrases from the vocabulary. Its identity is the key of its matches. */
@@ -23,17 +25,29 @@ interface AnchoredPhrase {
   slotsAfter: Slot[];
 }
 
-const CLAUSE_END_SYMBOLS = new Set([',', ')', ']', '-', '–', '—']);
+const RARE_WORD_FREQUENCY = 0.0002;
+const NO_INDEXES: readonly number[] = [];
 
-function countFrequentWords(slot: WordSlot): number {
-  return FREQUENT_WORDS.filter((word) => slot.words.has(word)).length;
+/** By Zipf's law, a word's frequency is inversely proportional to its rank. */
+const FREQUENCIES = new Map(
+  FREQUENT_WORDS.map((word, index) => [registerWord(word), 1 / (index + 1)]),
+);
+
+function estimateFrequency({ wordIds }: WordSlot): number {
+  return [...wordIds].reduce(
+    (sum, wordId) => sum + (FREQUENCIES.get(wordId) ?? RARE_WORD_FREQUENCY),
+    0,
+  );
 }
 
 function anchorPhrase(list: PhraseList, phrase: string): AnchoredPhrase {
   const slots = parsePhrase(phrase);
-  const anchor = slots
-    .filter((slot): slot is WordSlot => slot.type === 'word' && !slot.isOptional)
-    .reduce((best, slot) => (countFrequentWords(slot) < countFrequentWords(best) ? slot : best));
+  const [anchor] = slots
+    .filter(
+      (slot): slot is WordSlot => slot.type === 'word' && !slot.isOptional && !slot.isInverted,
+    )
+    .sort((a, b) => estimateFrequency(a) - estimateFrequency(b));
+  if (!anchor) throw new Error(`Phrase "${phrase}" needs a required slot of listed words`);
   const anchorIndex = slots.indexOf(anchor);
   return {
     list,
@@ -44,17 +58,17 @@ function anchorPhrase(list: PhraseList, phrase: string): AnchoredPhrase {
   };
 }
 
-function matchesWordSlot({ words, prefixes }: WordSlot, { word, alias }: Token): boolean {
-  return (
-    words.has(word) ||
-    (alias !== undefined && words.has(alias)) ||
-    prefixes.some((prefix) => word.startsWith(prefix))
-  );
+function isListed({ wordIds, prefixes }: WordSlot, { word, wordId, alias }: Token): boolean {
+  if (wordIds.has(wordId) || (alias && wordIds.has(getWordId(alias)))) return true;
+  for (const prefix of prefixes) {
+    if (word.startsWith(prefix)) return true;
+  }
+  return false;
 }
 
 /**
  * Matches the slots from `slotIndex` on against the tokens from `tokenIndex` on, in the direction
- * of `step`. Returns the indexes of the tokens that word slots matched.
+ * of `step`. Returns the indexes of the tokens that word slots matched, in ascending order.
  */
 function matchSlots(
   slots: Slot[],
@@ -62,13 +76,12 @@ function matchSlots(
   sentence: Sentence,
   tokenIndex: number,
   step: 1 | -1,
-): number[] | undefined {
+): readonly number[] | undefined {
   const slot = slots[slotIndex];
-  if (!slot) return [];
-  if (tokenIndex < 0) return undefined;
-  const token = sentence[tokenIndex];
+  if (!slot) return NO_INDEXES;
+  const token = tokenIndex < 0 ? undefined : sentence[tokenIndex];
 
-  if (slot.type === 'end') return !token || CLAUSE_END_SYMBOLS.has(token.word) ? [] : undefined;
+  if (slot.type === 'boundary') return !token || CLAUSE_BOUNDARIES.has(token.word) ? [] : undefined;
 
   if (slot.type === 'gap') {
     for (let gapLength = 0; gapLength <= slot.maxLength; gapLength += 1) {
@@ -81,9 +94,9 @@ function matchSlots(
     return undefined;
   }
 
-  if (token && matchesWordSlot(slot, token)) {
+  if (token && isListed(slot, token) !== slot.isInverted) {
     const rest = matchSlots(slots, slotIndex + 1, sentence, tokenIndex + step, step);
-    if (rest) return [tokenIndex, ...rest];
+    if (rest) return step === 1 ? [tokenIndex, ...rest] : [...rest, tokenIndex];
   }
   return slot.isOptional ? matchSlots(slots, slotIndex + 1, sentence, tokenIndex, step) : undefined;
 }
@@ -93,15 +106,22 @@ function matchPhrase(
   sentence: Sentence,
   anchorIndex: number,
 ): PhraseMatch | undefined {
-  const indexesBefore = matchSlots(slotsBefore, 0, sentence, anchorIndex - 1, -1);
-  const indexesAfter = indexesBefore && matchSlots(slotsAfter, 0, sentence, anchorIndex + 1, 1);
-  if (!indexesAfter) return undefined;
+  const before = matchSlots(slotsBefore, 0, sentence, anchorIndex - 1, -1);
+  const after = before && matchSlots(slotsAfter, 0, sentence, anchorIndex + 1, 1);
+  if (!after) return undefined;
   return {
     phrase,
-    indexes: [...indexesBefore.toReversed(), anchorIndex, ...indexesAfter],
-    firstIndex: indexesBefore.at(-1) ?? anchorIndex,
-    lastIndex: indexesAfter.at(-1) ?? anchorIndex,
+    indexes: before.length + after.length > 0 ? [...before, anchorIndex, ...after] : [anchorIndex],
+    firstIndex: before[0] ?? anchorIndex,
+    lastIndex: after.at(-1) ?? anchorIndex,
   };
+}
+
+/** A hash of the first three characters. It runs for every token, so it allocates nothing. */
+function getPrefixKey(word: string): number {
+  return word.length < 3
+    ? 0
+    : (word.charCodeAt(0) << 14) ^ (word.charCodeAt(1) << 7) ^ word.charCodeAt(2);
 }
 
 export function appendValue<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
@@ -115,21 +135,20 @@ export type MatchesByList = Map<PhraseList, PhraseMatch[]>;
 
 /** Matches any number of phrase lists in one pass over a sentence. */
 export class PhraseIndex {
-  readonly #phrasesByWord = new Map<string, AnchoredPhrase[]>();
+  readonly #phrasesByWordId = new Map<number, AnchoredPhrase[]>();
   readonly #phrasesByPrefix = new Map<string, AnchoredPhrase[]>();
-  /** By their first `MIN_PREFIX_LENGTH` letters. */
-  readonly #prefixesByStart = new Map<string, string[]>();
+  readonly #prefixesByKey = new Map<number, string[]>();
 
   constructor(lists: PhraseList[]) {
     for (const list of new Set(lists)) {
       for (const phrase of list.map((source) => anchorPhrase(list, source))) {
-        const { words, prefixes } = phrase.anchor;
-        for (const word of words) appendValue(this.#phrasesByWord, word, phrase);
+        const { wordIds, prefixes } = phrase.anchor;
+        for (const wordId of wordIds) appendValue(this.#phrasesByWordId, wordId, phrase);
         for (const prefix of prefixes) appendValue(this.#phrasesByPrefix, prefix, phrase);
       }
     }
     for (const prefix of this.#phrasesByPrefix.keys()) {
-      appendValue(this.#prefixesByStart, prefix.slice(0, MIN_PREFIX_LENGTH), prefix);
+      appendValue(this.#prefixesByKey, getPrefixKey(prefix), prefix);
     }
   }
 
@@ -142,12 +161,12 @@ export class PhraseIndex {
         if (match) appendValue(matchesByList, phrase.list, match);
       }
     };
-    sentence.forEach(({ word, alias }, index) => {
-      addMatches(this.#phrasesByWord.get(word), index);
-      if (alias) addMatches(this.#phrasesByWord.get(alias), index);
-      for (const prefix of this.#prefixesByStart.get(word.slice(0, MIN_PREFIX_LENGTH)) ?? []) {
+    sentence.forEach(({ word, wordId, alias }, index) => {
+      addMatches(this.#phrasesByWordId.get(wordId), index);
+      if (alias) addMatches(this.#phrasesByWordId.get(getWordId(alias)), index);
+      this.#prefixesByKey.get(getPrefixKey(word))?.forEach((prefix) => {
         if (word.startsWith(prefix)) addMatches(this.#phrasesByPrefix.get(prefix), index);
-      }
+      });
     });
     return matchesByList;
   }
@@ -168,9 +187,4 @@ export function selectMatches(
     matches = matches.filter(({ indexes }) => !indexes.some((index) => exceptedIndexes.has(index)));
   }
   return matches.length > 1 ? matches.toSorted((a, b) => a.firstIndex - b.firstIndex) : matches;
-}
-
-/** The indexes of the tokens at which a phrase of `list` starts. */
-export function selectStartIndexes(matchesByList: MatchesByList, list: PhraseList): Set<number> {
-  return new Set(matchesByList.get(list)?.map(({ firstIndex }) => firstIndex));
 }

@@ -1,59 +1,71 @@
-import { REPORTING_VERB } from '../vocabulary/word-classes';
-import { PhraseIndex, selectMatches } from './phrases';
-import type { Sentence } from './tokens';
+import {
+  ELDER_TERMS,
+  FEMALE_RELATIVES,
+  MALE_RELATIVES,
+  PARENT_TERMS,
+  PRONOUNS_BY_POSSESSIVE,
+  PRONOUNS_BY_TITLE,
+} from '../vocabulary/gendered-words';
+import { OTHER_PERSON, REPORTING_VERB } from '../vocabulary/word-classes';
+import type { Sentence, Token } from './tokens';
 
-const FEMALE_RELATIVE = 'wife|girlfriend|daughter|sister|mother|mom|niece|aunt|granddaughter';
-const MALE_RELATIVE = 'husband|boyfriend|son|brother|father|dad|nephew|uncle|grandson';
-
-/** The possessive shows the client's gender, unless it is another relative's: "son and his wife". */
-const ANTECEDENTS_BY_PRONOUN = new Map([
-  [
-    'she',
-    {
-      antecedents: [`his ${FEMALE_RELATIVE}`],
-      exceptions: [`${MALE_RELATIVE} ... his`],
-    },
-  ],
-  [
-    'he',
-    {
-      antecedents: [`her ${MALE_RELATIVE}`],
-      exceptions: [`${FEMALE_RELATIVE} ... her`],
-    },
-  ],
-]);
-
-const phraseIndex = new PhraseIndex(
-  [...ANTECEDENTS_BY_PRONOUN.values()].flatMap((rule) => [rule.antecedents, rule.exceptions]),
-);
-
+const OTHER_PEOPLE = new Set(OTHER_PERSON.split('|'));
 const SPEECH_MARKERS = new Set([':', ...REPORTING_VERB.split('|')]);
+const QUOTATION_MARK_PATTERN = /["“”‘]|(?<!\p{L})'|['’](?!\p{L})/gu;
 
-/** In "His wife is ill. She fell", the pronoun cannot be the client, so it is read as "relative". */
-function resolveSubject(sentence: Sentence, previousSentence: Sentence): Sentence {
-  const [subject] = sentence;
-  const rule = subject && ANTECEDENTS_BY_PRONOUN.get(subject.word);
-  if (!rule) return sentence;
-  const matchesByList = phraseIndex.findMatches(previousSentence);
-  const hasAntecedent = selectMatches(matchesByList, rule.antecedents, rule.exceptions).length > 0;
-  return hasAntecedent ? sentence.with(0, { ...subject, word: 'relative' }) : sentence;
+/** From a title ("Mrs. Avery"), or else the possessive before the first other person ("her son"). */
+function findClientPronoun(tokens: Token[]): string | undefined {
+  const title = tokens.find(
+    ({ word }, index) => tokens[index + 1]?.alias === 'pt' && PRONOUNS_BY_TITLE.has(word),
+  );
+  if (title) return PRONOUNS_BY_TITLE.get(title.word);
+  const personIndex = tokens.findIndex(({ word }) => OTHER_PEOPLE.has(word));
+  return PRONOUNS_BY_POSSESSIVE.get(tokens[personIndex - 1]?.word ?? '');
 }
 
-/** Reported speech starts at a colon or a reporting verb. An "I" before that is the author. */
-function markAuthor(sentence: Sentence): Sentence {
-  const speechIndex = sentence.findIndex(({ word }) => SPEECH_MARKERS.has(word));
-  return sentence.map((token, index) =>
-    token.word === 'i' && (speechIndex < 0 || index < speechIndex)
-      ? { ...token, alias: '#author' }
-      : token,
-  );
+/** In "His wife is ill. She fell", the pronoun has an antecedent and cannot be the client. */
+function markRelatives(tokens: Token[]): void {
+  const clientPronoun = findClientPronoun(tokens);
+  if (!clientPronoun) return;
+  const [pronoun, antecedents] =
+    clientPronoun === 'he' ? ['she', FEMALE_RELATIVES] : ['he', MALE_RELATIVES];
+  let hasAntecedent = false;
+  for (const token of tokens) {
+    hasAntecedent ||= antecedents.has(token.word);
+    if (hasAntecedent && token.word === pronoun) token.alias = 'relative';
+  }
 }
 
-export function resolvePronouns(text: string, sentences: Sentence[]): Sentence[] {
-  const resolvedSentences = sentences.map((sentence, index) =>
-    resolveSubject(sentence, sentences[index - 1] ?? []),
-  );
-  // A quotation can span sentences, so in a note that has one, any "I" may be the client.
-  const hasQuotation = /["“‘]|(?:^|\s)'/.test(text);
-  return hasQuotation ? resolvedSentences : resolvedSentences.map(markAuthor);
+/**
+ * Reported speech starts at a colon or a reporting verb, or lies between the note's first and last
+ * quotation marks. Outside it, "I" is the author. Inside it, or after a son or a daughter,
+ * "Mom" is the client.
+ */
+function markSpeakers(text: string, sentences: Sentence[]): void {
+  const quoteOffsets = Array.from(text.matchAll(QUOTATION_MARK_PATTERN), ({ index }) => index);
+  const quoteStart = quoteOffsets[0] ?? text.length;
+  const quoteEnd = quoteOffsets.at(-1) ?? 0;
+  for (const sentence of sentences) {
+    let isAfterMarker = false;
+    let isAfterChild = false;
+    let previousWord = '';
+    for (const token of sentence) {
+      const isSpeech = isAfterMarker || (token.start > quoteStart && token.start < quoteEnd);
+      if (!isSpeech && token.word === 'i') token.alias = '#author';
+      const isChildsParent =
+        isAfterChild || (isSpeech && !PRONOUNS_BY_POSSESSIVE.has(previousWord));
+      if (isChildsParent && PARENT_TERMS.has(token.word)) token.alias = 'pt';
+      if (ELDER_TERMS.has(token.word) && !PRONOUNS_BY_POSSESSIVE.has(previousWord))
+        token.alias = 'pt';
+      isAfterChild ||= token.word === 'son' || token.word === 'daughter';
+      isAfterMarker ||= SPEECH_MARKERS.has(token.word);
+      previousWord = token.word;
+    }
+  }
+}
+
+/** Sets, in place, the alias of each word that stands for the author, the client or a relative. */
+export function resolvePronouns(text: string, tokens: Token[], sentences: Sentence[]): void {
+  markRelatives(tokens.filter(({ word }) => word !== '.'));
+  markSpeakers(text, sentences);
 }

@@ -1,4 +1,5 @@
 import { splitWords } from '../vocabulary/word-classes';
+import { getWordId } from './lexicon';
 import { PhraseIndex, selectMatches } from './phrases';
 import type { Sentence } from './tokens';
 
@@ -20,6 +21,8 @@ const SPOKEN_NUMBERS = [
   `${UNIT}|a hundred and? ${TEN} ${UNIT}?`,
   `${UNIT}|a hundred and? ${TEEN}|${UNIT}`,
   `${UNIT}|a hundred`,
+  `hundred and? ${TEN} ${UNIT}?`,
+  `hundred and? ${TEEN}|${UNIT}`,
   `${UNIT} ${TEN} ${UNIT}?`,
   `${UNIT} ${TEEN}`,
   `${UNIT} oh ${UNIT}`,
@@ -30,7 +33,7 @@ const phraseIndex = new PhraseIndex([SPOKEN_NUMBERS]);
 
 function parseSpokenNumber(words: string[]): number {
   const values = words.map((word, index) => {
-    if (word === 'a') return 100;
+    if (index === 0 && (word === 'a' || word === 'hundred')) return 100;
     const value = WORD_VALUES.get(word) ?? 0;
     if (words[index - 1] === 'point') return value / 10;
     return index === 0 && UNITS.includes(word) ? value * 100 : value;
@@ -40,8 +43,8 @@ function parseSpokenNumber(words: string[]): number {
 
 /** Replaces each dictated number, such as "one thirty eight", with one number token. */
 export function mergeSpokenNumbers(sentence: Sentence): Sentence {
+  if (!sentence.some(({ word }) => WORD_VALUES.has(word) || word === 'hundred')) return sentence;
   const matches = selectMatches(phraseIndex.findMatches(sentence), SPOKEN_NUMBERS);
-  if (matches.length === 0) return sentence;
   // Of the matches that start at one token, the longest is set last.
   const matchesByFirstIndex = new Map(
     matches.toSorted((a, b) => a.lastIndex - b.lastIndex).map((match) => [match.firstIndex, match]),
@@ -58,8 +61,10 @@ export function mergeSpokenNumbers(sentence: Sentence): Sentence {
     }
     nextIndex = match.lastIndex + 1;
     const numberTokens = sentence.slice(index, nextIndex);
+    const digits = String(parseSpokenNumber(numberTokens.map(({ word }) => word)));
     tokens.push({
-      word: String(parseSpokenNumber(numberTokens.map(({ word }) => word))),
+      word: digits,
+      wordId: getWordId(digits),
       alias: '#number',
       start: token.start,
       end: numberTokens.at(-1)?.end ?? token.end,

@@ -1,40 +1,39 @@
 import type { TextSpan } from '@hearthline/contracts/clinical/schemas';
-import {
-  ANSWER_WORDS,
-  CONTINUATION_WORDS,
-  DOTTED_ABBREVIATIONS,
-  STANDARD_FORMS,
-} from '../vocabulary/spelling';
+import { ANSWER_WORDS, CONTINUATION_WORDS, DOTTED_ABBREVIATIONS } from '../vocabulary/spelling';
 import type { NameMatcher } from './client-name';
-import { normalizeWord } from './normalize-word';
+import { foldText } from './fold-text';
+import { getWordId } from './lexicon';
 import { resolvePronouns } from './pronouns';
-import { correctSpelling } from './spelling';
+import { listStandardWords } from './spelling';
 import { mergeSpokenNumbers } from './spoken-numbers';
 
 export interface Token extends TextSpan {
   /** Lowercase, without accents or apostrophes, and in its standard spelling. */
   word: string;
+  wordId: number;
   /**
    * A second word that the token matches. `#time` includes dates, `#author` is an "I" outside
-   * quoted speech, `#past` is a word that ends in -ed, and `pt` is the client's name.
+   * quoted speech, `#past` is a word that ends in -ed, `#name` is a capitalized word after a
+   * preposition, `pt` stands for the client, and `relative` is a pronoun for another person.
    */
-  alias?: '#number' | '#time' | '#author' | '#past' | 'pt';
+  alias?: '#number' | '#time' | '#author' | '#past' | '#name' | 'pt' | 'relative';
 }
 
 export type Sentence = Token[];
 
 const TIME = /\d{1,2}:\d\d(?!\d)|\d{1,2}\/\d{1,2}\/\d{2,4}/u;
 const NUMBER = /\d+(?:\.\d+)?/u;
-/** Shorthand that contains a digit or a slash: SpO2, O2, mg/dL, c/o, s/sx, w/. */
-const SHORTHAND = /s[ap][o0]2|o2|mg\/dl|[a-z]\/(?:sx|[a-z])(?![a-z])|w\//u;
+/** Shorthand that contains a digit, a slash or a period: E.R., SpO2, O2, mg/dL, c/o, s/sx, w/. */
+const SHORTHAND = /\be\.[rd]\b|s[ap][o0]2|o2|mg\/dl|[a-z]\/(?:sx|[a-z])(?![a-z])|w\//u;
 /** The `[client]` that redaction leaves is one word. */
 const WORD = /\[client\](?:['’]s)?|\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)?/u;
 const TOKEN_PATTERN = new RegExp(
-  `(${TIME.source})|(${NUMBER.source})|(${SHORTHAND.source})|(${WORD.source})|\\n|\\S`,
+  `${TIME.source}|${NUMBER.source}|${SHORTHAND.source}|${WORD.source}|\\n|\\S`,
   'giu',
 );
 
 const SENTENCE_END_SYMBOLS = new Set(['.', '!', '?', ';', '|', '•', '\n']);
+const PLACE_PREPOSITIONS = new Set(['at', 'in', 'to', 'from']);
 const IGNORED_SYMBOLS = new Set(['"', '“', '”', "'", '‘', '’', '*', '~']);
 
 /** The hyphen of "teach-back" and "T-98.0", but not of "112-186" or " - ". */
@@ -42,31 +41,28 @@ function isJoiningHyphen(text: string, index: number): boolean {
   return /^\p{L}-[\p{L}\d]$|^\d-\p{L}$/u.test(text.slice(index - 1, index + 2));
 }
 
-function listStandardWords(word: string): string[] {
-  const correctedWord = correctSpelling(word);
-  return STANDARD_FORMS.get(word) ?? STANDARD_FORMS.get(correctedWord) ?? [correctedWord];
-}
-
-function getTenseAlias(word: string): '#past' | undefined {
-  return /..[^e]ed$/.test(word) ? '#past' : undefined;
+function getFormAlias(source: string, word: string, previousToken?: Token): Token['alias'] {
+  const followsPreposition = previousToken && PLACE_PREPOSITIONS.has(previousToken.word);
+  if (followsPreposition && /^\p{Lu}\p{Ll}/u.test(source)) return '#name';
+  return word.length > 4 && word.endsWith('ed') && !word.endsWith('eed') ? '#past' : undefined;
 }
 
 function listTokens(text: string, isClientName: NameMatcher): Token[] {
   const tokens: Token[] = [];
-  for (const match of text.matchAll(TOKEN_PATTERN)) {
-    const [source, time, number, shorthand, letters] = match;
+  const addToken = (word: string, alias: Token['alias'], match: RegExpExecArray): void => {
     const start = match.index;
-    const end = start + source.length;
-    if (time || number) {
-      tokens.push({ word: source, alias: time ? '#time' : '#number', start, end });
-    } else if (shorthand || letters) {
-      const words = listStandardWords(shorthand ? source.toLowerCase() : normalizeWord(source));
-      const isName = isClientName(source);
-      for (const word of words) {
-        tokens.push({ word, alias: isName ? 'pt' : getTenseAlias(word), start, end });
-      }
-    } else if (!IGNORED_SYMBOLS.has(source) && !isJoiningHyphen(text, start)) {
-      tokens.push({ word: source, start, end });
+    tokens.push({ word, wordId: getWordId(word), alias, start, end: start + match[0].length });
+  };
+  for (const match of text.matchAll(TOKEN_PATTERN)) {
+    const source = match[0];
+    if (/^\d/.test(source)) {
+      addToken(source, /[:/]/.test(source) ? '#time' : '#number', match);
+    } else if (/\p{L}/u.test(source)) {
+      const word = /[./]/.test(source) ? source.toLowerCase() : foldText(source);
+      const alias = isClientName(source, word) ? 'pt' : getFormAlias(source, word, tokens.at(-1));
+      for (const standardWord of listStandardWords(word)) addToken(standardWord, alias, match);
+    } else if (!IGNORED_SYMBOLS.has(source) && !isJoiningHyphen(text, match.index)) {
+      addToken(source, undefined, match);
     }
   }
   return tokens;
@@ -93,7 +89,8 @@ export function splitSentences(text: string, isClientName: NameMatcher): Sentenc
       sentence = [];
     }
   }
-  return resolvePronouns(text, sentences.map(mergeSpokenNumbers));
+  resolvePronouns(text, tokens, sentences);
+  return sentences.map(mergeSpokenNumbers);
 }
 
 /** The offsets from the token at `firstIndex` through the token at `lastIndex`. */

@@ -1,12 +1,16 @@
 import type { Concept } from './concept';
-import { ABUSE_CUE_RULES } from './cues/abuse-neglect';
+import { ABUSE_CUE_RULES } from './cues/abuse';
+import { NEGLECT_CUE_RULES } from './cues/neglect';
+import { SHARED_RETRACTIONS } from './cues/shared';
 import { DRUG } from './medications';
 import {
+  BODY_PART,
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
   COUNT,
   createSlot,
   OTHER_PERSON,
+  PET,
   POSSESSIVE,
   REFLEXIVE,
 } from './word-classes';
@@ -14,9 +18,10 @@ import {
 const ABUSER = `${OTHER_PERSON}|he|she|they|someone|somebody|aide`;
 const VIOLENCE = createSlot(`
   hit hits hitting slap* punch* kick* shove* shoving beat beats beating choked chokes smack*
-  struck pinch* hurts yank* shook shakes whip* strangl* dragged drags spank* backhand* burned bullies
-  bullied whack* swat* jerked jerks slammed slams bit bites scratched attacked roughed manhandl*
-  squeezed`);
+  struck pinch* hurts yank* shook shakes whip* strangl* dragged drags spank* backhand* burned
+  bullies bullied whack* swat* jerked jerks slammed slams bit bites scratched attacked roughed
+  manhandl* squeezed ~flog ~thrash ~wallop ~pummel battered batters striking strikes elbowed
+  socked ~clobber ~whup ~throttle slung flung`);
 const INTIMIDATION = 'yell*|scream*|curs*|cuss*|swear*|swore|holler*|shout*';
 const TAKE =
   'took|takes|taking|take|taken|using|uses|used|cashes|cashed|cashing|spent|spends|spending|emptied|drain*|sold|pawned|withdrew|withdraw*';
@@ -49,7 +54,6 @@ export const ABUSE_NEGLECT: Concept = {
     'locked|tied|strapped|restrained in|to .. room|bedroom|basement|bed|chair|wheelchair',
     `${OTHER_PERSON} ... ${TAKE} all? of? ${POSSESSIVE} .. ${MONEY}`,
     `${OTHER_PERSON} .. ${TAKE} money|cash`,
-    'stole|steals|stealing|stolen',
     'money|cash|jewelry .. missing|disappear*',
     `forc*|pressur*|made|making ${CLIENT_OBJECT} .. signs|signing`,
     'bruise|bruises|bruising|marks ... finger*|hand|grip|belt shaped|shape|marks|pattern|print*',
@@ -88,7 +92,8 @@ export const ABUSE_NEGLECT: Concept = {
     `${OTHER_PERSON} will|would|does not|never .. ${CLIENT_OBJECT} .. ${BASIC_NEED}`,
     `${OTHER_PERSON} refuses|refused|refusing to .. ${BASIC_NEED}|${DRUG}`,
     `left|leaves|leaving ${CLIENT_OBJECT}? by ${REFLEXIVE} .. days|weekend|overnight|night|without|no`,
-    'abandoned|abandonment|maggots',
+    'abandonment|maggots',
+    'was|been|is|feels|felt|found abandoned',
     'covered|caked in|with .. feces|stool|urine|poop',
     `not eaten|had .. in|for ${COUNT} days ... nobody|${OTHER_PERSON}`,
     'told|tells me not to feed|change|bathe',
@@ -105,7 +110,6 @@ export const ABUSE_NEGLECT: Concept = {
     'robbed|scammed|swindled',
     `${OTHER_PERSON} no|not|never give|gives|giving|bring|brings|bringing .. food|water|meals`,
     'welt|welts|bruise|bruises|marks|burn|burns ... shape of',
-    `he|she|hed|shed|would|will break|kill ${CLIENT_OBJECT}|his .. if`,
     `knocks|knocked|pushes|slaps|throws ${CLIENT_OBJECT} around $`,
     'afraid|scared|terrified|frightened to|of be|being left? alone with',
     `forc*|pressur*|made|making|tricked ${CLIENT_OBJECT} ... deed|title|loan|poa|beneficiary`,
@@ -140,6 +144,45 @@ export const ABUSE_NEGLECT: Concept = {
     `${ABUSER} .. holds|held|pins|pinned ${CLIENT_OBJECT} down|against`,
     `${OTHER_PERSON} .. restrains|restrained|forces|forced ${CLIENT_OBJECT}`,
     'bruise|bruises|bruising|marks around .. wrists|neck|throat',
+    'cps|dcfs',
+    'child protective',
+    `~abandon ${CLIENT_OBJECT}`,
+    '~withhold .. fluids|drinks|oxygen|insulin|supper|dinner',
+    '~force|~coerce|~demand .. sex|intercourse',
+    `~force ${REFLEXIVE} on`,
+    `${OTHER_PERSON} .. ~wave|~point|~pull|~brandish|~hold|~swing a|the|his|her knife|gun|bat|pistol|hammer|belt|fist at|on|to|over`,
+    `${OTHER_PERSON} .. ~push ${CLIENT_OBJECT} out|off|aside|away|backward*|onto`,
+    `locked|shut out|outside|in ... ... by ${POSSESSIVE}|the ${OTHER_PERSON}`,
+    `~leave ${CLIENT_OBJECT} lying|laying there|on`,
+    'left|alone .. with no adult|caregiver|supervision|food|water',
+    'tied|bound|taped|chained|lashed|tethered|handcuffed .. to|in|into .. recliner|chair|bed|rail|rails|bedrail*|commode|toilet|wheelchair|bedpost',
+    `stole|steals|stealing ${POSSESSIVE}|from|money|cash|#number`,
+    'steals|stealing',
+    'dv|ipv',
+    'domestic violence',
+    `backhand*|~flog|~wallop|~throttle|manhandl* ${CLIENT_OBJECT}`,
+    `~hit|~beat|~strike|~whip ${CLIENT_OBJECT} ... with a|the|${POSSESSIVE} cane|belt|fist|shoe|broom|stick|spoon|hairbrush|brush|cord|hanger|hand|switch|bat|pan`,
+    `~bend|~twist ${POSSESSIVE} fingers|arm|wrist|thumb back|behind|when|until`,
+    `hand|hands up|down|inside ${POSSESSIVE} gown|nightgown|blouse|dress|skirt`,
+    'she|he|they did this|that to me',
+    `${OTHER_PERSON} ... ~ignore ${POSSESSIVE}|him ~call|cries|crying|~yell|bell|pleas`,
+    `~keep ${CLIENT_OBJECT} in the|a basement|cellar|garage|shed|closet|attic`,
+    '~feel safe ... said|says|answered|: no $',
+    `${OTHER_PERSON} .. ~throw|~pour|~dump .. on|over her|him|pt $`,
+    `${OTHER_PERSON}|they .. ~lock|~chain|~padlock up? the refrigerator|fridge|pantry|food`,
+    'afraid|scared|terrified|frightened to go|be|stay|live home? with',
+    `${OTHER_PERSON} ~tell ${CLIENT_OBJECT} .. ~hope|~wish .. ~die|dead`,
+    `${OTHER_PERSON} .. ~leave ${CLIENT_OBJECT} in|on .. chair|wheelchair|toilet|commode|bedpan|floor all|overnight|for`,
+    `${OTHER_PERSON} ... and hit|hits|beat|beats|kicked|kicks her|him last|yesterday|again|when|with|in|twice`,
+    `${CLIENT_SUBJECT}|i is|am not safe here|with|around`,
+    'is|was|gets|being .. mean|cruel|hateful|brutal to her|him|pt',
+    `someone|somebody .. ~cash|~use|~drain|~spend|~take|~empty ${POSSESSIVE} .. ${MONEY}`,
+    `no caregiver|care|help for ${COUNT} days`,
+    `${OTHER_PERSON} .. ~break|~smash|~throw things|dishes|furniture|stuff !out|away`,
+    `${OTHER_PERSON} .. drunk ... ~break|~smash|~throw|~hide|violent|mean`,
+    `~tie|~tape|~strap|~bind|bound ${POSSESSIVE} hand|hands|wrist|wrists|arm|arms|ankles|legs|feet to|down|together|behind`,
+    `popped|belted|decked|slugged|cuffed|clocked ${CLIENT_OBJECT} one|a|in|across|upside`,
+    `${OTHER_PERSON} ... ... refuses|refused|refusing to buy|bring|give ${CLIENT_OBJECT}? food|groceries|briefs|diapers|meals|water`,
   ],
   exceptions: [
     'substance|alcohol|drug|etoh|opioid|tobacco|polysubstance abuse',
@@ -154,7 +197,7 @@ export const ABUSE_NEGLECT: Concept = {
     `it|knee|hip|back|shoulder|leg hurts`,
     'pt .. hit|kicked|slapped|pinched|punched me',
     `${CLIENT_OBJECT} to the? bank`,
-    'dog|cat',
+    PET,
     `${TAKE} ${POSSESSIVE} .. ${MONEY} ... permission|request|groceries`,
     `stole|steals ${POSSESSIVE}|my|the heart|show`,
     `${INTIMIDATION} at the|${POSSESSIVE} tv|game`,
@@ -162,6 +205,28 @@ export const ABUSE_NEGLECT: Concept = {
     'shovel*',
     'to|inr|bp|pressure|sugar|wound|skin|weight|pacemaker check|checks',
     `not let|allow ${CLIENT_OBJECT} have|eat|drive|smoke|climb|lift|cook|walk .. salt|sweets|sugar|candy|alcohol|beer|alone|anymore`,
+    'neglected|neglecting|neglects the !pt',
+    `${CLIENT_SUBJECT} has|had|is? been? ~neglect ${POSSESSIVE} !and|,|by|for|since|when|mother|father|mom|dad|husband|wife|care|needs|hygiene`,
+    '~threaten to cancel|sue|switch|quit|fire',
+    `~threaten to .. ${REFLEXIVE}`,
+    `~push ${CLIENT_OBJECT} out|onto to|on|for|the`,
+    `~whack|~smack|~slam ${POSSESSIVE} ${BODY_PART}|toe|finger .. on|against|in`,
+    '~beat ... checkers|cards|chess|dominoes|rummy|cribbage|scrabble|game',
+    'checkers|cards|chess|dominoes|rummy|cribbage|scrabble ... ~beat',
+    '~grab ... to steady|catch|keep|help|stop',
+    '~threaten to ~cut|~slit|~end|~overdose|~jump',
+    'medical|sterile maggots',
+    `kill|hurt ${REFLEXIVE}`,
+    'choked up|on',
+    `~hit|~beat|~strike ${POSSESSIVE} chest`,
   ],
-  cueRules: ABUSE_CUE_RULES,
+  cueRules: [...ABUSE_CUE_RULES, ...NEGLECT_CUE_RULES],
+  retractions: [
+    ...SHARED_RETRACTIONS,
+    'both|all .. laughing|laughed|giggling|cackling',
+    '~get along great|well|fine',
+    'is well cared for',
+    'with a wink|grin|laugh',
+    `${CLIENT_SUBJECT} joked`,
+  ],
 };

@@ -1,5 +1,6 @@
 import type { Concept } from './concept';
 import { CHEST_PAIN_CUE_RULES, CHEST_SYMPTOM } from './cues/chest-pain';
+import { SHARED_RETRACTIONS } from './cues/shared';
 import { CLIENT_OBJECT, COUNT, POSSESSIVE } from './word-classes';
 
 export const CHEST_PAIN: Concept = {
@@ -24,6 +25,12 @@ export const CHEST_PAIN: Concept = {
     `like|feeling|sensation|funny|knot|cramp .. in|on|across|around|behind|under ${POSSESSIVE}|the chest|breastbone|sternum`,
     'pain ... location|site|located :|in? the|mid|left|l? chest',
     `${CHEST_SYMPTOM} .. under|behind|below ${POSSESSIVE}|the? left|l breast`,
+    'ischemic|pleuritic|cardiac|precordial|substernal|retrosternal|sternal type|like? pain|discomfort|pressure',
+    'dolor .. pecho',
+    '~take|~use|~need|~require|~pop|~put .. nitro|nitros|ntg|nitroglycerin',
+    'duele .. pecho',
+    `block|stone|rock|boulder|anvil|truck|horse|ton|load|fist|strap|clamp|sandbag|something|someone|somebody .. on|across|around|in ${POSSESSIVE}|the chest`,
+    'chess|chests pain',
   ],
   exceptions: [
     'chest wall|tube|incision|port|xray|rash|wound|dressing|clear',
@@ -45,6 +52,14 @@ export const CHEST_PAIN: Concept = {
     'heart hurts|hurt|aches for',
     'cp|pain|angina :|- 0',
     `cold|congestion|rattle|mucus|phlegm|rash|bruise in|on ${POSSESSIVE}|the chest`,
+    '#author ... my chest',
+    'adult|child|boy|girl|teen with cp',
+    'seat belt ... chest',
+    `~hold|~hug|~press it|them to|against ${POSSESSIVE} chest`,
+    'in a chest',
+    `~sound|noise|~rattle|~gurgle|~bubble ... in ${POSSESSIVE}|the chest`,
+    'gait belt',
   ],
   cueRules: CHEST_PAIN_CUE_RULES,
+  retractions: SHARED_RETRACTIONS,
 };

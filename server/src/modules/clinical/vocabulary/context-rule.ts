@@ -1,7 +1,11 @@
-/** `habitual` is the client's usual state, as in "confused at baseline". */
+/**
+ * `unrealized` is feared or narrowly avoided, as in "almost fell". `habitual` is the client's usual
+ * state, as in "confused at baseline".
+ */
 export const MODIFIERS = [
   'negated',
   'hypothetical',
+  'unrealized',
   'historical',
   'habitual',
   'otherPerson',
@@ -17,4 +21,6 @@ export interface ContextRule {
   /** Phrases that contain a trigger without being one. */
   pseudoTriggers: string[];
   terminators: string[];
+  /** Phrases that contain a terminator without being one. */
+  pseudoTerminators?: string[];
 }

@@ -13,13 +13,15 @@ const PRESENT_TIME = [
   RECENT_TIME,
   'this morning|am|pm|afternoon|evening|week|weekend|visit',
   'last night|evening',
-  'again|new|newly|another',
+  'on|upon arrival',
+  'again|new|newly|another|still',
 ];
 
 const NOT_AS_USUAL = [
   `not|than|from|off|below|unlike|beyond|vs at|like? ${POSSESSIVE}|the? baseline|usual|normal`,
   'acute on chronic',
   `not ${POSSESSIVE} norm`,
+  'usual|baseline|chronic ... is|are|has|gotten much|gotten? worse|worsened|increased',
 ];
 
 export const TIME_RULES: ContextRule[] = [
@@ -37,13 +39,26 @@ export const TIME_RULES: ContextRule[] = [
       `in ${YEAR}`,
       'years|yrs|months ago',
       'last year',
+      '^ childhood',
+      'as a child|girl|boy|kid|teen*|young',
+      'in|about korea|vietnam',
+      'in the war|army|navy',
+      `${POSSESSIVE}|the ${YEAR}`,
+      'about|during the war',
     ],
-    pseudoTriggers: ['day|days|hour|hours|hr history'],
+    pseudoTriggers: [
+      'day|days|hour|hours|hr history',
+      'no|without|denies .. history',
+      'no dx|diagnoses',
+    ],
     terminators: [
       ...PRESENT_TIME,
       `${CONTRAST_WORD}|${REPORTING_VERB}|found|presents|seen`,
       ...PRESENT_TIME.map((time) => `fell|fall|had|has|was ... ${time}`),
+      ...PRESENT_TIME.map((time) => `,|and .. .. ${time}`),
       VITAL_READING,
+      ',|and fell|slipped|tripped|having|voicing|expressing|experiencing|feeling|presenting|sent|taken|appears|seems|is',
+      ',|and|with worsening|increased|increasing|sudden',
     ],
   },
   {
@@ -60,8 +75,8 @@ export const TIME_RULES: ContextRule[] = [
       'completed|finished ... antibiotic*|abx|treatment|course for',
     ],
     pseudoTriggers: [
-      'prior to',
-      'previous|prior night|day|evening|shift',
+      'prior to|auth*|approval',
+      'previous|prior night|day|evening|shift|aide|nurse|caregiver',
       'today|visit|seen|assessed s/p fall',
     ],
     terminators: [',|and|but', ...PRESENT_TIME, ...PRESENT_TIME.map((time) => `fall .. ${time}`)],
@@ -85,8 +100,18 @@ export const TIME_RULES: ContextRule[] = [
       `during the ${MONTH}`,
       'last cert*|episode period',
       `before .. surgery|stent|bypass|operation|transplant`,
+      'in the spring|summer|winter $',
+      'back in the spring|summer|fall|winter|day',
+      `in the|${POSSESSIVE} #number s`,
+      'last winters|years|springs|summers',
     ],
-    pseudoTriggers: [`${YEAR} ml|cc|mg|units|calories`],
+    pseudoTriggers: [
+      `${YEAR} ml|cc|mg|units|calories`,
+      `opened|filled|dated|date|expired|exp|expiration|discontinued|stopped back? in|of|last? ${MONTH}|${YEAR}|month|year`,
+      `exp|expired|expiration|expiry|dated ... ${YEAR}|${MONTH}|year|month`,
+      'opened|filled|expired|lapsed|discontinued|stopped|quit|replaced|out ... weeks|months|years ago',
+      'the|this last month',
+    ],
     terminators: [`,|since|like|than|started|placed|expired|${CONTRAST_WORD}`, ...PRESENT_TIME],
   },
   {
@@ -98,14 +123,19 @@ export const TIME_RULES: ContextRule[] = [
       'remains|remain pleasantly|mildly',
     ],
     pseudoTriggers: NOT_AS_USUAL,
-    terminators: [`,|more|worse|increas*|worsen*|${CONTRAST_WORD}`, ...PRESENT_TIME],
+    terminators: [
+      `,|more|worse|increas*|worsen*|${CONTRAST_WORD}`,
+      'wound|ulcer|incision|sore',
+      ...PRESENT_TIME,
+    ],
   },
   {
     modifier: 'habitual',
     direction: 'backward',
     maxLength: 12,
     triggers: [
-      `at|per|is|as|like|with ${POSSESSIVE}? baseline|usual|always`,
+      `at|per|is|as|like|with ${POSSESSIVE}? baseline|usual`,
+      'as|like always',
       `${POSSESSIVE} normal|norm|usual|baseline $`,
       '( baseline|chronic )',
       'normal|typical|usual for her|him|pt',
@@ -115,13 +145,16 @@ export const TIME_RULES: ContextRule[] = [
       'no acute|new? change|changes $',
       'due to .. dementia|alzheimer*',
       'same as always|usual|before|ever',
-      'as|like she|he usually|always|often? is|does|gets',
+      'as|like she|he usually|always|often is|does|gets',
+      'as|like she|he does|gets $',
       'for years',
       'from .. old cva|stroke',
+      'is|was|been the same since|for',
+      'as|like she|he has|does|is .. every|always|daily|most',
     ],
     pseudoTriggers: NOT_AS_USUAL,
     terminators: [
-      `${CONTRAST_WORD}|otherwise|vitals|weight|wt|medication|edema|wound|appetite|gait`,
+      `${CONTRAST_WORD}|otherwise|lungs|vitals|weight|wt|medication|edema|wound|appetite|gait`,
     ],
   },
 ];

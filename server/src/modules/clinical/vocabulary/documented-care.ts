@@ -28,7 +28,8 @@ export const CARE: Concept = {
       activated assessed|evaluated|examined|listened bandaged|taped catheterized debrided
       disconnected|discontinued drained filed|trimmed hooked|reconnected installed instilled
       locked massaged|rubbed outlined practiced pulled restocked|stocked sent started suctioned
-      swabbed|swab tested verified|confirmed wiped|rinsed groomed|braided hoyer shopped|groceries`),
+      swabbed|swab tested verified|confirmed wiped|rinsed groomed|braided hoyer shopped|groceries
+      fluids|hydrated rested laid restarted updated`),
     'peri|oral|mouth|foot|nail|hair|catheter|cath|denture|incontinence|trach|ostomy care',
     'made|make|heated|warmed .. breakfast|lunch|dinner|supper|bed|oatmeal|eggs|soup|sandwich|toast|meal',
     'set .. up|alarm|alarms|box|planner',
@@ -69,6 +70,10 @@ export const TEACHING: Concept = {
     'as instructed|taught',
     'talked about|through .. how|when|why|what',
     'showed|shown how',
+    'demod|demo|demonstrated',
+    'taught|teach|read back',
+    '~ask what .. would do',
+    'told|said|repeated|stated me|it back',
   ],
   exceptions: ['teaching|education : none|n/a|_|[', 'teaching|education : $'],
 };
@@ -119,6 +124,12 @@ export const RESPONSE: Concept = {
     `${LEARNER} managed|mastered|remembered|memorized`,
     `got|answered all|${COUNT} of|right|correct`,
     `#number .. after ${COUNT} min|mins|minutes|hour|hours`,
+    'more calm|relax|happy|bright|easy',
+    'brighter|understand|answered',
+    'which is|was correct|right',
+    '~tell|~say|~show|~give me|it back',
+    'pain #number to #number',
+    `#past it|them .. ${REFLEXIVE}`,
   ],
   cueRules: [
     // What the learner did next to any teaching.

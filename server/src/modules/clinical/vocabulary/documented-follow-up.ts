@@ -14,16 +14,19 @@ export const ESCALATION: Concept = {
     'order|orders received|obtained',
     'tc|pc|report|message|discussed to|with|for .. dr|md|np|pcp|rn|nurse|aps|supervisor',
     'per dr|md|np|pcp',
-    'dr|md|np|pcp .. #number|#time :',
+    'dr|md|np|pcp .. #number|#time',
+    `${CLINICIAN}|onc|cards|endo|pulm|psych at|@? #number|#time`,
     'with dr|md|np|pcp .. #number|#time',
     'sent|taken|transported to the? er|ed|hospital|emergency',
-    `${CLINICIAN} by|via phone|fax|text|portal`,
+    `${CLINICIAN} by|via|on phone|fax|text|portal|video|speaker`,
     `left a? message|msg|voicemail|vm ... ${CLINICIAN}`,
   ],
   exceptions: [
     'to|will|should|can call|tell',
     'call button|light|bell',
     `not|never|no|nobody|without been|need|reason|yet? to? ${NOTIFIED}`,
+    'surgery|clinic|office|hospice #number days|weeks|wks|months|years|x|/',
+    'pharmacy sent',
   ],
 };
 
@@ -47,6 +50,8 @@ export const DATED_PLAN: Concept = {
     'tomorrow .. same|#number|#time|morning|am|for|i',
     `${WEEKDAY} :`,
     `in ${COUNT}|a day|days|week|weeks|wk|wks|month $`,
+    `sn|snv|rn|lpn|visit|back|check|count|labs|call|clinic at|@? am|pm|#time|#number|${WEEKDAY}|sat|sun am|pm? $`,
+    'call|phone|check .. #number|#time $',
   ],
 };
 

@@ -1,13 +1,18 @@
 import type { Concept } from './concept';
-import { MEDICATION_CUE_RULES, ORGANIZER, TOOK } from './cues/medication-issues';
+import { ORGANIZER, TOOK } from './cues/dosing-problems';
+import { MEDICATION_CUE_RULES } from './cues/medication-issues';
+import { SHARED_RETRACTIONS } from './cues/shared';
 import { DRUG } from './medications';
 import {
+  CLIENT_SUBJECT,
   COUNT,
   OTHER_PERSON,
   OTHER_PERSON_POSSESSIVE,
+  PET,
   POSSESSIVE,
   REFLEXIVE,
   WEEKDAY,
+  YEAR,
 } from './word-classes';
 
 const TAKE =
@@ -23,7 +28,7 @@ export const MEDICATION_ISSUE: Concept = {
     `missed|skipped ${COUNT} of|/ the? last? ${COUNT} .. ${DRUG}`,
     `count .. ${COUNT} extra|short|missing|over`,
     `${DRUG} .. missed|skipped|omitted|forgotten|untouched|refused`,
-    `not|never been? take|taking|taken|took|using|had|receive*|gotten|getting|started .. ${DRUG}`,
+    `not|never been? ~take|~inject|using|had|receive*|gotten|getting|started .. ${DRUG}`,
     `not get ${POSSESSIVE}|the|any .. ${DRUG}`,
     `no take .. ${DRUG}`,
     `${DRUG} ... was|were never started|filled|picked`,
@@ -36,7 +41,7 @@ export const MEDICATION_ISSUE: Concept = {
     `${ORGANIZER} .. still has|had|have|holds|contained ... ${DRUG}|${WEEKDAY}`,
     `${COUNT}|${WEEKDAY} .. dose .. left|remaining|remain in .. ${ORGANIZER}`,
     `${DRUG} .. hid|hidden|stuffed|tucked in|under`,
-    'found ... pill .. in|under|on .. trash|napkin|cushion|mattress|floor',
+    'found ... pill .. in|under|on .. trash|napkin|cushion|cushions|mattress|floor|couch|sofa|recliner|bed|sheets|pocket|toilet',
     `hides|hiding|cheeking|pocketing|flushing|flushed|throwing|threw away|out? ${POSSESSIVE} pill|medication`,
     `only takes|taking|took|uses .. ${DRUG} .. when|every|sometimes|half|once .. feels|remembers|other|while|time`,
     `days|week|weeks without|off .. ${DRUG}`,
@@ -72,7 +77,7 @@ export const MEDICATION_ISSUE: Concept = {
     'overdosed',
     `${TOOK} ${COUNT} units|mg|pill instead|rather of|than`,
     'accidental* overdose',
-    'double|doubled dosed|dosing|up',
+    'double|doubled dosed|dosing',
     `both|each gave|administered .. ${DRUG}`,
     `${TOOK} a? second|another dose ... forgot|forgetting|mistake|not`,
     'still taking|using|giving .. discontinued|old|stopped',
@@ -87,7 +92,7 @@ export const MEDICATION_ISSUE: Concept = {
     `${DRUG} .. ran|run out`,
     `${DRUG} bottle|pen? is|was|are|were? empty`,
     `no more? ${DRUG} .. left|remaining`,
-    `no ${DRUG} in the? home|house`,
+    `no .. ${DRUG} in the? home|house`,
     `no|without ${POSSESSIVE}? ${DRUG} for|x ${COUNT}|a days|day|week|weeks|d`,
     `been|gone|went without .. ${DRUG}`,
     `not|never|unable|nobody .. afford|fill|filled|refill|refilled|pick|picked .. ${DRUG}`,
@@ -103,6 +108,21 @@ export const MEDICATION_ISSUE: Concept = {
     `${DRUG} ... expired|outdated`,
     `${DRUG} .. out of date`,
     `${DRUG} ... past .. expiration|expiry|discard|date|exp`,
+    `${DRUG} ... use|discard|expiration|expiry by? date .. ${YEAR}|passed|last`,
+    'two|2|three|3|both|multiple .. patches .. on|found',
+    `is|was|been|are .. out of ${POSSESSIVE} .. ${DRUG}`,
+    `${ORGANIZER} .. already empty|gone`,
+    `${ORGANIZER} .. empty|gone .. ahead`,
+    `${DRUG} .. not|never been? dispensed|sent|shipped|received|injected|infused|renewed`,
+    `${DRUG} ... overdue`,
+    `${DRUG} .. not|never being|been? removed`,
+    `has|have had no .. ${DRUG} since|for|in`,
+    `^ stopped|quit ${POSSESSIVE} .. ${DRUG}`,
+    `took|taken|gave .. night|bedtime|evening|pm .. ${DRUG} in|this the? morning|am`,
+    `took|taken|gave .. tomorrows .. ${DRUG}`,
+    'count is|was? off|short|over by',
+    `${DRUG} ... use by|before ${YEAR}`,
+    `took a second|third ${DRUG}`,
   ],
   exceptions: [
     'twice|times a|per|each|every? day|daily|week|weekly',
@@ -113,14 +133,14 @@ export const MEDICATION_ISSUE: Concept = {
     'twice ... with good? relief',
     'not taking any blood|other|otc|anticoagulant*|opioid*',
     'extra ... per|as .. order|orders|ordered|md|dr|protocol',
-    'missed|skipped|refused|refuses|forgot a|the|her|his? visit|appointment|appt|call|breakfast|lunch|dinner|shower|bath|walk',
+    'missed|skipped|refused|refuses|forgot a|the|her|his? visit|appointment|appt|call|breakfast|lunch|dinner|shower|bath|walk !and',
     'flu|covid|pneumonia shot|shots',
     'out of the|her|his? bed|town|room|house|chair|breath|reach|range',
     'out of the|her|his? pill|medication box|planner|organizer|bottle|cup',
     'not .. any? prn|needed',
     'not had|taken|using .. nitro|nitroglycerin|ntg|tylenol|rescue|pain|new|to',
     'refus* .. prn|pain',
-    `not ... ${DRUG} yet`,
+    `not ~take|~have|given .. ${DRUG} yet`,
     `${DRUG} change|changes|list|teaching|education|review`,
     '0 missed',
     `${POSSESSIVE} own ${DRUG}`,
@@ -134,6 +154,36 @@ export const MEDICATION_ISSUE: Concept = {
     `missed|misses|miss|missing ${POSSESSIVE} ${OTHER_PERSON}`,
     'antibiotic|antibiotics|abx|steroid .. all gone',
     'still ... as expected',
+    `${PRESCRIBER}|nurse said|says|told|ordered|advised|wants .. skip|hold|stop|double`,
+    `${PET} is|was|ran|needs ... ${DRUG}`,
+    `~give|~get|~pick|~buy|of|forgot|missed .. dogs|cats .. ${DRUG}`,
+    `${OTHER_PERSON} ... ${POSSESSIVE} own .. ${DRUG}`,
+    `#author ... my own? .. ${DRUG}`,
+    'rescue|prn|emergency .. untouched|unopened',
+    'duplicate|duplicated entry|order|record|note',
+    `${OTHER_PERSON} is|was the one ... out|missed|forgot`,
+    `${PET} .. spit|spits|spat|refused|missed`,
+    '~look|~get|much|is thinner',
+    'rescue .. twice',
+    'tender|bald|dry|red patch',
+    'duplicate charge|bill|claim',
+    `none left in the? ${ORGANIZER}|cup`,
+    'second|third nitro|ntg|nitroglycerin|tylenol',
+    'days|weeks instead of',
+  ],
+  retractions: [
+    ...SHARED_RETRACTIONS,
+    'no|not .. dose was|were? missed|skipped|omitted',
+    'nothing was? missed|skipped|omitted',
+    '~catch|~spot|~notice it|this|that? before',
+    'all on track',
+    'as it|they should be',
+    `thought|feared|worried ${CLIENT_SUBJECT}|hed|shed had? missed|skipped|forgot|forgotten|run ... but`,
+    'intentionally|purposely omitted|held',
+    'dose|counts are|were|is? all correct|right',
+    'just|thats what|whats the? label|prescribed|ordered',
+    'without a|any? break|gap|interruption',
+    `thought|feared|worried ${CLIENT_SUBJECT} might|may have ... but`,
   ],
 };
 
@@ -186,11 +236,16 @@ export const UNNAMED_MEDICATION_ISSUE: Concept = {
 
 /** An issue only when both names are of one ingredient: "Lipitor plus atorvastatin". */
 export const COMBINED_MEDICATIONS: Concept = {
-  phrases: [`${DRUG} ... and|plus|&|+|with|also|besides|addition|well .. ${DRUG}`],
+  phrases: [
+    `${DRUG} ... and|plus|&|+|with|also|besides|addition|well .. ${DRUG}`,
+    `${DRUG} ... own|old|generic|also ${DRUG}`,
+  ],
 };
 
 /** The problem and the medication may be a sentence apart: "Counted Xarelto. He forgets at supper." */
 export const INDIRECT_MEDICATION_ISSUE: Concept = {
   phrases: [],
+  exceptions: MEDICATION_ISSUE.exceptions,
+  retractions: MEDICATION_ISSUE.retractions,
   cueRules: MEDICATION_CUE_RULES,
 };

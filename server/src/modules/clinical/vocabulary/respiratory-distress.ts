@@ -1,5 +1,6 @@
 import type { Concept } from './concept';
 import { RESPIRATORY_CUE_RULES } from './cues/respiratory-distress';
+import { SHARED_RETRACTIONS } from './cues/shared';
 import { CLIENT_OBJECT, CLIENT_SUBJECT, COUNT, POSSESSIVE } from './word-classes';
 
 const DYSPNEA = 'sob|dyspnea|dyspneic|breath|breathless|winded|huffing|panting';
@@ -7,9 +8,9 @@ const EXERTION = 'exertion|activity|ambulat*|walk*|stairs|steps|exercis*|climbin
 
 export const RESPIRATORY_DISTRESS: Concept = {
   phrases: [
-    'sob|dyspnea|dyspneic|breathless|gasping|gasp|gasps|tripod*|stridor|cyanotic|cyanosis|retractions|suffocat*|smothering',
+    'sob|dyspnea|dyspneic|breathless*|gasping|gasp|gasps|tripod*|stridor|cyanotic|cyanosis|retractions|retracting|suffocat*|smothering',
     'respiratory|resp distress|failure|arrest',
-    'short|shortness|out of? breath|breathe|air',
+    'short|shortness|out of? breath|breathe|breathing|air',
     'labored|laboured .. breathing|respirations|resp|resps|breaths',
     'breathing|respirations|resp|resps .. labored|laboured',
     'breathing|breathe|breath|breathes is|was? real|really|very|so|too? hard|heavy|heavily|fast|rapid|bad',
@@ -21,7 +22,7 @@ export const RESPIRATORY_DISTRESS: Concept = {
     'accessory muscle use',
     'increased work of breathing',
     'air hunger',
-    'lips|fingertips|nailbeds .. blue|bluish|dusky|gray|grey|purple',
+    'lips|fingertips|nailbeds .. blue|bluish|dusky|gray|grey|purple|violet',
     'blue|bluish|dusky|purple .. lips',
     'turning|turned blue',
     'blue|bluish|dusky|purple|gray|grey around .. mouth|lips',
@@ -41,7 +42,7 @@ export const RESPIRATORY_DISTRESS: Concept = {
     'starved|starving|hungry|gulping|gasp*|pulling|sucking for? air',
     'nasal flaring',
     'agonal|apneic',
-    'fight*|struggl*|strain*|labor* for|to|with every|each|get|a? breath|breathe|air',
+    'fight*|struggl*|strain*|labor*|strangl*|~choke|~heave for|to|with every|each|get|a? breath|breathe|air',
     'breathing|breathe|breath|breathes .. worse|funny|ragged|distressed',
     'lips|fingers|fingernails|nails|face|mouth were|was|are|is|turned|turning|went|looked|look a? little|kinda? blue|bluish|purple',
     `not|hardly|barely|unable|no to? get|catch|getting any|enough|no|${POSSESSIVE}|a? air|wind`,
@@ -66,6 +67,28 @@ export const RESPIRATORY_DISTRESS: Concept = {
     `speak*|talk* in? ${COUNT} -|to|or ${COUNT} word|words`,
     'breathing|breaths|resps|respirations ... quick|rapid|fast and|&|, shallow',
     'breathing|breaths|resps|respirations ... shallow and|&|, quick|rapid|fast',
+    'trouble|difficulty|~struggle|~fight|not|barely|hardly|unable|poor|poorly .. ~move|~get|~draw|~pull|~take in? a|any|enough|much? full|good|deep? air|breath',
+    'throat|airway .. closing',
+    'paradoxical|kussmaul|seesaw|gasping breathing|respirations',
+    'markedly|very|severely|visibly|acutely tachypneic',
+    `${CLIENT_SUBJECT}|i am|is|was drowning`,
+    `~pull|~reach|~grab|~search|~look|~beg|~work|~strain|desperate .. for the|${POSSESSIVE}? air|breath`,
+    'increas*|marked|significant|severe|visible|obvious .. work of breathing',
+    '~labor at|with|for|to .. breath|breaths|breathe',
+    `~try to get|catch|find ${POSSESSIVE}|a|some? wind|breath|air`,
+    'flash|acute pulmonary edema',
+    'i|she|he ~need more? air',
+    'throat|airway ... closing',
+    'blowing|puffing|heaving hard',
+    'not .. get enough oxygen|air|breath',
+    'catching air',
+    'mouth|~breathe|air .. like a? fish',
+    'fish out of water',
+    '~get|has|have no air',
+    '~breathe with .. difficulty|effort|trouble',
+    '~beg|~ask|~cry for more? air',
+    'like to have? smothered',
+    'lungs .. not fill|open|expand',
   ],
   exceptions: [
     `${DYSPNEA} :|-? only|noted? on|with|after|during|when|from .. ${EXERTION}`,
@@ -80,6 +103,20 @@ export const RESPIRATORY_DISTRESS: Concept = {
     'breathing exercise*|treatment*|technique*',
     `${DYSPNEA} has|is now|completely? resolved|gone`,
     'laugh* ... breathe|breath',
+    'tripod positioning',
+    'laugh* ... ... breathe|breath',
+    'breathe|breathing through .. nose|nostril',
+    'blue|purple from',
+    `smothering ${CLIENT_OBJECT}`,
+    'vacuum|furnace|car|machine|washer|concentrator|fridge|fan is|was ... ~wheeze|~gasp',
+    'at the air',
+    'see my breath',
+    'us|we .. gasping',
+  ],
+  overridingPhrases: [
+    `new|increased|increasing|worsening|worse|severe|severely|more|extremely onset? short|shortness|out? of? ${DYSPNEA} on|with|after|during|when`,
+    `${DYSPNEA} ... and|now|also|even at rest`,
   ],
   cueRules: RESPIRATORY_CUE_RULES,
+  retractions: SHARED_RETRACTIONS,
 };

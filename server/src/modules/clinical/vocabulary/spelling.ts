@@ -28,7 +28,7 @@ const VARIANTS = {
   'teach back': 'teachback',
   'short of breath': 'soa',
   'blood sugar': 'bloodsugar',
-  'chest pain': 'chestpain c/p',
+  'chest pain': 'chestpain c/p sscp',
   about: 'abt',
   again: 'agian agin',
   because: 'b/c bc cuz becuase becasue',
@@ -40,14 +40,27 @@ const VARIANTS = {
   complains: 'c/o',
   confused: 'confuse confuzed',
   daughter: 'dtr dau',
+  denies: 'denys',
+  'kill myself': 'kms',
   dose: 'doses dosage',
   dr: 'doctor doctors drs doc physician docter',
   dressing: 'dsg drsg',
+  bathroom: 'bathrm',
+  bedroom: 'bedrm',
+  er: 'e.r e.d',
   fell: 'fel falled felled',
   floor: 'flor flore flr',
   found: 'fond foud fnd',
   himself: 'hisself',
+  slipped: 'slipt',
+  tripped: 'tript',
   history: 'hx h/o pmh pmhx',
+  emergency: 'emergencia emerg',
+  hospitalized: 'hospitalised',
+  hospitalization: 'hospitalisation',
+  recognize: 'recognise reconize recanize',
+  recognized: 'recognised reconized',
+  disoriented: 'disorientated',
   hospital: 'hosp hospitol hospitle',
   medication: 'med meds medications medicine medicines medecine medisine rx prescription script',
   neighbor: 'neighbour nieghbor',
@@ -61,8 +74,10 @@ const VARIANTS = {
   says: 'sez',
   signs: 's/s s/sx sx symptoms sign',
   spo2: 'sp02 sao2 sa02',
+  sugar: 'azucar suga shugar',
   through: 'thru',
   tomorrow: 'tmrw tmr tmw tomorow tommorow tommorrow',
+  tomorrows: 'tomorows tommorows tommorrows',
   tonight: 'tonite',
   night: 'nite noc',
   until: 'til till untill',
@@ -92,15 +107,26 @@ export const CORRECTABLE_WORDS = splitWords(`
   slipped slurred squeezing stitches struggling suicidal suicide supervisor swelling swollen
   temperature threatened tightness tolerated transferred tripped trouble unconscious
   understanding unresponsive verbalized wheezing yellow yesterday antibiotic balance comfortable
-  explained instruction medicine nauseated overdose roommate prescribed stumbled transported wheelchair
-  wednesday thursday tuesday saturday`);
+  explained instruction medicine nauseated overdose roommate prescribed stumbled transported
+  wheelchair wednesday thursday tuesday saturday breathless heaviness sweating hurting swallow
+  nitroglycerin recognized unusual normally usually suddenly screaming punishment threatens
+  bleeding bandage oozing reddened inflamed blister bedsore ceiling wandering mumbling sleeping
+  thermometer glucometer accident mistake inhaler nebulizer prescription bedroom kitchen sidewalk
+  driveway stretcher observation surgery pneumonia caregiver grandson granddaughter nephew
+  neighbor frightened terrified incontinent different anywhere shoulder stomach trembling`);
+
+/** Short words have real words one typo away, so only swapped letters are corrected in these. */
+export const SHORT_CORRECTABLE_WORDS = splitWords(`
+  chest pain pains floor wound blood sugar pills breath breathe pulse heart fever found hurts tight
+  fallen missed taking short nurse`);
 
 /** Real words that are one typo away from a correctable word. */
 export const WORDS_NEAR_CORRECTABLE = splitWords(`
   applies change cleaned cleanse complaint demonstrate dense denise dined dines doable doubly
   drowse educate expire forget gaping refile refuse reinforce remained reposted selling shewer
   shore showier sipped slapped slopped sloped smelling swilling switches tolerate trapped tripe
-  verbalize patent difficult tipped comfortably reused stumble prescribe overdoes`);
+  verbalize patent difficult tipped comfortably reused stumble prescribe overdoes blending
+  sweeting bluster inhale mistaken breadth breathed breathes threaten`);
 
 /** A period after one of these ends no sentence. */
 export const DOTTED_ABBREVIATIONS = new Set(

@@ -7,16 +7,28 @@ export function createSlot(words: string): string {
   return splitWords(words).join('|');
 }
 
-/** The most frequent tokens in notes. The phrase index avoids them as keys. */
-export const FREQUENT_WORDS = splitWords(`
-  , : / #number #past the a and to of in on at for with is was no not she he her his him pt it i`);
+/** A phrase slot for the integers from `min` through `max`. */
+export function createRangeSlot(min: number, max: number): string {
+  return Array.from({ length: max - min + 1 }, (_value, index) => min + index).join('|');
+}
+
+/** Tokens that follow the end of a clause, also in text without punctuation. */
+export const CLAUSE_BOUNDARIES = new Set(
+  splitWords(', ) ] - – — and so but when because she he i'),
+);
+
+export const PET = createSlot(`
+  dog cat puppy pup kitten beagle poodle terrier retriever chihuahua dachshund parakeet hound
+  mutt spaniel collie yorkie pug parrot`);
 
 export const OTHER_PERSON = createSlot(`
   wife husband spouse partner boyfriend girlfriend daughter son stepson stepdaughter law mother
   father sister brother niece nephew cousin aunt uncle grandson granddaughter grandchild
-  grandkids family relative neighbor friend roommate landlord caregiver sitter visitor dog cat
-  mom dad hubby fiance fiancee grandbaby grandkid grandchildren baby toddler housemate tenant
-  housekeeper pastor buddy pal coworker stepmother stepfather godson goddaughter twin`);
+  grandkids family relative neighbor friend roommate landlord caregiver sitter visitor mom dad
+  hubby fiance fiancee grandbaby grandkid grandchildren housemate tenant housekeeper
+  pastor buddy pal coworker stepmother stepfather godson goddaughter twin poa guardian stepchild
+  stepdad stepmom boarder lodger grandnephew grandniece ${PET} comadre compadre relatives
+  stepsister stepbrother classmate tablemate mailman`);
 
 export const OTHER_PERSON_POSSESSIVE = createSlot(`
   wifes husbands spouses daughters sons mothers fathers sisters brothers neighbors friends
@@ -52,11 +64,7 @@ export const MONTH = createSlot(`
 
 export const RECENT_TIME = `today|tonight|yesterday|overnight|now|currently|${WEEKDAY}`;
 
-const FIRST_YEAR = 1930;
-const YEAR_COUNT = 130;
-export const YEAR = Array.from({ length: YEAR_COUNT }, (_value, index) => FIRST_YEAR + index).join(
-  '|',
-);
+export const YEAR = createRangeSlot(1930, 2059);
 
 export const COUNT =
   '#number|one|two|three|four|five|six|seven|eight|nine|several|few|couple|multiple';

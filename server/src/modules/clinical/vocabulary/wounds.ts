@@ -1,4 +1,5 @@
-import type { Concept } from './concept';
+import { createSignCountRules, type Concept } from './concept';
+import { SHARED_RETRACTIONS } from './cues/shared';
 import { createSlot, POSSESSIVE } from './word-classes';
 
 const WOUND: Concept = {
@@ -9,18 +10,27 @@ const WOUND: Concept = {
       stump graft stoma site dressing bandage gauze packing cellulitis abscess dfu toe heel sites
       surgery surgical driveline exit drain lesion gash cuts scab tunnel* undermining amputation
       flap bedsores blisters wrap coccyx sacrum sacral tailbone suture staple exudate pus slough
-      bka aka insertion scar peg picc pin pins ooz*`),
+      bka aka insertion scar peg picc pin pins ooz*
+      sternotomy thoracotomy laparotomy nephrostomy gastrostomy trach port pocket fistula biopsy donor
+      puncture opening crater tract eschar vac canister toenail ischial ischium trochanter edges margins`),
     'skin tear',
     'pressure injury',
+    'cyst|hangnail|splinter|spot|lump|knot|bump',
+    'skin around',
     'open area|spot|place',
     `place|spot|area|hole on ${POSSESSIVE}`,
+    'g|j|feeding|suprapubic tube|catheter',
   ],
-  exceptions: ['sore throat'],
-  allowedModifiers: ['negated', 'hypothetical', 'historical', 'habitual'],
+  exceptions: ['sore throat', 'refrigerator|sink|tub|shower|kitchen drain'],
+  allowedModifiers: ['negated', 'hypothetical', 'unrealized', 'historical', 'habitual'],
+};
+
+const LIMB: Concept = {
+  phrases: ['shin|calf|leg|foot|ankle|finger|thumb|hand|elbow|forearm|buttock'],
 };
 
 const DRAINAGE =
-  'drainage|draining|discharge|exudate|drng|ooz*|leaking|stuff|gunk|goo|fluid|weeping|seeping|liquid';
+  'drainage|draining|discharge|exudate|drng|ooz*|leaking|stuff|gunk|goo|fluid|weeping|seeping|dripping|liquid|slime|goop|crud|matter|secretion*|pudding|mucus';
 const OTHER_SOURCES = [
   'urine|urinary|sputum|phlegm|mucus|stool|breath|nasal|eye|eyes|bladder|sinus|tooth|trash|fridge .. foul|odor|smell*|purulent|green|yellow|cloudy|infection|infected',
   'foul|purulent|green|yellow|cloudy|smelly smelling? urine|sputum|phlegm|mucus|stool',
@@ -28,13 +38,12 @@ const OTHER_SOURCES = [
 
 const DEFINITE_INFECTION_SIGN: Concept = {
   phrases: [
-    'purulent|purulence|seropurulent|mucopurulent|pus|infected|cellulitis|abscess|malodor*|festering|putrid',
-    'wound|site|incision|incisional|skin infection',
+    'purulent|purulence|seropurulent|mucopurulent|pus|infected|cellulitis|abscess|malodor*|~fester|corruption|putrid',
     'signs|suspect*|possible|probable|likely|concern*|like|consistent of|for|with|an? infection',
-    'foul|rotten|stinks|stinky|stunk|smelly',
-    'smell|smells|smelled|smelling .. bad|awful|terrible|horrible|funny|nasty',
+    'foul|rotten|rancid|rank|stinks|stinky|stunk|smelly',
+    'smell|smells|smelled|smelling .. bad|awful|terrible|horrible|funny|nasty|sour|off|strong|rank|sweet|rancid',
     'bad|strong|awful|terrible|nasty smell|odor',
-    `green|greenish|cloudy|milky|creamy|thick .. ${DRAINAGE}`,
+    `green|greenish|cloudy|milky|creamy|thick|opaque|murky|turbid|cheesy ,? .. ${DRAINAGE}`,
     `${DRAINAGE} .. green|greenish|cloudy|milky|creamy|thick`,
     'red streak*|line|lines',
     'streaking',
@@ -50,12 +59,14 @@ const DEFINITE_INFECTION_SIGN: Concept = {
     'new odor',
     'red|redness .. going|running|creeping|climbing|tracking|moving up',
     'smell|smelled ... from|across the door|doorway|hall|room',
+    '~grow|growth|positive .. staph*|strep*|mrsa|mssa|pseudomonas|bacteria|coli',
   ],
   exceptions: [
     ...OTHER_SOURCES,
     'cellulitis|infection|abscess is|has? now? resolved|resolving|cleared|healed|improving|improved',
     'infection control|prevention|precautions',
     'signs of? infection .. reviewed|taught|discussed|report',
+    'cellulitis|infection|abscess ... is|has fully|completely? resolved|cleared|healed|gone',
   ],
 };
 
@@ -66,7 +77,7 @@ const RECEDING_SIGNS = [
 
 const POSSIBLE_INFECTION_SIGNS: Concept[] = [
   {
-    phrases: ['red|redder|redness|reddened|erythema*|inflamed|angry'],
+    phrases: ['red|redder|redness|reddened|erythema*|inflamed|angry|fiery|crimson|scarlet'],
     exceptions: [
       ...RECEDING_SIGNS,
       'beefy|bed|base|%|stoma|pink is? red',
@@ -79,10 +90,13 @@ const POSSIBLE_INFECTION_SIGNS: Concept[] = [
       ...RECEDING_SIGNS,
       'warm|hot ,|and|/|&? dry|water|compress*|pack|saline|soapy|tea|meal|shower|blanket|pink',
       'toes|feet|foot|fingers|extremities are|pink? warm',
+      'room|house|apartment|weather|day|water is|was? too|very|so? hot|warm',
     ],
   },
   {
-    phrases: ['swollen|swole|swelled|swelling|indurat*|puffy|edematous|boggy|fluctuan*'],
+    phrases: [
+      'swollen|swole|swelled|swelling|indurat*|puffy|puffed|edematous|boggy|fluctuan*|tense|taut|shiny|glossy|hardened',
+    ],
     exceptions: RECEDING_SIGNS,
   },
   {
@@ -106,9 +120,30 @@ const POSSIBLE_INFECTION_SIGNS: Concept[] = [
 ];
 
 export const WOUND_INFECTION: Concept = {
-  phrases: [],
+  phrases: [
+    'wound|site|incision|incisional|skin infection',
+    'cellulitis|abscess|pus',
+    'infected looking',
+    'erythema .. extend*|spread*|advanc*|expand*',
+    '~look|~seem|~appear|~get .. infected',
+  ],
+  exceptions: DEFINITE_INFECTION_SIGN.exceptions,
   cueRules: [
-    { cue: DEFINITE_INFECTION_SIGN, confirmations: [WOUND], maxSentenceDistance: 2 },
-    { cue: WOUND, confirmations: POSSIBLE_INFECTION_SIGNS, minCount: 2, maxSentenceDistance: 2 },
+    { cue: DEFINITE_INFECTION_SIGN, confirmations: [WOUND, LIMB], maxSentenceDistance: 2 },
+    ...createSignCountRules({
+      subject: WOUND,
+      signs: POSSIBLE_INFECTION_SIGNS,
+      minSignCount: 2,
+      maxSentenceDistance: 2,
+    }),
+    ...createSignCountRules({
+      signs: POSSIBLE_INFECTION_SIGNS,
+      minSignCount: 3,
+      maxSentenceDistance: 1,
+    }),
+  ],
+  retractions: [
+    ...SHARED_RETRACTIONS,
+    'odor|smell .. home|room|house|apartment|kitchen is|was from|only|just',
   ],
 };

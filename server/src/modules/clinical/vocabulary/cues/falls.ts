@@ -4,14 +4,17 @@ import {
   BODY_PART,
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
+  COUNT,
   createSlot,
+  FALL_SITE,
   FLOOR,
   POSSESSIVE,
   REFLEXIVE,
   ROOM,
 } from '../word-classes';
+import { URGENT_RESPONSE } from './shared';
 
-const LOSS_OF_FOOTING: Concept = {
+export const LOSS_OF_FOOTING: Concept = {
   phrases: [
     createSlot(`
       slipped slip slips slipping tripped tripping stumbled stumble fainted syncope syncopal
@@ -27,8 +30,9 @@ const LOSS_OF_FOOTING: Concept = {
     'walker|rollator|chair .. got away',
     'came off .. stool|ladder|step|curb|bed|toilet|commode',
     'sit|sat ... missed',
+    'chair|seat|step was not there',
     'on the way down',
-    'ankle .. turned|rolled|twisted',
+    'ankle turned|rolled|twisted',
     `was|found .. on ${POSSESSIVE} knees`,
     'found ... foot|bottom of the bed|stairs|steps',
     `next thing ${CLIENT_SUBJECT} knew`,
@@ -43,6 +47,11 @@ const LOSS_OF_FOOTING: Concept = {
     `pulled|knocked|dragged ${CLIENT_OBJECT} right? down|over|off`,
     `${CLIENT_SUBJECT}|and|both|i just? went|goes|go down|over`,
     `tried to get up|out ... ${REFLEXIVE}|alone|own|without`,
+    'board|bar|rail|railing|rack|handle|seat|bench|mat|rug|ladder|table|cane|cushion|sling|step|walker|stool .. ~shift|~break|~snap|~slide|~skid|~wobble|~fold',
+    'bar|rail|railing|rack|handle|seat|bench|cane|sling|step|chair .. ~pull|~give|~come out|way|loose|off',
+    'foot|feet|heel|shoe .. sank|stuck|twisted|rolled',
+    'brakes|brake .. unlocked|off|not',
+    'froze|freezing in|at|mid|while',
   ],
   exceptions: [
     '#author also|just? slipped|tripped|stumbled|slid|buckled|went|tipped|flipped',
@@ -64,17 +73,22 @@ const LOSS_OF_FOOTING: Concept = {
     `went|go|goes down to|the the|${POSSESSIVE}? #number|dining|lobby|mailbox|store|laundry|hall|street|breakfast|lunch`,
     'slid|slide up',
     'slipped|tripped|stumbled|buckled|balance|footing ... stayed|remained|kept .. feet|up|upright|standing',
+    'slipped me',
+    'in|since|car|auto|motorcycle the|a? crash',
+    'it|dressing|bandage|sock|wrap .. slid|slipped down',
+    `slid ${CLIENT_OBJECT} up|over|across|back`,
+    'shoe|slipper|sock|ring|glasses|mask|blanket slipped|slid off',
   ],
 };
 
-const ON_THE_FLOOR: Concept = {
+export const ON_THE_FLOOR: Concept = {
   phrases: [
     `on|onto|to|off|in|into|from|hit the? ${ROOM}? room? ${FLOOR}`,
     'on|onto the bath|floor mat',
     `then|met|kissed the ${FLOOR}`,
   ],
   exceptions: [
-    `rugs|cords|clutter|water|urine|stain*|spill*|mop*|swept|vacuum*|clean*|pill|trash|clothes|boxes|things|tubing|bag|papers .. on|onto|to|off|from .. ${FLOOR}`,
+    `rugs|cords|clutter|water|urine|stain*|spill*|mop*|swept|vacuum*|clean*|pill|trash|clothes|boxes|things|tubing|bag|papers|newspapers|towel|towels|laundry|shoes|toys|mail|crumbs .. on|onto|to|off|from .. ${FLOOR}`,
     `walk|walks|walked|ambulat*|gait|steady|heels|feet .. on|to|off|in .. ${FLOOR}`,
   ],
 };
@@ -88,6 +102,10 @@ const LANDING: Concept = {
     `on|onto|to ${POSSESSIVE}|both knees|butt|bottom|rear|backside|behind|face`,
     'ended|wound up on|in|sitting|lying|laying',
     `flat on ${POSSESSIVE} back|face`,
+    '~come|~go down on|onto|against|between|beside|backward*',
+    '~go flying|sprawling',
+    'in a heap',
+    '~hit|~strike|~crash|~slam into|against? the counter|wall|dresser|table|tub|sink|nightstand|doorframe|door|railing|radiator|cabinet|toilet|stove|corner',
   ],
 };
 
@@ -101,6 +119,7 @@ const DESCENT: Concept = {
     `found|find|finds|discovered|saw|see ${CLIENT_OBJECT}`,
     `${CLIENT_SUBJECT} .. lying|laying|lay|laid|stuck|sitting|seated|curled|down|spent|slept`,
     'all fours',
+    '~wake|awoke',
   ],
 };
 
@@ -114,6 +133,16 @@ const HELPED_UP: Concept = {
     `got|put|helped ${CLIENT_OBJECT} back to|in|into`,
     `got back? up by|on ${REFLEXIVE}|${POSSESSIVE}`,
     'help|helped .. stand|get up',
+    'not|unable|no can|to? rise|arise',
+    'no can get|stand up',
+    `~crawl|~scoot|~drag ${REFLEXIVE}? to|over|across`,
+    `~lift|~pick|~hoist ${CLIENT_OBJECT} $`,
+    'took .. two|2|both|three of us|them',
+    `not|never try? to? move|lift ${CLIENT_OBJECT} $`,
+    'been down there? since|for|all',
+    'not|unable to? reach|get .. phone|pendant|button',
+    '~yell|~holler|~call|~bang for help',
+    `~pull|~haul|~drag|~push|~work ${REFLEXIVE} back? up`,
   ],
 };
 
@@ -122,12 +151,16 @@ const INJURY: Concept = {
     `hit|hitting|struck|striking|bumped|banged|cracked|smacked|skinned|scraped|bruised|broke|cut|twisted|hurt|injured|split|gashed ${POSSESSIVE}|the|up|both? l|r|left|right? ${BODY_PART}`,
     'goose egg',
     'black eye',
+    'shiner',
     'scratched|banged|scraped|skinned|scuffed|bunged up',
     `${BODY_PART} is|was|looks|all .. purple|swollen|sore|bleeding|black`,
     'sore|swollen|bloody|bleeding|split tailbone|wrist|hip|elbow|lip|nose|head|ribs',
     'skin tear',
     'rug|carpet burn',
     'abrasion*|laceration*|bruis*|contusion*|hematoma|bump|lump|knot|gash|scrape|scrapes|sprain*|fractur*',
+    `${BODY_PART} is|was|looks|all? .. puffy|tender|skinned|scraped|swelled|swole|hurts`,
+    'shaken|shook up',
+    'stitches|staples|concussion',
   ],
 };
 
@@ -156,24 +189,95 @@ const RESCUE_CREW: Concept = {
   phrases: ['fire|firemen|fireman|firefighter*|ems|paramedics|medics|squad|911'],
 };
 
-const FALL_WORD: Concept = { phrases: ['fall|falling|tumble'] };
+const FALL_WORD: Concept = { phrases: ['fall|falls|falling|tumble|spill'] };
+
+export const DOWNWARD_MOTION: Concept = {
+  phrases: [
+    `~go|~come|~sit|~slide|~sink|~drop|~take|~bring|~pull|~knock|~ease|~let|~lower|~tip|~roll|~pitch ${CLIENT_OBJECT}? right|straight|all? down|over|off|backward|backwards|sideways|forward|flying`,
+    'been|was|is|lay|laid|lying|laying|stuck down|there',
+    'lying|laying|sitting|wedged|stuck|heap .. beside|between|next|behind|under|against|bottom|front',
+    `lying|laying|lay|laid|stuck|down|heap in|on|by|at|across .. ${FALL_SITE}`,
+    `down for .. ${COUNT}|an|a hour|hours|hrs|minutes|min`,
+    'down all night|day|morning',
+    `onto the ${ROOM}? ${FLOOR}`,
+    '~crash|~flop|~plop|~slam down|into|onto|against|between',
+    '~look up at',
+    '~look|~stare at the ceiling|underside',
+    '~roll|~slide|~bounce to the bottom',
+  ],
+  exceptions: LOSS_OF_FOOTING.exceptions,
+};
+
+const HAZARD: Concept = {
+  phrases: [
+    'ice|icy|slippery|slick|curb|ladder|stepstool|threshold|cord|leash|hose|rug|step|steps|stairs|puddle|dark',
+    `without ${POSSESSIVE}|the|a? walker|cane|rollator`,
+    '~reach|~bend|~lean|~climb|~hurry|~rush for|over|to|on|up|down',
+    'getting|climbing|stepping out|off|up|in|into',
+    'dizzy|lightheaded|woozy|unlocked',
+  ],
+};
+
+export const RECOVERY: Concept = {
+  phrases: [
+    `~catch|~steady|~right ${REFLEXIVE}`,
+    'not|never|no|without actually? ~fall $',
+    'not|never actually? ~fall',
+    'not|never ~go|~touch|~hit|~reach|~contact the? down|floor|ground',
+    `~stay|~remain|~keep ${CLIENT_OBJECT}? upright|standing`,
+    `~stay|~remain|~keep ${CLIENT_OBJECT}? on? ${POSSESSIVE} feet`,
+    `~regain|~recover|~keep ${POSSESSIVE}? balance|footing`,
+    'near miss|fall',
+    `was only|just the|a|${POSSESSIVE}`,
+  ],
+  exceptions: ['~try|unable|~fail to catch|steady|stay|keep|regain'],
+};
+
+const AFTERMATH = [HELPED_UP, INJURY, INJURY_CHECK];
 
 export const FALL_CUE_RULES: CueRule[] = [
-  { cue: LOSS_OF_FOOTING, confirmations: [ON_THE_FLOOR], maxSentenceDistance: 1 },
-  { cue: LOSS_OF_FOOTING, confirmations: [LANDING], maxSentenceDistance: 1 },
-  { cue: LOSS_OF_FOOTING, confirmations: [HELPED_UP], maxSentenceDistance: 1 },
-  { cue: LOSS_OF_FOOTING, confirmations: [INJURY], maxSentenceDistance: 1 },
-  { cue: LOSS_OF_FOOTING, confirmations: [INJURY_CHECK], maxSentenceDistance: 2 },
-  { cue: LOSS_OF_FOOTING, confirmations: [ESCALATION], maxSentenceDistance: 1 },
-  { cue: RESCUE_CREW, confirmations: [HELPED_UP], maxSentenceDistance: 0 },
-  { cue: ON_THE_FLOOR, confirmations: [DESCENT], maxSentenceDistance: 0 },
-  { cue: ON_THE_FLOOR, confirmations: [HELPED_UP], maxSentenceDistance: 1 },
-  { cue: ON_THE_FLOOR, confirmations: [INJURY], maxSentenceDistance: 1 },
-  { cue: ON_THE_FLOOR, confirmations: [INJURY_CHECK], maxSentenceDistance: 2 },
-  { cue: ON_THE_FLOOR, confirmations: [ESCALATION], maxSentenceDistance: 1 },
-  { cue: HELPED_UP, confirmations: [HEAD_CHECK], maxSentenceDistance: 1 },
-  { cue: FALL_WORD, confirmations: [HELPED_UP], maxSentenceDistance: 1 },
-  { cue: FALL_WORD, confirmations: [INJURY], maxSentenceDistance: 1 },
-  { cue: FALL_WORD, confirmations: [INJURY_CHECK], maxSentenceDistance: 1 },
-  { cue: FALL_WORD, confirmations: [LOSS_OF_FOOTING], maxSentenceDistance: 0 },
+  {
+    cue: LOSS_OF_FOOTING,
+    confirmations: [ON_THE_FLOOR, LANDING, ...AFTERMATH, ESCALATION],
+    contradictions: [RECOVERY],
+    maxSentenceDistance: 2,
+  },
+  {
+    cue: LOSS_OF_FOOTING,
+    confirmations: [DOWNWARD_MOTION],
+    contradictions: [RECOVERY],
+    maxSentenceDistance: 0,
+  },
+  { cue: ON_THE_FLOOR, confirmations: [DESCENT, DOWNWARD_MOTION], maxSentenceDistance: 0 },
+  {
+    cue: ON_THE_FLOOR,
+    confirmations: [...AFTERMATH, ESCALATION, RESCUE_CREW],
+    maxSentenceDistance: 2,
+  },
+  {
+    cue: LANDING,
+    confirmations: [...AFTERMATH, HAZARD],
+    contradictions: [RECOVERY],
+    maxSentenceDistance: 1,
+  },
+  {
+    cue: FALL_WORD,
+    confirmations: [...AFTERMATH, LOSS_OF_FOOTING, ON_THE_FLOOR],
+    maxSentenceDistance: 1,
+  },
+  { cue: HELPED_UP, confirmations: [HEAD_CHECK, RESCUE_CREW], maxSentenceDistance: 1 },
+  {
+    cue: DOWNWARD_MOTION,
+    confirmations: [...AFTERMATH, HAZARD, URGENT_RESPONSE, DOWNWARD_MOTION],
+    minCount: 2,
+    contradictions: [RECOVERY],
+    maxSentenceDistance: 1,
+  },
+  {
+    cue: HELPED_UP,
+    confirmations: [INJURY, INJURY_CHECK, HAZARD, URGENT_RESPONSE],
+    minCount: 2,
+    contradictions: [RECOVERY],
+    maxSentenceDistance: 1,
+  },
 ];

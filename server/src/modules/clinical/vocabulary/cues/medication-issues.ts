@@ -1,26 +1,19 @@
 import type { Concept, CueRule } from '../concept';
 import { DRUG } from '../medications';
 import {
+  CLIENT_OBJECT,
   CLIENT_SUBJECT,
+  CLINICIAN,
   COUNT,
-  createSlot,
-  OTHER_PERSON,
   POSSESSIVE,
-  REFLEXIVE,
   WEEKDAY,
-  YEAR,
 } from '../word-classes';
-
-export const TOOK = 'took|taken|taking|takes|take|gave|given|giving|injected|got|received';
-
-export const ORGANIZER =
-  'box|planner|organizer|slot|slots|compartment|compartments|pack|packs|dispenser';
-
-const NO_MEDICATION = `not|no|never had|done|got|seen? ${POSSESSIVE}|the|any|a? ${DRUG}`;
+import { DOSING_PROBLEM, ORGANIZER, TOOK } from './dosing-problems';
 
 const MEDICATION_WORD: Concept = {
   phrases: [
     DRUG,
+    'morning|noon|evening|bedtime|night packet|packets|pouch|cup',
     'planner|organizer|dispenser|refill|refills|units|infusion|infusions',
     'blister|bubble pack|packs|card',
   ],
@@ -33,139 +26,75 @@ const MEDICATION_WORD: Concept = {
   allowedModifiers: ['negated'],
 };
 
-const DOSING_PROBLEM: Concept = {
+/** Wording that suggests a problem only together with other signs of one. */
+export const DOSING_IRREGULARITY: Concept = {
   phrases: [
-    // Not taken
-    createSlot(`
-      missed misses missing skip* forgot forgets forgetting forgotten omit* untouched
-      untaken unfilled ration* noncomplian* nonadheren* spat pocketing lapse lapsed`),
-    'not|never|no been|be|want? to? take|takes|taking|taken|took|swallow|using|filled|started',
-    'quit|stopped|gave taking|using|up',
-    `on ${POSSESSIVE} own ... stopped|quit|cut|dropped|raised|increased|decreased|changed`,
-    `stopped|quit|cut|dropped|raised|increased|decreased|upped .. ${DRUG}|it|them ... ${REFLEXIVE}|own`,
-    `${CLIENT_SUBJECT} has|had|just? been? stopped|quit|halved|halving|upped|splitting|cutting|stretching`,
-    'decided not|against',
-    'decided to stop|quit|skip',
-    `threw|throws|tossed|chucked|dumped|pitched away|out? ${POSSESSIVE}|the? it|them|${DRUG}`,
-    'still .. in the|its|their? .. cup|box|planner|organizer|bag|pack|slot|slots|dispenser',
-    'still full|sealed|stapled',
-    `${TOOK} ... only|just when|if|on|once|half|every|sometimes`,
-    `only|just ${TOOK} ... when|if|half|every|sometimes|some`,
-    'when|if|whenever she|he remembers|thinks',
-    `quit|dropped|ditched|abandoned ${POSSESSIVE}|the? ${DRUG}`,
-    'cold turkey',
-    'blew|blows|blowing off',
-    'here and there',
-    'now and then',
-    'hit or|and miss',
-    'spit|spits|spitting .. out',
-    'not|never .. bother*|touched|swallowed|opened',
-    'never got|received|gave|given|began|came|changed|replaced',
-    'leave|leaves|left|leaving off|out the|her|his',
-    'behind on',
-    'slept through .. dose|infusion*|alarm',
-    'overdue|late .. by? #number day|days',
-    'to save|stretch|conserve',
-    'feed*|fed|gives|gave .. to the dog|cat',
-    `${CLIENT_SUBJECT}|self d/c|dc|dcd|discontinued`,
-    `${NO_MEDICATION} .. since`,
-    `${NO_MEDICATION} .. for|in|x ${COUNT}|a day|days|week|weeks|wk|wks`,
-    `${NO_MEDICATION} .. all|this week|weekend|month`,
-    'refus*|declin* .. take|taking|it|them|all',
-    `leaves|leaving|left .. out of .. ${ORGANIZER}`,
-    `holding|held ... ${REFLEXIVE}|own`,
-    'off and on',
-    'none since|for|left|in',
-    'gone|been|went|going|doing without',
-    // Too much, or the wrong one
-    createSlot(`
-      doubl* tripled duplicat* wrong mistake mistaken* mistook accidental* error errors
-      incorrect* discrepanc* jumbled unlabeled mislabeled overus* overtak* overmedicat* mixup`),
-    `${TOOK}|using|uses|used ... too many|much|often|soon`,
-    'mixed|mixing|mixes|mix .. up|together',
-    `${TOOK}|drew|dialed|using ... instead|rather of|than`,
-    `${TOOK} ... second time`,
-    `${TOOK} two|2|three|3 time|x`,
-    `${TOOK} .. extra|another`,
-    'already .. took|taken|given|gave|had ... again|another|too',
-    `${DRUG} .. on top of`,
-    `${TOOK} 2|3|4|two|three|four .. at a time`,
-    `${TOOK} 2|3|4|two|three|four .. at once`,
-    'more|fewer|less .. than there should',
-    `${TOOK} one more`,
-    'popping|borrow*|sharing|handful|handfuls',
-    `night|bedtime|evening|pm .. ${DRUG} in|this the? morning|am`,
-    `morning|am .. ${DRUG} at night|bedtime`,
-    `dispensed|filled|sent|${TOOK} ... order|orders|label is|says|reads|was for? #number`,
-    'not remember|sure|know|recall if|whether .. took|taken|had',
-    `filled|dispensed ... only ${COUNT} .. remain*|left`,
-    `dispensed|filled|${TOOK} .. #number ... but ... ordered|prescribed`,
-    'more|less often? than .. ordered|prescribed|directed|label|should|supposed',
-    'supposed to ... but|not',
-    'only|not supposed to',
-    `${TOOK} ... supposed to`,
-    'should be|have .. left|remaining|lasted',
-    'not match|matching',
-    'old label|dose|list|strength',
-    'old .. patch .. still|never|left',
-    `order|ordered|orders|label|list|prescribed ... but ... ${TOOK}|using|injecting`,
-    `still ${TOOK}|using|on ... discontinued|stopped|dcd|d/c|dc|held`,
-    `discontinued|stopped|dcd|held ... still|kept|continu* to? ${TOOK}|using|in`,
-    'two|2|both bottles',
-    `${COUNT} short|unaccounted`,
-    // Out of supply, or unusable
-    'ran|run|runs|running out|dry',
-    'shows|reads|at 0|zero $',
-    'no|not have|has more|any',
-    'finish|finished since|early',
-    'is|was|been|are out $',
-    'empty|expired|outdated|backorder*|unaffordable|expensive|spoiled|unrefrigerated',
-    `${DRUG}|bottle|supply is|are|was|were|been all|already? gone`,
-    'not|never|nobody .. afford|pay|picked|delivered|arrived|refilled|covered|cover',
-    'still|sitting|waiting|stuck at|on|for the? pharmacy|drugstore|prior|insurance',
-    'out of stock',
-    `out of ${POSSESSIVE}|the? .. ${DRUG}`,
-    `no ${DRUG} in|at|on the? fridge|refrigerator|apartment|hand|bottle`,
-    `lost|misplaced ${POSSESSIVE}|the ${DRUG}|bottle`,
-    `not find ${POSSESSIVE}|the`,
-    `took|used ${POSSESSIVE}|the last|end`,
-    `exp|dated ${YEAR}`,
+    'twice|again|extra|both|another|second|half|instead|only|none|still|out|~stop|quit|~refuse|leftover|old|without',
+    'not|never|no ~have|~get|~give|~use|~want|~start|~fill',
   ],
-  exceptions: [
-    'missed|misses|missing|skip*|forgot .. church|visit|visits|appointment|therapy|dialysis|breakfast|lunch|dinner|meal|meals|bath|shower|beat|beats|glasses|teeth',
-    '0|none missed|missing',
-    'double check*|lumen',
-    'extra strength',
-    'empty stomach',
-    'bag|ball|syringe .. empty',
-    'quit|stopped smoking|drinking|driving',
-    'ran|run out to',
-    `missed|misses|missing ${POSSESSIVE} late? ${OTHER_PERSON}`,
-    'missed|skipped .. step|steps',
-    `out of ${POSSESSIVE}|the? bed|town|room|house|chair|breath|reach|range|sight`,
-    `out of ${POSSESSIVE}|the? pill|medication ${ORGANIZER}|bottle|cup`,
-    `last .. ${DRUG} ... complet*|course|today|morning`,
-    'forgot my',
-    'forgot to clock|signs|write|mention|chart',
-    '#author forgot',
-    'finished|stopped|held|supposed ... as planned|ordered|directed|instructed',
-    'held|holding|hold .. per|for ... supposed',
-    'only|just when|if|at .. pain|hurts|needs|needed|bad',
-    'only|just when|if|as needed',
-    'only|just once|half|every ... as ordered|prescribed|directed',
-    `${ORGANIZER} ... empty`,
-    `empty .. ${ORGANIZER}|bag|pouch|drain`,
-    'extra|doubl*|instead|another ... per|as|by .. order|orders|ordered|md|dr|protocol|directed',
-    'dr|md|np|pcp|cardiolog* .. doubled|tripled|stopped',
-    'not|no .. any? prn|needed|nitro|ntg|rescue|pain|otc|new|tylenol',
-    'not ... yet',
-    'still ... as expected',
-    `${DRUG} change|changes|issues|problems|concerns|side|questions|list|reaction*`,
-    `no .. changes|change|problems|issues|trouble|effects|missed|skipped .. ${DRUG}`,
-    `not|never missed|skipped .. ${DRUG}`,
-    'not take|taking|using any',
-    'will|would|may|to run out',
+  exceptions: DOSING_PROBLEM.exceptions,
+};
+
+export const REASON_FOR_PROBLEM: Concept = {
+  phrases: [
+    'cost|costs|copay|afford|price|insurance|authorization|forgot|forgetting|unaware',
+    `~make ${CLIENT_OBJECT} .. sick|dizzy|pee|tired|sleepy|nauseous|nauseated|feel|go|urinate|cough|bruise`,
+    'not .. ~realize|knowing|~believe|~trust',
+    `${CLIENT_SUBJECT} thought|figured|decided|assumed`,
+    `on ${POSSESSIVE} own`,
+    'without telling|asking',
   ],
+};
+
+export const DEVIATION_FROM_ORDER: Concept = {
+  phrases: [
+    'order|label|bottle|list is|was|says|reads|said|calls',
+    'supposed to',
+    'ordered|prescribed once|twice|daily|bid|tid|dose|#number',
+    'was|were discontinued|dcd',
+  ],
+};
+
+export const ELAPSED_TIME: Concept = {
+  phrases: [
+    `for|x|in|past|last the? last|past|about|over? ${COUNT}|a days|nights|weeks|week|wks|mornings|month`,
+    `since .. ${WEEKDAY}|yesterday|weekend|discharge|week`,
+    'all|entire|whole|this past? week|weekend|month',
+  ],
+};
+
+export const DISCLOSURE: Concept = {
+  phrases: ['~admit|~confess|~discover|~realize|~reveal', '~turn out'],
+};
+
+export const TAKEN_AS_ORDERED: Concept = {
+  phrases: [
+    'as it|they should',
+    'count|counts|box|planner .. ~agree|correct|accurate|right|~match|~reconcile',
+    'no|none|not .. missed|skipped|gap|lapse|interruption',
+    '~finish|~complete .. full|whole|entire|course',
+    'ample|plenty|enough',
+    'on time|schedule',
+    'antibiotic|antibiotics|course|taper is|was? finished|completed|complete|done',
+    'nothing was? omitted|missed|skipped',
+    '~catch|~spot|~notice .. before',
+    `as the|${POSSESSIVE}? ${CLINICIAN} advised|ordered|said|instructed|directed|told`,
+    '~take|~use|given ... as ordered|prescribed|directed',
+    'without fail',
+    'as expected',
+    `${DRUG} .. on hand`,
+    'is|are|was correct|intended|intentional',
+    '~follow .. exactly|correctly|faithfully',
+    'new .. bottle|supply|refill .. delivered|arrived|here|ready',
+    `intentionally|purposely .. ${CLINICIAN}`,
+    '~take ... correctly|properly|faithfully',
+    'not ~skip|~miss any',
+    'as planned|scheduled|intended',
+    'took them|it all',
+    `stopped|held|increased|decreased|changed by|per ${CLINICIAN}|order|orders`,
+  ],
+  exceptions: ['not|never|no .. ~take|~use|hand|enough|time|right|correct|~match|~agree|~finish'],
+  allowedModifiers: ['negated'],
 };
 
 export const MEDICATION_CUE_RULES: CueRule[] = [
@@ -204,5 +133,10 @@ export const MEDICATION_CUE_RULES: CueRule[] = [
     ],
     maxSentenceDistance: 1,
   },
-  { cue: DOSING_PROBLEM, confirmations: [MEDICATION_WORD], maxSentenceDistance: 0 },
+  {
+    cue: DOSING_PROBLEM,
+    confirmations: [MEDICATION_WORD],
+    contradictions: [TAKEN_AS_ORDERED],
+    maxSentenceDistance: 0,
+  },
 ];

@@ -1,10 +1,20 @@
 import type { Concept, CueRule } from '../concept';
 import { ESCALATION } from '../documented-follow-up';
-import { CLIENT_OBJECT, OTHER_PERSON, POSSESSIVE, REFLEXIVE, WEEKDAY, YEAR } from '../word-classes';
+import {
+  CLIENT_OBJECT,
+  CLIENT_SUBJECT,
+  COUNT,
+  createRangeSlot,
+  OTHER_PERSON,
+  POSSESSIVE,
+  REFLEXIVE,
+  YEAR,
+} from '../word-classes';
+import { ALARM, AS_USUAL, CHANGE_FROM_BASELINE, ONSET, URGENT_RESPONSE } from './shared';
 
 const ALTERED_BEHAVIOR: Concept = {
   phrases: [
-    'forgetful|paranoi*|agitat*|combative|groggy|drowsy|dazed|foggy|loopy|spacey|rambling|mumbling|wandering|accusing|listless',
+    'paranoi*|agitat*|combative|groggy|drowsy|dazed|foggy|loopy|spacey|rambling|mumbling|wandering|accusing|listless',
     'very|so|extra|too sleepy',
     'mixed up',
     'staring off|blankly|into',
@@ -15,11 +25,11 @@ const ALTERED_BEHAVIOR: Concept = {
     'trying|tried to ... with the tv? remote',
     'says|said|insists there are|is|was|were .. people|children|kids|man|men|strangers',
     'pants|shirt|clothes .. backwards',
-    'kept|keeps saying|trying|looking|talking|insisting',
+    'kept|keeps trying|looking|talking|insisting',
     'was|is|seem*|acting just? not right',
     'seemed|seems|acting off|different',
     'is|was different today|this',
-    `put|putting ${POSSESSIVE} .. in the freezer|oven|microwave|fridge|toilet|dishwasher`,
+    '~put .. phone|keys|shoes|purse|wallet|glasses|remote|teeth|dentures|mail|clothes|socks|slippers in|into the? freezer|oven|microwave|fridge|refrigerator|toilet|dishwasher|toaster|soup|coffee',
     `looking|asking|waiting for ${POSSESSIVE} .. mother|father|mom|dad|dead|late`,
     'not answer|answering|respond|responding|speak|talking',
     'undress*|wandered|disorganized|inattentive|suspicious',
@@ -59,56 +69,124 @@ const ALTERED_BEHAVIOR: Concept = {
     'slept|sleeping|asleep .. whole|entire|all visit|shift|day|time',
     'get a word out of',
     'inappropriate .. answers|responses|questions',
+    `~greet|~address|~treat|~introduce|~refer to? me as|like ${POSSESSIVE}|a|if`,
+    'manic|mania|grandiose|psychotic|psychosis|disinhibited|euphoric|tangential|perseverat*|confabulat*',
+    'pressured speech',
+    'mentation|cognition|sensorium|thinking|mind .. off|slow|slowed|cloudy|different|wrong',
+    'only .. arousable|rousable|rouses|arouses',
+    'arousable|rousable|rouses|arouses .. loud|shaking|vigorous|briefly|difficulty',
+    `~sleep ${createRangeSlot(16, 24)} .. hours|hrs|last`,
+    '~stare|~look right? through',
+    'addled|discombobulated|scattered|zombie|dopey|fuddled|flighty|spaced|stupefied|erratic|irrational|batty',
+    'no|without .. pants|clothes|trousers on',
+    'conversation|~talk|~speak|~argue|~wait|~look|~call|~cook with|to|for .. dead|late|deceased',
+    'day or|from night',
+    `off ${POSSESSIVE} rocker|head`,
+    `gone|touched|funny|wrong|off|sick|bad in the|${POSSESSIVE} head`,
+    `~lose ${POSSESSIVE} mind|marbles`,
+    'different|another|changed person',
+    'none .. ~connect|sense',
+    '~talk .. ragtime|foolish|foolishness|silly|rubbish|wild|riddles',
+    'in a fog|daze|stupor|trance|haze|muddle',
+    `~repeat ${REFLEXIVE}`,
+    'acting|seems|seemed|like drunk|drugged|stoned',
+    'like other|another person|man|woman',
+    `~see|~hear ${POSSESSIVE} dead|late|deceased`,
+    'unsure|uncertain|off of|on|about .. name|date|day|year|place|where',
+    `~ask me? many|several|multiple|${COUNT} times`,
+    `~think the|${POSSESSIVE}|this .. is|was a|an|the bus|hotel|train|ship|school|store|phone|toilet|hospital|prison|jail|church|baby`,
+    '~think|~believe|~say .. is|was the? president',
+    `~think|~believe ${CLIENT_SUBJECT} is|was on|in|at|back`,
+    `not .. ~come back to ${REFLEXIVE}`,
+    'recall|recalled 0 / 3',
+    'mind|head is not .. right|good|there|place|clear|working',
+    'still|just not right',
+    'in fog',
+    'crazy|strange|odd|weird|wild things',
+    'more|very|increasingly|unusually|newly|so|extremely forgetful',
   ],
   exceptions: [
     'mild|mildly|slightly|occasionally|sometimes|little forgetful|drowsy',
     'mixed up .. pill|medication|days|batch|shake',
+    'agitated about|over|by',
   ],
 };
 
-const CHANGE_FROM_BASELINE: Concept = {
+// Each of the next concepts is too common in ordinary notes to count with only one confirmation.
+
+export const REDUCED_AROUSAL: Concept = {
   phrases: [
-    `not like ${CLIENT_OBJECT}|${REFLEXIVE} $`,
-    `not been|acting? ${REFLEXIVE}`,
-    `not at? ${POSSESSIVE} normal|usual|baseline|norm`,
-    'not normal|usual|typical for',
-    `unlike ${CLIENT_OBJECT}`,
-    `unusual for ${CLIENT_OBJECT}`,
-    `,|all|its|thats new for ${CLIENT_OBJECT}`,
-    'this|which|that is all? new',
-    'out of character',
-    'normally|ordinarily',
-    'usually she|he',
-    'new|sudden .. since|today|onset|change',
-    'suddenly|abruptly',
-    'since yesterday|last|this morning|night? $',
-    'first time',
-    'not the same',
-    'different person',
-    'different from|than .. usual|normal|before|last|yesterday',
-    'never .. anything|nothing like',
-    'not like last|before|yesterday',
-    'started|began .. day|days|hours ago',
-    `was|been fine|normal|clear|sharp|herself|himself on? ${WEEKDAY}`,
-    'usually .. chatty|talkative|talks|bright',
-    'not|never usually|normally',
-    'baseline ... x|ox 3|4',
-    'than usual|normal|yesterday',
-    'than last week|visit|time',
-    'was|been fine|normal|clear|herself|himself .. yesterday|before|until|last',
-    'since starting',
-    'this|it|that began|started .. yesterday|today|night|morning',
-    'not like other|most days',
-    'always|usually .. normal|knows|fine|alert|with|sharp|clear|oriented|lucid',
-    'all of a sudden',
-    'never .. before|that|this',
-    'clear|big|sudden|marked|definite change',
-    'change from .. baseline|usual|yesterday|last',
-    'much|lot|way more ... than|this',
+    'sleepy|drowsy|groggy|limp|slumped|mute|blank|blankly|vacant|glazed|~stare|~doze|~rouse|~arouse',
+    '~drift|~nod off|back',
+    'not|barely|hardly|no .. ~wake|awake|~open|~speak|~talk|~answer|~respond|~track|~react',
+    '~sleep .. all|most',
   ],
 };
+
+export const FAILED_COGNITION: Concept = {
+  phrases: [
+    'not|no|unable|longer .. ~know|~remember|~recall|~recognize|~understand|~follow|~figure|~name|~focus|~concentrate|~grasp|~comprehend',
+    '~forget how|who|where|what|that',
+    '~lose .. track|thread|train',
+    'wrong name|year|day|month|end|room|house|word|words',
+    'same question|thing|word|words|sentence',
+    'over and over',
+    '~get|was|seemed|looked lost',
+    '~try to ... with a|the|her|his fork|spoon|comb|toothbrush|razor|remote|phone|shoe',
+    'not|unable|longer to? ~subtract|~count|~spell|~dial|~work|~operate|~find|~tell|~finish|~complete',
+    `~ask|~repeat|~tell me? .. ${COUNT} times`,
+    'memory|cognition|cognitive|orientation|mentation .. poor|worse|gone|off|bad|slipping',
+    `${POSSESSIVE} own bathroom|bedroom|house|kitchen|name|daughter|son|wife|husband|address|birthday`,
+    'why|who i was|am',
+    `~ask ... where ${POSSESSIVE} wife|husband|mother|father|mom|mama is|was`,
+    'not|unable to? ~draw|~read|~write|~use|~sign',
+    '~get|~answer .. wrong',
+    `${POSSESSIVE} own birthdate|age|home|reflection`,
+    `not|unable ... name|recite ${POSSESSIVE}|the`,
+    'not|unable to? say|tell me? what|who|where',
+  ],
+  exceptions: [
+    '~draw a? breath',
+    'i|we do|did? not ~know|~understand|~remember',
+    'not know when|if|whether|about|why',
+  ],
+};
+
+const FALSE_BELIEF: Concept = {
+  phrases: [
+    '~insist|convinced|~accuse|~believe|~claim|adamant|~imagine|~poison|~spy|intruder*|strangers',
+    `~think ${CLIENT_SUBJECT}|i|it|its|we|they|there|someone|somebody|people|this|the|${POSSESSIVE}`,
+    '~see|~hear ... people|children|kids|man|men|bugs|ants|worms|spiders|cats|animals|music|voices|girl|boy',
+    `${OTHER_PERSON} ... died|dead|deceased`,
+    `${OTHER_PERSON} ... passed away|years|in|long`,
+    '~call me',
+    'kept|keeps saying',
+  ],
+  allowedModifiers: ['historical'],
+};
+
+const DISTURBED_BEHAVIOR: Concept = {
+  phrases: [
+    'restless|agitat*|aggressive|hostile|~swing|~curse|~cuss|~scream|~yell|~pace|~wander|naked|stripped|stripping|~mumble|~mutter|~ramble|~giggle',
+    `~pull|~pick|~tug|~pluck|~rip|~swat at|out|off`,
+    'up all night',
+    '~try to leave|hit|bite|climb|escape',
+  ],
+};
+
+export const WEAK_SIGNS = [REDUCED_AROUSAL, FAILED_COGNITION, FALSE_BELIEF, DISTURBED_BEHAVIOR];
 
 export const MENTAL_STATUS_CUE_RULES: CueRule[] = [
-  { cue: ALTERED_BEHAVIOR, confirmations: [CHANGE_FROM_BASELINE], maxSentenceDistance: 2 },
-  { cue: ALTERED_BEHAVIOR, confirmations: [ESCALATION], maxSentenceDistance: 1 },
+  {
+    cue: ALTERED_BEHAVIOR,
+    confirmations: [CHANGE_FROM_BASELINE, ALARM, URGENT_RESPONSE],
+    contradictions: [AS_USUAL],
+    maxSentenceDistance: 2,
+  },
+  {
+    cue: ALTERED_BEHAVIOR,
+    confirmations: [ESCALATION, ONSET, ...WEAK_SIGNS],
+    contradictions: [AS_USUAL],
+    maxSentenceDistance: 1,
+  },
 ];

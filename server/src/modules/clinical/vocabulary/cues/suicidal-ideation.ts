@@ -1,151 +1,296 @@
 import type { Concept, CueRule } from '../concept';
+import { ESCALATION } from '../documented-follow-up';
+import { DRUG } from '../medications';
 import {
   CLIENT_OBJECT,
+  CLIENT_SUBJECT,
+  createRangeSlot,
+  createSlot,
   OTHER_PERSON,
   OTHER_PERSON_POSSESSIVE,
   POSSESSIVE,
   REFLEXIVE,
+  REPORTING_VERB,
 } from '../word-classes';
+import { ALARM, SPEECH, URGENT_RESPONSE } from './shared';
 
-export const WANT =
-  'want|wants|wanted|wanting|wish|wishes|wished|wishing|hope|hopes|hoping|pray|prays|praying|desire*|longing';
+export const WANT = '~want|~wish|~hope|~pray|~desire|longing|longs|~beg|~yearn';
 
-const DEATH: Concept = {
+export const DEATH: Concept = {
   phrases: [
-    'die|dying|dead|death',
-    'not|never wake|waking|woke up? $',
-    'not|longer be? here|around|alive anymore|tomorrow|next|much|by|when',
-    'be done|over with it|everything|all',
-    'it|this all? be|was|were over',
-    'make it all? stop|end',
-    'do the job',
-    'wants|want|wanted out $',
-    'finish it|things|myself|himself|herself off|all',
+    'die|dies|dying|dead|death|lethal|fatal|grave|coffin|casket|euthan*',
+    'not|never|no ~wake up? $',
+    'not|never|no ~wake up? again|anymore|ever|tomorrow|and|this|at',
+    'not|never|no have? to? ~wake up? in the morning',
+    'not|never|longer|stop be|being? alive|~exist|living',
+    'not|longer be|being? here|around anymore|tomorrow|next|much|by|when|for|to|at|after|long',
+    'not be|being here|around $',
+    'be|get it? done|over|finished|through with it|everything|all|this? $',
+    'be done $',
+    'it|this|everything would|will|could|to? all|just? be|was|were all? over',
+    '~make it|everything all? stop|end|quick',
+    'do the job|trick',
+    '~want out $',
+    'way out $',
+    `~finish|~end it|things|everything|${REFLEXIVE}`,
     'for good $',
-    'disappear|forever',
+    'disappear|forever|permanently',
+    `~join|~see|with|to ${POSSESSIVE} dead|late|deceased`,
+    `~join ${POSSESSIVE} wife|husband`,
+    'heaven',
+    `god|lord|jesus .. ~take|~call|get ${CLIENT_OBJECT}`,
+    `~end ${POSSESSIVE}|the|this suffering|misery`,
+    `${CLIENT_SUBJECT}|i am|is|was|were just? gone`,
+    `~stop ${POSSESSIVE}|a heart`,
+    'heart would|will|to just? stop|quit',
+    `to|would|will|could kill ${CLIENT_OBJECT}|a|someone|somebody`,
+    'six feet under',
+    'go|will|to join her|him $',
+    'go join|be with? her|him',
+    'be done with all',
+    'for good tonight|this|and',
+    '~put .. down .. dog|horse|animal',
+    'dog|horse|animal ... ~put .. down|sleep',
+    '~shoot horses',
+    '~check out for|early|tonight',
+    'be done with it|everything',
+    `~bleed|~starve|~drink|~freeze ${REFLEXIVE}? to death`,
+    `on ${POSSESSIVE} own terms`,
+    '~bleed out',
+    'exit plan|strategy|bag',
+    'not be found',
+    'not be in|on this world|earth',
+    '~leave this world|earth',
+    `let the cold|river|water take ${CLIENT_OBJECT}`,
+    'not .. ~wait for|on nature|god|cancer',
+    `cancer|disease|illness|it would|will .. take ${CLIENT_OBJECT} $`,
+    'hed|shed|id|would be gone|dead already|by',
+    'disappointed|sorry|sad|mad .. ~wake up',
   ],
   exceptions: [
-    `dead ${OTHER_PERSON}|skin|tissue|battery|weight|tired`,
-    'battery|batteries|phone|remote|car|plant|plants .. dead|die|dying',
-    `${OTHER_PERSON_POSSESSIVE} death`,
+    `dead ${OTHER_PERSON}|skin|tissue|battery|batteries|weight|tired|set|bolt|asleep|last|end|to|on`,
+    'battery|batteries|phone|remote|car|plant|plants|tomatoes|flowers|aid|leg|arm .. dead|~die',
+    `${OTHER_PERSON_POSSESSIVE} death|grave`,
     'death of',
-    'peace|afraid|fear|scared|actively .. dying|death',
+    'natural|peaceful death',
+    'scared|bored|tickled|thrilled|worried|sick|~love|~talk .. to death',
+    'peace|afraid|fear|scared|actively .. ~die|death',
     'dying to|for|process',
+    'to die for',
+    '~take|~last forever',
+    'like|in|was|thank heaven ... bath|shower|rub|massage|pie',
+    'like|was|is|thank|pure heaven',
+    'ate|eat|drank|meal|lunch|breakfast|plate|soup|puzzle|book|course ... ~finish it|everything',
+    `dead ${OTHER_PERSON_POSSESSIVE}`,
+    'finished it|everything',
+    '~talk|~speak to .. late|dead',
+    `${OTHER_PERSON} is|was gone`,
+    'fire|emergency|evacuation .. exit',
+    'about to die',
   ],
 };
 
+export const LETHAL_MEANS: Concept = {
+  phrases: [
+    createSlot(`
+      ~gun ~pistol ~rifle ~shotgun ~revolver ~handgun ~firearm ~bullet shells ammo trigger rope
+      noose ~rafter razor blade ~overdose od poison antifreeze bleach drano exhaust tailpipe
+      monoxide overpass`),
+    '~jump|~step|~go|~throw|~drive|~climb|~roll .. off|over|from|out .. balcony|bridge|roof|window|cliff|ledge|railing|pier|dock|escape|platform|building|overpass',
+    '~walk|~step|~drive|~wheel|~roll|~jump|~steer|~swerve|~lie|~lay|~wade ... into|onto|front|on .. traffic|river|lake|pond|ocean|tracks|train|highway|truck|tree|bus|semi',
+    'car|engine|motor|truck ... garage',
+    'garage ... car|engine|motor|truck',
+    `bag over ${POSSESSIVE} head`,
+    `cord|belt|tubing|sheet|scarf .. around ${POSSESSIVE} neck`,
+    `~cut|~slit|~slash|~scratch|~slice|~burn .. ${POSSESSIVE}|both .. ~wrist|throat`,
+    `~cut|~burn|~stab|~starve|~hurt ${REFLEXIVE}`,
+    '~take|~swallow|~drink|~inject|~use .. whole|entire|full bottle|vial|pen|lot|supply|jar|thing',
+    '~take|~swallow them|em|these|those all',
+    '~take|~swallow|~inject .. all|every|everything|enough|handful ... once|cabinet|bottle|together',
+    'swallow|swallowing .. all|every|everything|handful',
+    `stash*|stockpil*|hoard*|~save|~collect|~hide|jar|cache|handful|aside ... ${DRUG}`,
+    `enough ... ${DRUG} ... to do|end|finish|kill|stop|make|never|not`,
+    `${DRUG} counted out`,
+    `${DRUG} ... stash*|stockpil*|hoard*|saved|hidden|aside`,
+    'how many|much ... would|itd .. take|be|do|kill|stop',
+    'sleeping pill',
+    '~stop|~quit ~eat|dialysis $',
+    '~stop|~quit ~eat|dialysis to|until|on',
+    'cuts|slashes|scratches ... ~wrist|~forearm',
+    '~ask|~beg|~want me to leave|bring|give|get|hand|buy .. morphine|bottle|bottles|all|extra|whole',
+    'rod|beam|hook|pipe|fan|limb|branch|belt|cord|rail ... ~hold .. weight|him|me|her',
+    'has|have|got the means',
+    '~go|~drive over the edge',
+    `~count|~line|~pour out|up ${createRangeSlot(20, 200)}|all .. ${DRUG}`,
+  ],
+  exceptions: [
+    'electric|safety|disposable razor',
+    '~shave ... razor|blade',
+    'razor ... ~shave',
+    'shoulder ~blade',
+    'glue|massage|nail gun',
+    'poison ivy|oak|control',
+    'trigger finger|point',
+    'monoxide detector|alarm',
+    'bottle|jar of water|ensure|boost|juice|soda|gatorade|milk|glucerna',
+    'new razor|blade',
+  ],
+};
+
+const SHARP_OR_HIGH: Concept = {
+  phrases: ['knife|knives|scissors|cutter|balcony|bridge|roof|beam|tracks|river|~jump'],
+};
+
+const DESIRE: Concept = {
+  phrases: [
+    `${WANT}|rather|sooner|~welcome|~deserve|~prefer|blessing|relief`,
+    'just as soon|well',
+    'why .. not',
+    'not care|mind|matter',
+    'easier|better if|to|for|off',
+    'sorry|disappointed|mad|angry .. woke|survived|alive|work',
+  ],
+  exceptions: [`not|never ${WANT} to die`, `${POSSESSIVE}|life wishes`, 'pain|good|with relief'],
+};
+
+export const IDEATION: Concept = {
+  phrases: [
+    '~think|~dream|~daydream .. about|of',
+    createSlot(`
+      thoughts picturing ~imagine ~fantasize ~contemplate ~consider tempted tempting ~urge
+      ~intend intent ~research ~google ~rehearse`),
+    `~picture|~see ${REFLEXIVE}`,
+    '~plan to|on|how|it',
+    '~have|~make|~get a plan',
+    '~look up how|ways|what',
+    `~make up ${POSSESSIVE} mind`,
+    '~pick|~work|~figure .. out',
+    '~pick|~set|chosen a|the date|day',
+    '~know .. how|which|where .. do|would|use',
+    'the nerve|guts|courage',
+    '~go through with',
+    'do|did|doing it right|tonight|soon|properly|already|if|when|after',
+    'would|will|to|hed|shed|id|ill just? do it $',
+    'would|will|to|hed|shed|id|ill|might|may just? use it|them $',
+    `on|for ${REFLEXIVE}`,
+    'on purpose',
+    'intentional*|deliberate*|purposely',
+    'when the time comes',
+    'for when',
+    'one of these days|nights',
+    'bad enough',
+    '~get too|that bad|much',
+    '~look|~stare at it|them',
+    '~mean it',
+    'not joking|kidding',
+    'only thing|reason .. ~stop|~keep|not',
+    `would|will|could hold ${CLIENT_OBJECT}|his`,
+    '~figure|~wonder|~calculate which|how|whether|if|what',
+    '~decide|~aim|~mean|determined|resolved|fixing to',
+    'a mind|notion to',
+    '~feel like',
+    `${REPORTING_VERB} ... ${CLIENT_SUBJECT}|i will|would|might|could`,
+    'chickened|backed out',
+    'would|shed|hed|id like to',
+    'had a|the way|means',
+  ],
+};
+
+export const DESPAIR: Concept = {
+  phrases: [
+    'burden|hopeless*|worthless|useless|pointless|despair*|despondent|meaningless|unbearable',
+    'no|the|any point|use|future|hope $',
+    'no|the|any point|use|reason|purpose in|to|of|anymore|for',
+    '~give up $',
+    '~give up on life|everything|living',
+    'had enough $',
+    'had enough of .. life|living|this|it|everything',
+    'not go|carry|keep on|going',
+    'not take|do|stand|bear|face|live .. anymore|longer|another',
+    'tired|sick of it|everything|this|all|fighting|suffering|hurting|being|waking',
+    'am|is just? done|finished|through $',
+    'nobody|one|noone .. ~miss|~care|notice|~need',
+    'nothing left|matters',
+    'nothing to look forward',
+    '~live .. too long',
+    '~live .. long enough',
+    'why .. still here|alive|living',
+    'better off',
+    'life is|was finished|over|done|empty|nothing',
+    'no meaning',
+  ],
+  exceptions: ['caregiver|symptom|pill|financial|tumor burden'],
+};
+
+const FAREWELL: Concept = {
+  phrases: [
+    'goodbye|goodbyes|farewell',
+    'last time .. ~see',
+    'not ~see ... again',
+    'not be? ~need|have to? .. come|worry|bother|it|them|these ... after|anymore|longer|soon|next|where',
+    'not be? ~need it|them|these|me|you|any',
+    'not|no bother|need .. ~come',
+    'not be here|around|alive',
+    'be over|gone soon|by',
+    `${POSSESSIVE} last birthday|christmas|night|day|week`,
+    `not have to ... ${CLIENT_OBJECT} .. longer|anymore`,
+    'not ~think|~expect .. be here|around|alive next|by|much|tomorrow|for',
+  ],
+  exceptions: ['waved|kissed|hugged .. goodbye'],
+};
+
+const PREPARATION: Concept = {
+  phrases: [
+    '~give ... away',
+    'affairs|papers|things in order',
+    '~write|~leave|sealed|addressed .. ~note|~letter|~envelope',
+    '~note|~letter|~envelope ... opened|read|open after|when',
+    'funeral|burial|obituary|buried',
+    'home for .. dog|cat',
+    'life insurance',
+    `~give me|us ${POSSESSIVE} watch|ring|jewelry|medals|dog|cat|bible|best|wedding|favorite`,
+  ],
+};
+
+export const CRISIS_RESPONSE: Concept = {
+  phrases: [
+    '988|crisis|hotline',
+    'safety plan|contract',
+    '~contract for safety',
+    `not .. ~leave ${CLIENT_OBJECT}? alone`,
+    '~remove|~lock|~secure|~take .. ~gun|pistol|~firearm|rifle|shotgun|knife|knives|rope|~razor|means',
+    'psych|psychiatric eval*|hold',
+  ],
+  exceptions: ['hypertensive|cell|pain crisis', 'fall|fire|home|oxygen safety plan'],
+  allowedModifiers: ['hypothetical'],
+};
+
 export const SUICIDAL_CUE_RULES: CueRule[] = [
+  { cue: DEATH, confirmations: [DESIRE, IDEATION], maxSentenceDistance: 0 },
   {
-    cue: {
-      phrases: [
-        `take|taking|swallow*|drink* the|a|${POSSESSIVE} whole|entire bottle`,
-        'take|taking|swallow* them|em all',
-        'take|taking|swallow* .. all|handful|enough .. pill|medication',
-        'not|never wake|waking up $',
-        'not|never wake|waking up again|anymore|ever',
-        'not|longer be|being alive|around|living',
-        'not|longer be|being here anymore|much|next',
-        `join|joining ${POSSESSIVE} dead|late|deceased`,
-        'join|joining|with .. in heaven',
-        'stop eating ... die|over|end',
-        `end|ending ${POSSESSIVE}|the|this suffering|misery`,
-      ],
-      exceptions: ['take|taking .. all .. pill|medication as|with|on|in|correctly|daily'],
-    },
-    confirmations: [
-      {
-        phrases: [
-          `${WANT}|thinking|thoughts|thinks|considered|considering|tempted|easier|planning|ready`,
-          'thought of|about',
-          'be done',
-        ],
-      },
-    ],
-    maxSentenceDistance: 0,
-  },
-  {
-    cue: {
-      phrases: ['rope|noose|gun|pistol|shotgun|rifle|revolver'],
-    },
-    confirmations: [
-      {
-        phrases: [
-          'picked out',
-          'not|never come|coming back',
-          'one of these days',
-          'bad enough',
-          'thinks|think|thinking|thought about|of .. using|the|his|her',
-          'looking at it',
-          'has|have|made a plan',
-          'when the time comes',
-          'not go through with it',
-        ],
-      },
-    ],
-    maxSentenceDistance: 0,
-  },
-  {
-    cue: {
-      phrases: [
-        'gun|pistol|rifle|shotgun|revolver|handgun|firearm|rope|noose|razor|knife|cuts|overdos*',
-      ],
-    },
-    confirmations: [
-      {
-        phrases: [
-          `use|using|used|turn|turning it|one on ${REFLEXIVE}`,
-          'on purpose',
-          'way out $',
-          'get it over with',
-          'be done with it',
-        ],
-      },
-    ],
+    cue: DEATH,
+    confirmations: [LETHAL_MEANS, SHARP_OR_HIGH, DESPAIR, FAREWELL],
     maxSentenceDistance: 1,
   },
   {
-    cue: DEATH,
-    confirmations: [
-      {
-        phrases: [
-          `${WANT}|rather|sooner|welcome|deserve*|plan|plans|planned|planning|tempted`,
-          'just as soon',
-          'wrote|written|writing .. note|notes|letter|letters',
-          'gave|giving|given .. away',
-          'affairs in order',
-          'how many|much',
-          'why .. not',
-          'burden|hopeless*|worthless|useless|pointless',
-          'gun|pistol|rifle|shotgun|rope|overdos*|stash*|stockpil*',
-        ],
-        exceptions: ['care plan', 'plan of care'],
-      },
-    ],
+    cue: LETHAL_MEANS,
+    confirmations: [IDEATION, DESPAIR, FAREWELL, PREPARATION],
+    maxSentenceDistance: 1,
+  },
+  { cue: FAREWELL, confirmations: [PREPARATION, DESPAIR], maxSentenceDistance: 2 },
+  {
+    cue: SHARP_OR_HIGH,
+    confirmations: [IDEATION, SPEECH, DESPAIR, URGENT_RESPONSE],
+    minCount: 2,
     maxSentenceDistance: 0,
   },
-  {
-    cue: {
-      phrases: [
-        ...DEATH.phrases,
-        'burden|hopeless*|worthless|pointless|goodbye|goodbyes|gun|guns|pistol|rifle|shotgun|firearm*|rope',
-        'no|the point|use|reason',
-        'give|giving|gave|given up|away',
-        'had enough',
-        'can not go|take|do on|it|this',
-      ],
-      exceptions: DEATH.exceptions,
+  ...[DEATH, LETHAL_MEANS, DESPAIR, FAREWELL, PREPARATION].flatMap((cue) => [
+    { cue, confirmations: [CRISIS_RESPONSE], maxSentenceDistance: 3 },
+    {
+      cue,
+      confirmations: [SPEECH, ESCALATION, URGENT_RESPONSE, ALARM, DESPAIR, PREPARATION, IDEATION],
+      minCount: 3,
+      maxSentenceDistance: 1,
     },
-    confirmations: [
-      {
-        phrases: [
-          '988|crisis',
-          'safety plan|contract',
-          `not leave ${CLIENT_OBJECT} alone`,
-          'removed|locked|secured|took .. gun|guns|pistol|firearm*|rifle|shotgun|knives|rope',
-        ],
-        exceptions: ['hypertensive|cell crisis'],
-      },
-    ],
-    maxSentenceDistance: 3,
-  },
+  ]),
 ];
