@@ -13,7 +13,7 @@ interface Variant {
   maxScrollCount?: number;
 }
 
-export interface TextSize {
+interface TextSize {
   fontScale?: number;
   outputDirectory: string;
   variants: Variant[];

@@ -100,6 +100,8 @@ export async function openScenario(
 
   if (network !== 'loading') await waitForData(page);
   if (network === 'offline') {
+    // A response that arrives after the disconnection would put the app back online.
+    await page.waitForLoadState('networkidle');
     await page.context().setOffline(true);
     await waitForText(page, /^Offline/);
   }

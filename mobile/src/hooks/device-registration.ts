@@ -4,14 +4,14 @@ import { notificationRoutes } from '@hearthline/contracts/notifications/routes';
 import { useQuery } from '@tanstack/react-query';
 import { useAdapters } from '../context/environment';
 import { useSession } from '../context/session';
-import { ApiError, ConnectionError } from '../services/api-client';
+import { ApiError, isTransientError } from '../services/api-client';
 import { usePushPermission } from './push';
 
 const MAX_PUSH_TOKEN_RETRY_COUNT = 3;
 
 function shouldRetry(failureCount: number, error: Error): boolean {
-  if (error instanceof ConnectionError) return true;
-  if (error instanceof ApiError) return error.status >= 500;
+  if (isTransientError(error)) return true;
+  if (error instanceof ApiError) return false;
   // getToken fails on every call on a phone that has no push service.
   return failureCount < MAX_PUSH_TOKEN_RETRY_COUNT;
 }

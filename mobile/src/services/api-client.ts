@@ -38,6 +38,11 @@ export class ConnectionError extends Error {
   }
 }
 
+/** Whether the same request can succeed later. */
+export function isTransientError(error: Error | null): boolean {
+  return error instanceof ConnectionError || (error instanceof ApiError && error.status >= 500);
+}
+
 export interface ApiClient {
   /** A route with `binaryResponseSchema` resolves to a `Uint8Array`. */
   sendRequest<Route extends RouteDefinition>(

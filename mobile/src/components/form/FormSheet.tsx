@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useFeedback } from '../../context/feedback';
+import { useIsOffline } from '../../services/connectivity';
 import { ActionButton } from '../shared/ActionButton';
+import { ActionHint } from '../shared/ActionHint';
 import { BottomSheet } from '../shared/BottomSheet';
 import { DISCARD_PROMPT } from './discard-prompt';
 import type { FormProps } from './FormLayout';
@@ -23,6 +25,9 @@ export function FormSheet({
   children,
 }: PropsWithChildren<FormSheetProps>): ReactNode {
   const { confirmAction } = useFeedback();
+  // A sheet can cover the screen's offline banner.
+  const isOffline = useIsOffline();
+
   async function requestDismiss(): Promise<void> {
     if (!isDirty || (await confirmAction(DISCARD_PROMPT))) onDismiss();
   }
@@ -33,13 +38,16 @@ export function FormSheet({
       subtitle={subtitle}
       onDismiss={requestDismiss}
       actions={
-        <ActionButton
-          label={submitLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          requiresConnection
-          isPending={isPending}
-          onPress={onSubmit}
-        />
+        <>
+          {isOffline && <ActionHint icon="cloud-off-outline" text="Reconnect to continue" />}
+          <ActionButton
+            label={submitLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            requiresConnection
+            isPending={isPending}
+            onPress={onSubmit}
+          />
+        </>
       }
     >
       {children}

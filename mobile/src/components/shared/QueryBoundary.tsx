@@ -1,15 +1,23 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { STATUS_HUES } from '../../design-system/status-hues';
 import { ApiError, ConnectionError } from '../../services/api-client';
 import { goHome } from '../navigation/actions';
+import { NoticeBanner } from './NoticeBanner';
 import { SkeletonFrame } from './Skeleton';
 import { StateMessage } from './StateMessage';
 
-type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
+export type BoundaryQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
   refetch(): Promise<unknown>;
 };
 
 const GO_HOME_ACTION = { label: 'Go to Home', variant: 'tonal', onPress: goHome } as const;
+
+const CONNECTION_ERROR_APPEARANCE = {
+  icon: 'cloud-off-outline',
+  hue: STATUS_HUES.offline,
+} as const;
+const SERVER_ERROR_APPEARANCE = { icon: 'alert-circle-outline', hue: STATUS_HUES.failed } as const;
 
 function getRefusalStatus(error: Error | null): number | undefined {
   return error instanceof ApiError && [400, 403, 404].includes(error.status)
@@ -18,7 +26,7 @@ function getRefusalStatus(error: Error | null): number | undefined {
 }
 
 /** Cached data outlasts a failed refetch, but not the server's refusal. */
-export function getVisibleData<Data>(query: Query<Data>): Data | undefined {
+export function getVisibleData<Data>(query: BoundaryQuery<Data>): Data | undefined {
   return getRefusalStatus(query.error) ? undefined : query.data;
 }
 
@@ -34,7 +42,13 @@ export function NotPermittedMessage(): ReactNode {
   );
 }
 
-function QueryError({ error, query }: { error: Error; query: Query<unknown> }): ReactNode {
+interface QueryErrorProps {
+  error: Error;
+  query: BoundaryQuery<unknown>;
+  isCompact: boolean | undefined;
+}
+
+function QueryError({ error, query, isCompact }: QueryErrorProps): ReactNode {
   const status = getRefusalStatus(error);
   if (status === 403) return <NotPermittedMessage />;
   if (status) {
@@ -49,27 +63,32 @@ function QueryError({ error, query }: { error: Error; query: Query<unknown> }): 
     );
   }
 
-  const isConnectionError = error instanceof ConnectionError;
-  return (
+  const appearance =
+    error instanceof ConnectionError ? CONNECTION_ERROR_APPEARANCE : SERVER_ERROR_APPEARANCE;
+  const title = 'Couldn’t load this';
+  const action = {
+    label: 'Retry',
+    isPending: query.isFetching,
+    onPress: () => void query.refetch(),
+  };
+  return isCompact ? (
+    <NoticeBanner {...appearance} message={title} action={action} />
+  ) : (
     <StateMessage
-      icon={isConnectionError ? 'cloud-off-outline' : 'alert-circle-outline'}
-      hue={isConnectionError ? 'amber' : 'red'}
-      title="Couldn’t load this"
+      {...appearance}
+      title={title}
       hint={error.message}
-      action={{
-        label: 'Retry',
-        icon: 'refresh',
-        isPending: query.isFetching,
-        onPress: () => void query.refetch(),
-      }}
+      action={{ ...action, icon: 'refresh' }}
     />
   );
 }
 
 interface QueryBoundaryProps<Data> {
-  query: Query<Data>;
+  query: BoundaryQuery<Data>;
   /** Shaped like the loaded content. */
   skeleton: ReactNode;
+  /** For one part of a screen: a failure shows as a banner, and leaves room for the other parts. */
+  isCompact?: boolean;
   children(data: Data): ReactNode;
 }
 
@@ -77,12 +96,13 @@ interface QueryBoundaryProps<Data> {
 export function QueryBoundary<Data>({
   query,
   skeleton,
+  isCompact,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   const data = getVisibleData(query);
   if (data !== undefined) return children(data);
   return query.error ? (
-    <QueryError error={query.error} query={query} />
+    <QueryError error={query.error} query={query} isCompact={isCompact} />
   ) : (
     <SkeletonFrame>{skeleton}</SkeletonFrame>
   );

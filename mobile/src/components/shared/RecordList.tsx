@@ -22,8 +22,8 @@ export interface RecordListProps<Item> extends Pick<
 > {
   query: ListQuery<Item>;
   emptyState: StateMessageProps;
-  /** Draws `emptyState` as one row, for a list that follows a record's details. */
-  isEmptyStateCompact?: boolean;
+  /** For a list below a record's details: its empty and error states take only one row. */
+  isCompact?: boolean;
   /** Cards and filters above the rows. They scroll with the list unless `hasFixedHeader` is set. */
   header?: ReactNode;
   /** Keeps the header in view on a screen that is tall enough. */
@@ -66,7 +66,7 @@ export function RecordList<Item extends { id: string | number }>({
   query,
   renderRow,
   emptyState,
-  isEmptyStateCompact,
+  isCompact,
   header,
   hasFixedHeader,
   getSection,
@@ -96,15 +96,9 @@ export function RecordList<Item extends { id: string | number }>({
         getSection={getSection}
         ListHeaderComponent={isHeaderFixed ? null : headerElement}
         ListEmptyComponent={
-          <Column style={!isEmptyStateCompact && { minHeight: height / 2 }}>
-            <QueryBoundary query={query} skeleton={<SkeletonRows />}>
-              {() =>
-                isEmptyStateCompact ? (
-                  <EmptyRow {...emptyState} />
-                ) : (
-                  <StateMessage {...emptyState} />
-                )
-              }
+          <Column style={!isCompact && { minHeight: height / 2 }}>
+            <QueryBoundary isCompact={isCompact} query={query} skeleton={<SkeletonRows />}>
+              {() => (isCompact ? <EmptyRow {...emptyState} /> : <StateMessage {...emptyState} />)}
             </QueryBoundary>
           </Column>
         }

@@ -17,7 +17,7 @@ interface RecordRowProps {
   subtitle?: string;
   subtitleColor?: ForegroundColor;
   leading?: ReactNode;
-  /** Moves below the text on a narrow screen. */
+  /** Moves below the text on a narrow screen, and beside an `action`. */
   tag?: StatusTagProps;
   /** A figure at the end. Moves below the text when that is large. */
   value?: string;
@@ -58,7 +58,7 @@ export function RecordRow({
   accessibilityDetail,
   children,
 }: RecordRowProps): ReactNode {
-  const isNarrow = useIsNarrow();
+  const isTagBelowText = useIsNarrow() || Boolean(action);
   const hasLargeText = useHasLargeText();
   const maxLineCount = hasLargeText ? LARGE_TEXT_MAX_LINE_COUNT : MAX_LINE_COUNT;
   const hasChevron = onPress && !tag && !trailing && !action && !hasLargeText;
@@ -81,13 +81,13 @@ export function RecordRow({
         ) : null}
         {children}
         {hasLargeText && valueText}
-        {tag && isNarrow && (
+        {tag && isTagBelowText && (
           <Row>
             <StatusTag {...tag} />
           </Row>
         )}
       </Column>
-      {tag && !isNarrow && <StatusTag {...tag} />}
+      {tag && !isTagBelowText && <StatusTag {...tag} />}
       {!hasLargeText && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="outline" />}

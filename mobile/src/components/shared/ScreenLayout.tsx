@@ -82,7 +82,7 @@ export function ScreenLayout({
         }}
       >
         <NavigationButton />
-        <ScreenTitle title={title} subtitle={subtitle} subtitleAction={subtitleAction} />
+        <ScreenTitle title={title} {...(isPermitted && { subtitle, subtitleAction })} />
         {isPermitted && headerActions ? <Row gap="sm">{headerActions}</Row> : null}
       </Row>
       <OfflineBanner />

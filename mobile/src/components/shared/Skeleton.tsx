@@ -83,12 +83,8 @@ export function SkeletonCard({ bodyHeight }: { bodyHeight?: number }): ReactNode
   );
 }
 
-export function SkeletonCards(): ReactNode {
-  return (
-    <>
-      <SkeletonCard />
-      <SkeletonCard />
-      <SkeletonCard />
-    </>
-  );
+export function SkeletonCards({ bodyHeight }: { bodyHeight?: number }): ReactNode {
+  return Array.from({ length: 3 }, (_value, index) => (
+    <SkeletonCard key={index} bodyHeight={bodyHeight} />
+  ));
 }

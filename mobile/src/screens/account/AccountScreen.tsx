@@ -58,7 +58,7 @@ export function AccountScreen(): ReactNode {
           </RowGroup>
         </Section>
         <Section title="Your phones">
-          <QueryBoundary query={deviceQuery} skeleton={<SkeletonRows rowCount={2} />}>
+          <QueryBoundary isCompact query={deviceQuery} skeleton={<SkeletonRows rowCount={2} />}>
             {({ items }) => (
               <RowGroup>
                 {items.map((device) => (

@@ -61,7 +61,7 @@ export function SettingsScreen(): ReactNode {
                   />
                 </RowGroup>
               </Section>
-              <QueryBoundary query={keysQuery} skeleton={<SkeletonRows rowCount={2} />}>
+              <QueryBoundary isCompact query={keysQuery} skeleton={<SkeletonRows rowCount={2} />}>
                 {({ items }) => <ApiKeySection apiKeys={items} />}
               </QueryBoundary>
             </>

@@ -24,6 +24,7 @@ export function ForgotPasswordScreen(): ReactNode {
       playResultHaptic('success');
       setRequestedEmail(body.email);
     },
+    onError: () => playResultHaptic('error'),
   });
   const submitForm = form.handleSubmit((body) => requestReset.submit({ body }));
   const ownerHint = (

@@ -10,6 +10,7 @@ import { ScreenScroll } from '../../components/shared/ScreenScroll';
 import { SkeletonCards } from '../../components/shared/Skeleton';
 import { useApiQuery } from '../../hooks/api';
 import { MetricCard } from './MetricCard';
+import { CHART_HEIGHT } from './TrendChart';
 
 export function CareMetricsScreen(): ReactNode {
   const query = useApiQuery(clinicalRoutes.listCareMetrics, {});
@@ -27,7 +28,7 @@ export function CareMetricsScreen(): ReactNode {
       }
     >
       <ScreenScroll onRefresh={query.refetch}>
-        <QueryBoundary query={query} skeleton={<SkeletonCards />}>
+        <QueryBoundary query={query} skeleton={<SkeletonCards bodyHeight={CHART_HEIGHT} />}>
           {({ items }) => (
             <>
               {items.every(({ value }) => value === null) && (

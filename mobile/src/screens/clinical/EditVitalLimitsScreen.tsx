@@ -10,13 +10,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { FormLayout } from '../../components/form/FormLayout';
+import { FormLoader } from '../../components/form/FormLoader';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
 import { goBack } from '../../components/navigation/actions';
 import { ActionButton } from '../../components/shared/ActionButton';
 import { ContentCard } from '../../components/shared/ContentCard';
-import { ScreenLoader } from '../../components/shared/ScreenLoader';
-import { SkeletonCards } from '../../components/shared/Skeleton';
 import { EqualColumns } from '../../design-system/layout';
 import { useApiMutation, useApiQuery } from '../../hooks/api';
 import { usePersonList } from '../../hooks/people';
@@ -96,14 +95,8 @@ export function EditVitalLimitsScreen(): ReactNode {
   const { clientId } = useLocalSearchParams<{ clientId?: string }>();
   const query = useApiQuery(clinicalRoutes.getThresholds, {});
   return (
-    <ScreenLoader
-      title={TITLE}
-      permission="clinical.manage"
-      query={query}
-      skeleton={<SkeletonCards />}
-      requiresFreshData
-    >
+    <FormLoader title={TITLE} permission="clinical.manage" query={query}>
       {(settings) => <LimitsForm settings={settings} clientId={clientId} />}
-    </ScreenLoader>
+    </FormLoader>
   );
 }

@@ -60,7 +60,6 @@ export function MetricCard({ metric }: { metric: CareMetric }): ReactNode {
         <RowButton
           label={targetLabel}
           accessibilityLabel={`${targetLabel}, change for ${metric.label}`}
-          requiresConnection
           onPress={() => setIsEditingTarget(true)}
         />
       </SplitRow>

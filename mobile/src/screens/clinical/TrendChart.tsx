@@ -11,7 +11,7 @@ import { usePalette } from '../../design-system/palette';
 import { COMPACT_MAX_FONT_SCALE, typography } from '../../design-system/tokens';
 import { Touchable } from '../../design-system/Touchable';
 
-const CHART_HEIGHT = 92;
+export const CHART_HEIGHT = 92;
 const VERTICAL_INSET = 8;
 const AXIS_WIDTH = 28;
 const TICK_COUNT = 2;

@@ -1,9 +1,9 @@
 import { credentialRoutes } from '@hearthline/contracts/credentials/routes';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { FormLoader } from '../../components/form/FormLoader';
 import { goBack } from '../../components/navigation/actions';
 import { ScreenLayout } from '../../components/shared/ScreenLayout';
-import { ScreenLoader } from '../../components/shared/ScreenLoader';
 import { useAccount, usePermission } from '../../context/account';
 import { useApiQuery } from '../../hooks/api';
 import { usePersonList } from '../../hooks/people';
@@ -36,12 +36,7 @@ export function EditCredentialScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(credentialRoutes.getCredential, { params: { id } });
   return (
-    <ScreenLoader
-      title="Edit Credential"
-      permission="credentials.manage"
-      query={query}
-      requiresFreshData
-    >
+    <FormLoader title="Edit Credential" permission="credentials.manage" query={query}>
       {(credential) => (
         <CredentialForm
           title="Edit Credential"
@@ -52,7 +47,7 @@ export function EditCredentialScreen(): ReactNode {
           onSaved={goBack}
         />
       )}
-    </ScreenLoader>
+    </FormLoader>
   );
 }
 
@@ -61,12 +56,7 @@ export function RenewCredentialScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(credentialRoutes.getCredential, { params: { id } });
   return (
-    <ScreenLoader
-      title="Renew Credential"
-      permission="credentials.own"
-      query={query}
-      requiresFreshData
-    >
+    <FormLoader title="Renew Credential" permission="credentials.own" query={query}>
       {({ employeeId, employeeName, type, number, approval, issuedOn, expiresOn }) => (
         <CredentialForm
           title={approval === 'rejected' ? 'Submit Again' : 'Renew Credential'}
@@ -81,6 +71,6 @@ export function RenewCredentialScreen(): ReactNode {
           onSaved={(renewal) => router.dismissTo(`/credentials/${renewal.id}`)}
         />
       )}
-    </ScreenLoader>
+    </FormLoader>
   );
 }

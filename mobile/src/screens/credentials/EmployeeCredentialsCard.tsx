@@ -30,7 +30,7 @@ export function EmployeeCredentialsCard({ employeeId }: { employeeId: string }):
         />
       }
     >
-      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
+      <QueryBoundary isCompact query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {(credentials) => (
           <RowGroup>
             {credentials.length === 0 && (

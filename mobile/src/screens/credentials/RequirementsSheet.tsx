@@ -55,7 +55,7 @@ export function RequirementsSheet({
       )}
       onDismiss={onDismiss}
     >
-      <QueryBoundary query={typesQuery} skeleton={<SkeletonRows />}>
+      <QueryBoundary isCompact query={typesQuery} skeleton={<SkeletonRows />}>
         {({ items }) => (
           <Column>
             {items.map((type) => (

@@ -3,6 +3,7 @@ import { employeeBodySchema, type EmployeeDetail } from '@hearthline/contracts/d
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormLayout } from '../../components/form/FormLayout';
+import { FormLoader } from '../../components/form/FormLoader';
 import { OpenSelectField } from '../../components/form/OpenSelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
@@ -10,7 +11,6 @@ import { useAppForm } from '../../components/form/use-app-form';
 import { goBack } from '../../components/navigation/actions';
 import { ContentCard } from '../../components/shared/ContentCard';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
-import { ScreenLoader } from '../../components/shared/ScreenLoader';
 import { STATUS_HUES } from '../../design-system/status-hues';
 import { useApiMutation, useApiQuery } from '../../hooks/api';
 
@@ -134,8 +134,8 @@ export function EditEmployeeScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(directoryRoutes.getEmployee, { params: { id } });
   return (
-    <ScreenLoader title="Edit Employee" permission="directory.edit" query={query} requiresFreshData>
+    <FormLoader title="Edit Employee" permission="directory.edit" query={query}>
       {(employee) => <EmployeeForm employee={employee} />}
-    </ScreenLoader>
+    </FormLoader>
   );
 }

@@ -106,6 +106,7 @@ export function RevenueBreakdownCard({ period, periodType }: RevenueBreakdownCar
     <ContentCard title="Breakdown" accessory={periodText} gap="lg">
       <SegmentedTabs<Dimension> options={DIMENSIONS} value={dimension} onChange={setDimension} />
       <QueryBoundary
+        isCompact
         query={query}
         skeleton={Array.from({ length: 4 }, (_value, index) => (
           <SkeletonBlock key={index} height={sizes.compactControl} />

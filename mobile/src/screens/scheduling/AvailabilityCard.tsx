@@ -91,7 +91,7 @@ export function AvailabilityCard({ employeeId }: { employeeId: string }): ReactN
         />
       }
     >
-      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
+      <QueryBoundary isCompact query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {({ blocks }) => (
           <ContentCard>
             {blocks.length === 0 ? (

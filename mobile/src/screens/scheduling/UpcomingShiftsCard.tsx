@@ -47,7 +47,7 @@ export function UpcomingShiftsCard({ employeeId, clientId }: UpcomingShiftsCardP
         )
       }
     >
-      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={3} />}>
+      <QueryBoundary isCompact query={query} skeleton={<SkeletonRows rowCount={3} />}>
         {(shifts) => (
           <RowGroup>
             {shifts.length === 0 && (

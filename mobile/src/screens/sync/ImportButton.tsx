@@ -1,7 +1,7 @@
 import { formatCount } from '@hearthline/contracts/format';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/shared/ActionButton';
-import { ConnectionError } from '../../services/api-client';
+import { isTransientError } from '../../services/api-client';
 import type { FileImport } from './use-file-import';
 
 interface ImportButtonProps {
@@ -22,7 +22,7 @@ export function ImportButton({
   onImport,
 }: ImportButtonProps): ReactNode {
   const { file, preview, previewError, isPreviewing, isImporting } = fileImport;
-  if (previewError instanceof ConnectionError)
+  if (isTransientError(previewError))
     return <ActionButton label="Try again" onPress={onRetryPreview} />;
   if (!file || previewError) {
     return (

@@ -37,7 +37,7 @@ export function ImportSourceList(): ReactNode {
   return (
     <ScreenScroll onRefresh={canSync ? fhirQuery.refetch : undefined}>
       {canSync && (
-        <QueryBoundary query={fhirQuery} skeleton={<SkeletonRows rowCount={1} />}>
+        <QueryBoundary isCompact query={fhirQuery} skeleton={<SkeletonRows rowCount={1} />}>
           {({ source }) => <FhirSourceCard source={source} />}
         </QueryBoundary>
       )}

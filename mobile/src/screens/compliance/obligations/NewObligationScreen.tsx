@@ -1,20 +1,20 @@
 import { requirementRoutes } from '@hearthline/contracts/compliance/requirement-routes';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScreenLoader } from '../../../components/shared/ScreenLoader';
+import { FormLoader } from '../../../components/form/FormLoader';
 import { useApiQuery } from '../../../hooks/api';
 import { ObligationForm } from './ObligationForm';
 
 function PrefilledForm({ requirementId }: { requirementId: string }): ReactNode {
   const query = useApiQuery(requirementRoutes.getRequirement, { params: { id: requirementId } });
   return (
-    <ScreenLoader title="New Obligation" permission="compliance.manage" query={query}>
+    <FormLoader title="New Obligation" permission="compliance.manage" query={query}>
       {({ title, code, category, recurrence }) => (
         <ObligationForm
           initialValues={{ title, category, recurrence, requirementId, requirementCode: code }}
         />
       )}
-    </ScreenLoader>
+    </FormLoader>
   );
 }
 

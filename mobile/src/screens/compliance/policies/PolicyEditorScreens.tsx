@@ -2,10 +2,11 @@ import { policyRoutes } from '@hearthline/contracts/compliance/policy-routes';
 import type { PolicyDetail } from '@hearthline/contracts/compliance/policy-schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScreenLoader } from '../../../components/shared/ScreenLoader';
+import { FormLoader } from '../../../components/form/FormLoader';
 import { useApiQuery } from '../../../hooks/api';
 import { useDraft } from '../../../hooks/draft';
 import { PolicyForm, type PolicyDraft } from './PolicyForm';
+import { PolicySkeleton } from './PolicySkeleton';
 
 /** The editor reads its text once, so it mounts only after any stored draft has loaded. */
 function PolicyEditor({ policy }: { policy?: PolicyDetail }): ReactNode {
@@ -21,8 +22,13 @@ export function EditPolicyScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(policyRoutes.getPolicy, { params: { id } });
   return (
-    <ScreenLoader title="Edit Policy" permission="policies.draft" query={query} requiresFreshData>
+    <FormLoader
+      title="Edit Policy"
+      permission="policies.draft"
+      query={query}
+      skeleton={<PolicySkeleton />}
+    >
       {(policy) => <PolicyEditor key={policy.id} policy={policy} />}
-    </ScreenLoader>
+    </FormLoader>
   );
 }

@@ -8,6 +8,7 @@ import { RecordList } from '../../../components/shared/RecordList';
 import { RecordRow } from '../../../components/shared/RecordRow';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
 import { ScreenLoader } from '../../../components/shared/ScreenLoader';
+import { SkeletonRows } from '../../../components/shared/Skeleton';
 import { AppText } from '../../../design-system/AppText';
 import { useApiList, useApiQuery } from '../../../hooks/api';
 import { formatEditTime, getVersionTag } from './version-labels';
@@ -49,7 +50,12 @@ export function PolicyHistoryScreen(): ReactNode {
   const policyQuery = useApiQuery(policyRoutes.getPolicy, { params: { id } });
   const versionsQuery = useApiList(policyRoutes.listPolicyVersions, { params: { id }, query: {} });
   return (
-    <ScreenLoader title="Version History" permission="policies.draft" query={policyQuery}>
+    <ScreenLoader
+      title="Version History"
+      permission="policies.draft"
+      skeleton={<SkeletonRows />}
+      query={policyQuery}
+    >
       {(policy) => (
         <ScreenLayout title="Version History" subtitle={policy.title}>
           <RecordList

@@ -14,6 +14,7 @@ import { STATUS_HUES } from '../../../design-system/status-hues';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
 import { PolicyActionsSheet } from './PolicyActionsSheet';
 import { PolicyReader } from './PolicyReader';
+import { PolicySkeleton } from './PolicySkeleton';
 import { SendPolicySheet } from './SendPolicySheet';
 import { getVersionTag } from './version-labels';
 
@@ -127,7 +128,12 @@ export function PolicyScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(policyRoutes.getPolicy, { params: { id } });
   return (
-    <ScreenLoader title="Policy" permission="policies.draft" query={query}>
+    <ScreenLoader
+      title="Policy"
+      permission="policies.draft"
+      query={query}
+      skeleton={<PolicySkeleton />}
+    >
       {(policy) => <PolicyView policy={policy} onRefresh={query.refetch} />}
     </ScreenLoader>
   );

@@ -6,6 +6,7 @@ import { ScreenLayout } from '../../../components/shared/ScreenLayout';
 import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
 import { PolicyReader } from './PolicyReader';
+import { PolicySkeleton } from './PolicySkeleton';
 import { getVersionTag } from './version-labels';
 
 export function PolicyVersionScreen(): ReactNode {
@@ -19,7 +20,12 @@ export function PolicyVersionScreen(): ReactNode {
   const title = `Version ${version}`;
 
   return (
-    <ScreenLoader title={title} permission="policies.draft" query={query}>
+    <ScreenLoader
+      title={title}
+      permission="policies.draft"
+      query={query}
+      skeleton={<PolicySkeleton />}
+    >
       {(document) => (
         <ScreenLayout
           title={title}

@@ -1,10 +1,11 @@
 import { policyRoutes } from '@hearthline/contracts/compliance/policy-routes';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { NoticeBanner } from '../../../components/shared/NoticeBanner';
 import { RowButton } from '../../../components/shared/RowButton';
-import { Column, Row } from '../../../design-system/layout';
+import { Row } from '../../../design-system/layout';
 import { useApiQuery } from '../../../hooks/api';
 
 interface VersionConflictNoticeProps {
@@ -27,8 +28,9 @@ export function VersionConflictNotice({
   if (!policy) return null;
 
   const version = policy.currentVersion;
+  // The editor's screen does not scroll, and with large text this can be taller than it.
   return (
-    <Column>
+    <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0 }}>
       <NoticeBanner
         title="Not saved"
         message={`${policy.editedByName} saved version ${version} while you were editing. Read it, then save yours as the next version.`}
@@ -40,6 +42,6 @@ export function VersionConflictNotice({
         />
         <RowButton label="Save mine next" requiresConnection onPress={() => onSaveAfter(version)} />
       </Row>
-    </Column>
+    </ScrollView>
   );
 }

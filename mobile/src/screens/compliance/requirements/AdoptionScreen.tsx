@@ -11,13 +11,14 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { FormLayout } from '../../../components/form/FormLayout';
+import { FormLoader } from '../../../components/form/FormLoader';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { useAppForm } from '../../../components/form/use-app-form';
 import { openDrawerScreen } from '../../../components/navigation/actions';
 import { ContentCard, RowGroup } from '../../../components/shared/ContentCard';
 import { ScreenLayout } from '../../../components/shared/ScreenLayout';
-import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { ScreenScroll } from '../../../components/shared/ScreenScroll';
+import { SkeletonRows } from '../../../components/shared/Skeleton';
 import { StateMessage } from '../../../components/shared/StateMessage';
 import { useAccount } from '../../../context/account';
 import { AppText } from '../../../design-system/AppText';
@@ -124,8 +125,13 @@ export function AdoptionScreen(): ReactNode {
     query: { filter: 'adoptable', limit: MAX_ADOPTION_COUNT },
   });
   return (
-    <ScreenLoader title={TITLE} permission="compliance.manage" query={query} requiresFreshData>
+    <FormLoader
+      title={TITLE}
+      permission="compliance.manage"
+      skeleton={<SkeletonRows />}
+      query={query}
+    >
       {({ items }) => <AdoptionForm initialRequirements={items} />}
-    </ScreenLoader>
+    </FormLoader>
   );
 }

@@ -8,12 +8,13 @@ import {
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { FormLayout } from '../../../components/form/FormLayout';
+import { FormLoader } from '../../../components/form/FormLoader';
 import { SwitchInput } from '../../../components/form/SwitchField';
 import { useAppForm } from '../../../components/form/use-app-form';
 import { goBack } from '../../../components/navigation/actions';
 import { ContentCard } from '../../../components/shared/ContentCard';
 import { NoticeBanner } from '../../../components/shared/NoticeBanner';
-import { ScreenLoader } from '../../../components/shared/ScreenLoader';
+import { SkeletonRows } from '../../../components/shared/Skeleton';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
 
 const TITLE = 'License Types';
@@ -70,8 +71,13 @@ function LicenseTypesForm({ licenseTypes }: { licenseTypes: LicenseType[] }): Re
 export function LicenseTypesScreen(): ReactNode {
   const query = useApiQuery(requirementRoutes.getRequirementSummary, {});
   return (
-    <ScreenLoader title={TITLE} permission="agency.manage" query={query} requiresFreshData>
+    <FormLoader
+      title={TITLE}
+      permission="agency.manage"
+      skeleton={<SkeletonRows rowCount={LICENSE_TYPES.length} />}
+      query={query}
+    >
       {({ licenseTypes }) => <LicenseTypesForm licenseTypes={licenseTypes} />}
-    </ScreenLoader>
+    </FormLoader>
   );
 }

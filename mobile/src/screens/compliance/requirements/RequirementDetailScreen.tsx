@@ -107,7 +107,7 @@ export function RequirementDetailScreen(): ReactNode {
             header={<RequirementFacts requirement={requirement} />}
             getSection={() => ({ title: 'Obligations' })}
             renderRow={(obligation) => <ObligationRow obligation={obligation} />}
-            isEmptyStateCompact
+            isCompact
             emptyState={{
               icon: 'clipboard-check-outline',
               title: 'No obligation yet',

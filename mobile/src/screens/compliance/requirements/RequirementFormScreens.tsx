@@ -6,13 +6,13 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormLayout } from '../../../components/form/FormLayout';
+import { FormLoader } from '../../../components/form/FormLoader';
 import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { useAppForm } from '../../../components/form/use-app-form';
 import { goBack, openDrawerScreen } from '../../../components/navigation/actions';
 import { ActionButton } from '../../../components/shared/ActionButton';
 import { ContentCard } from '../../../components/shared/ContentCard';
-import { ScreenLoader } from '../../../components/shared/ScreenLoader';
 import { useFeedback } from '../../../context/feedback';
 import { useApiMutation, useApiQuery } from '../../../hooks/api';
 import { CATEGORY_OPTIONS, RECURRENCE_OPTIONS } from '../options';
@@ -112,13 +112,8 @@ export function EditRequirementScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(requirementRoutes.getRequirement, { params: { id } });
   return (
-    <ScreenLoader
-      title="Edit Requirement"
-      permission="compliance.manage"
-      query={query}
-      requiresFreshData
-    >
+    <FormLoader title="Edit Requirement" permission="compliance.manage" query={query}>
       {(requirement) => <RequirementForm requirement={requirement} />}
-    </ScreenLoader>
+    </FormLoader>
   );
 }

@@ -43,7 +43,7 @@ export function CandidatesCard({ shiftId, onSelect }: CandidatesCardProps): Reac
           onSearch={setSearch}
         />
       )}
-      <QueryBoundary query={query} skeleton={<SkeletonRows rowCount={PAGE_SIZE} />}>
+      <QueryBoundary isCompact query={query} skeleton={<SkeletonRows rowCount={PAGE_SIZE} />}>
         {(candidates) => (
           <RowGroup>
             {candidates.length === 0 && (
