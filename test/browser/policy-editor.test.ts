@@ -50,7 +50,6 @@ async function downloadPdf(page) {
     page.waitForEvent('download', { timeout: PDF_TIMEOUT_MS }),
     pressButton(page, 'Share or print PDF'),
   ]);
-  await pressButton(page, 'Close');
   return readPdf(await readFile(await download.path()));
 }
 

@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { DateTimePicker } from './DateTimePicker';
 
 let mockPickerProps;
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('@react-native-community/datetimepicker', () => {
   function showPicker(props) {
     mockPickerProps = props;
