@@ -6,6 +6,19 @@ import { findTextFaults } from './text-faults';
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
+// Chromium sends no change event to a media query list whose `matches` was read since the change,
+// as any render does. So listeners go on a second list that nothing reads.
+const MEDIA_LISTENER_SCRIPT = `{
+  const createList = window.matchMedia.bind(window);
+  window.matchMedia = (query) => {
+    const eventList = createList(query);
+    return Object.assign(createList(query), {
+      addListener: (listener) => eventList.addListener(listener),
+      removeListener: (listener) => eventList.removeListener(listener),
+    });
+  };
+}`;
+
 interface Variant {
   phone: typeof LARGE_PHONE;
   colorScheme: 'light' | 'dark';
@@ -64,6 +77,7 @@ export async function captureScenario(
   const page = await createPage(context, scenario.login);
   page.on('pageerror', (error) => console.error(`${scenario.name}: ${error.stack}`));
   const devtools = await page.context().newCDPSession(page);
+  await page.addInitScript(MEDIA_LISTENER_SCRIPT);
   if (fontScale) await page.addInitScript(`localStorage.setItem('fontScale', '${fontScale}')`);
 
   const images: Buffer[] = [];
