@@ -128,6 +128,22 @@ describe('devices', () => {
     expect((await client.get('/auth/devices')).body.items).toMatchObject([{ id: phone.deviceId }]);
   });
 
+  test('concurrent registrations of a new phone all succeed', async () => {
+    const { agency, user, phone } = await createPhoneUser();
+    const registration = {
+      deviceToken: [...phone.deviceToken].reverse().join(''),
+      name: 'Pixel 9',
+    };
+    async function registerInNewSession() {
+      const client = createTestClient(await createSessionToken(agency, user));
+      return (await client.post('/auth/devices', registration)).status;
+    }
+
+    const statuses = await Promise.all(Array.from({ length: 4 }, registerInNewSession));
+
+    expect(statuses).toEqual([200, 200, 200, 200]);
+  });
+
   test('revoking a phone ends its access and leaves the others', async () => {
     const { agency, user, phone } = await createPhoneUser();
     const lostPhone = await createDeviceClient(agency, user);

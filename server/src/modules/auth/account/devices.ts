@@ -2,6 +2,7 @@ import type { Device, DeviceRegistration } from '@hearthline/contracts/auth/acco
 import { MAX_PAGE_SIZE } from '@hearthline/contracts/fields';
 import { sql } from 'kysely';
 import type { UserContext } from '../../../infrastructure/context';
+import { acquireAgencyLock } from '../../../infrastructure/database/locks';
 import { hashToken } from '../../../infrastructure/encryption/tokens';
 import { publishChange } from '../../../infrastructure/realtime/changes';
 import { recordAuditEvent } from '../../audit/service';
@@ -18,6 +19,7 @@ export async function registerDevice(
     name: cipher.encryptText(name),
     lastSeenAt: now,
   };
+  await acquireAgencyLock(context, `devices:${user.id}`);
   const knownDevice = await database
     .updateTable('devices')
     .set(values)
