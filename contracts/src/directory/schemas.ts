@@ -43,6 +43,7 @@ const personListQuerySchema = pageQuerySchema.extend({
 
 export const employeeListQuerySchema = personListQuerySchema.extend({
   status: z.enum(['active', 'inactive']).optional(),
+  email: emailSchema.optional(),
 });
 export type EmployeeListQuery = z.output<typeof employeeListQuerySchema>;
 

@@ -1,30 +1,23 @@
 import { directoryRoutes } from '@hearthline/contracts/directory/routes';
 import type { Employee } from '@hearthline/contracts/directory/schemas';
-import { emailSchema, MAX_PAGE_SIZE } from '@hearthline/contracts/fields';
+import { emailSchema } from '@hearthline/contracts/fields';
 import { formatEmployeeName } from '@hearthline/contracts/format';
 import type { NewUser } from '@hearthline/contracts/users/schemas';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { NoticeBanner } from '../../components/shared/NoticeBanner';
 import { useApiList } from '../../hooks/api';
 import { playSelectionHaptic } from '../../services/haptics';
 
-/** The directory's search does not cover email addresses, so this reads pages until one has it. */
 function useEmployeeByEmail(emailText: string): Employee | undefined {
   const email = emailSchema.safeParse(emailText).data;
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useApiList(
+  const { data } = useApiList(
     directoryRoutes.listEmployees,
-    { query: { status: 'active', limit: MAX_PAGE_SIZE } },
+    { query: { status: 'active', email } },
     { enabled: email !== undefined },
   );
-  const employee = email
-    ? data?.find((candidate) => candidate.email?.toLowerCase() === email)
-    : undefined;
-  const needsNextPage = email !== undefined && !employee && hasNextPage && !isFetching && !isError;
-  useEffect(() => {
-    if (needsNextPage) void fetchNextPage();
-  }, [needsNextPage, data, fetchNextPage]);
-  return employee;
+  // While a new address loads, `data` can still be the previous result.
+  return data?.find((employee) => email !== undefined && employee.email?.toLowerCase() === email);
 }
 
 /** Offers to link the employee who has the email address of the enclosing `FormProvider`. */

@@ -123,6 +123,15 @@ describe('edits', () => {
   });
 });
 
+test('employees are filtered by email address in any letter case', async () => {
+  await createEmployee(agency);
+  const { id } = await createEmployee(agency, { email: 'Ann@example.com' });
+
+  const response = await adminClient.get('/employees?email=ann@EXAMPLE.com');
+
+  expect(response.body.items).toMatchObject([{ id }]);
+});
+
 test('opening a client is audited', async () => {
   const { id } = await createClient(agency);
 

@@ -21,12 +21,15 @@ export async function listEmployees(
   const employees = await database
     .selectFrom('employees')
     .select(['id', 'externalId', 'name', 'discipline', 'active'])
+    .$if(query.email !== undefined, (builder) => builder.select('email'))
     .execute();
   const page = paginateInMemory(employees, query, {
     getSortText: ({ name }) => name,
     getSearchText: ({ name, discipline, externalId }) => [name, discipline, externalId].join(' '),
-    matchesFilter: ({ id, active }) =>
-      (!query.id || id === query.id) && (!query.status || active === (query.status === 'active')),
+    matchesFilter: ({ id, active, email = null }) =>
+      (!query.email || cipher.decryptText(email)?.toLowerCase() === query.email) &&
+      (!query.id || id === query.id) &&
+      (!query.status || active === (query.status === 'active')),
   });
 
   const pageIds = page.items.map(({ id }) => id);
