@@ -17,7 +17,7 @@ test('check 10: of 3 rows with one amount "abc", 2 import, 1 error shows and var
 
   expect(await screen.findByText('2 rows imported')).toBeOnTheScreen();
   expect(screen.getByText('1 row error')).toBeOnTheScreen();
-  expect(screen.getByText(/“abc” is not an amount/)).toBeOnTheScreen();
+  expect(screen.getByText(/“abc” is not a number/)).toBeOnTheScreen();
   expect(
     await screen.findByRole('button', { name: /^Wages.*\+\$500\.00, \+20\.0%, Unfavorable$/ }),
   ).toBeOnTheScreen();

@@ -15,14 +15,17 @@ import { STATUS_HUES } from '../../design-system/status-hues';
 import { useApiMutation } from '../../hooks/api';
 import { useIsOffline } from '../../services/connectivity';
 
+// One kind of reminder covers both an upcoming and a missed date, so it takes neither one's hue.
+const REMINDER_HUE: Hue = 'indigo';
+
 const KIND_APPEARANCES: Record<NotificationKind, { icon: IconName; hue: Hue }> = {
   missed_visit: { icon: 'calendar-remove-outline', hue: STATUS_HUES.missed_visit },
   clinical_alert: { icon: 'alert-outline', hue: STATUS_HUES.high },
-  credential_expiry: { icon: 'card-account-details-outline', hue: STATUS_HUES.expiring },
-  own_credential_expiry: { icon: 'card-account-details-outline', hue: STATUS_HUES.expiring },
+  credential_expiry: { icon: 'card-account-details-outline', hue: REMINDER_HUE },
+  own_credential_expiry: { icon: 'card-account-details-outline', hue: REMINDER_HUE },
   credential_submitted: { icon: 'card-account-details-outline', hue: STATUS_HUES.pending },
   credential_reviewed: { icon: 'card-account-details-outline', hue: STATUS_HUES.low },
-  obligation_reminder: { icon: 'clipboard-clock-outline', hue: STATUS_HUES.pending },
+  obligation_reminder: { icon: 'clipboard-clock-outline', hue: REMINDER_HUE },
   password_reset_request: { icon: 'lock-reset', hue: STATUS_HUES.pending },
   sync_failed: { icon: 'sync-alert', hue: STATUS_HUES.failed },
 };

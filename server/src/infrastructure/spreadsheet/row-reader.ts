@@ -83,7 +83,7 @@ export class RowReader<Key extends string> {
   /** Cells are dollars, unless the header ends in "cents". */
   getAmountCents(key: Key): number | null | undefined {
     if (/cents\W*$/i.test(this.getHeader(key) ?? '')) return this.getNumber(key);
-    return this.parseCell(key, parseAmountCell, 'is not an amount like 1,234.56');
+    return this.parseCell(key, parseAmountCell, 'is not a number like 1,234.56');
   }
 
   /** `choices` lists each value with its spellings, in the form that `normalizeText` gives. */

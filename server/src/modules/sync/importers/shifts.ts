@@ -146,7 +146,7 @@ function readAmountCents(
     return row.getAmountCents(key);
   } catch (error) {
     if (!(error instanceof InvalidRowError)) throw error;
-    throw new InvalidRowError(`${row.getHeader(key)} is not an amount like 1,234.56`);
+    throw new InvalidRowError(`${row.getHeader(key)} is not a number like 1,234.56`);
   }
 }
 

@@ -121,7 +121,7 @@ describe('report layout', () => {
 
     expect(statement).toMatchObject({
       validRowCount: 1,
-      errors: [{ rowNumber: 2, message: 'Nov 2026 “abc” is not an amount like 1,234.56' }],
+      errors: [{ rowNumber: 2, message: 'Nov 2026 “abc” is not a number like 1,234.56' }],
     });
   });
 

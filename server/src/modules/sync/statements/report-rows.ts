@@ -51,7 +51,7 @@ function readAmounts(
   if (!badColumn) return { amounts };
   return {
     amounts,
-    errorMessage: `${formatMonth(badColumn.month)} ${quoteValue(cells[badColumn.index] ?? '')} is not an amount like 1,234.56`,
+    errorMessage: `${formatMonth(badColumn.month)} ${quoteValue(cells[badColumn.index] ?? '')} is not a number like 1,234.56`,
   };
 }
 
