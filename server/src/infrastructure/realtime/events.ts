@@ -21,9 +21,13 @@ export interface EventDelivery {
   agency: Agency;
   /**
    * This process's sockets of the agency, or of `userIds` only. Their sessions are checked first:
-   * a socket whose session has ended is closed, and the others have current `data`.
+   * a socket whose session has ended is closed, and the others have current `data`. The check skips
+   * `validSessionIds`, which the event's own transaction has checked.
    */
-  getAuthenticatedSockets(userIds?: readonly string[]): Promise<UserSocket[]>;
+  getAuthenticatedSockets(
+    userIds?: readonly string[],
+    validSessionIds?: readonly string[],
+  ): Promise<UserSocket[]>;
 }
 
 export interface Emission {

@@ -56,8 +56,8 @@ export async function startSocketServer({
     for (const socket of sockets) socket.conn.close();
   }
 
-  async function checkSessions(sockets: UserSocket[]): Promise<UserSocket[]> {
-    if (sockets.length === 0) return [];
+  async function checkSessions(sockets: UserSocket[]): Promise<void> {
+    if (sockets.length === 0) return;
     const sessionIds = sockets.map((socket) => socket.data.sessionId);
     const principals = await authenticator.loadSessionPrincipals(dependencies, sessionIds);
     for (const socket of sockets) {
@@ -65,12 +65,17 @@ export async function startSocketServer({
       if (principal) socket.data = principal;
       else socket.disconnect(true);
     }
-    return sockets.filter((socket) => socket.connected);
   }
 
   async function listEmissions(agency: Agency, envelope: EventEnvelope): Promise<Emission[]> {
-    const getAuthenticatedSockets = (userIds?: readonly string[]): Promise<UserSocket[]> =>
-      checkSessions([...new Set(userIds ?? [agency.id])].flatMap(listRoomSockets));
+    async function getAuthenticatedSockets(
+      userIds?: readonly string[],
+      validSessionIds: readonly string[] = [],
+    ): Promise<UserSocket[]> {
+      const sockets = [...new Set(userIds ?? [agency.id])].flatMap(listRoomSockets);
+      await checkSessions(sockets.filter(({ data }) => !validSessionIds.includes(data.sessionId)));
+      return sockets.filter((socket) => socket.connected);
+    }
     const delivery = { dependencies, agency, getAuthenticatedSockets };
     try {
       const event = events.find(({ name }) => name === envelope.name);

@@ -1,6 +1,5 @@
 import type { Account } from '@hearthline/contracts/auth/schemas';
 import type { RouteDefinition } from '@hearthline/contracts/routes';
-import { subHours, subMinutes } from 'date-fns';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AgencyScope, Principal, UserPrincipal } from '../../infrastructure/context';
 import { matchAnyId } from '../../infrastructure/database/expressions';
@@ -12,7 +11,7 @@ import type { Authenticator } from '../../infrastructure/server-module';
 import { recordAuditEvent } from '../audit/service';
 import { accountJson } from './accounts';
 import { API_KEY_PREFIX, authenticateApiKey } from './api-keys';
-import { SESSION_IDLE_TIMEOUT_MINUTES, SESSION_LIFETIME_HOURS } from './sessions';
+import { joinValidSessions } from './sessions';
 
 // Activity within these intervals of the last recorded one does not write to the session's row.
 // The second exceeds the app's heartbeat interval, so a phone's socket events never write it.
@@ -29,17 +28,10 @@ async function listValidSessions(
   { database }: Dependencies,
   condition: Expression<SqlBool>,
 ): Promise<SessionRow[]> {
-  const now = new Date();
   const { rows } = await sql<SessionRow>`
     select sessions.id, sessions.last_seen_at, ${accountJson} as account
-    from sessions
-    join users on users.id = sessions.user_id
-    join accounts on accounts.user_id = sessions.user_id
-    join agencies on agencies.id = sessions.agency_id
+    from ${joinValidSessions(new Date())} join accounts on accounts.user_id = sessions.user_id
     where ${condition}
-      and sessions.last_seen_at > ${subMinutes(now, SESSION_IDLE_TIMEOUT_MINUTES)}
-      and sessions.created_at > ${subHours(now, SESSION_LIFETIME_HOURS)}
-      and users.active and not agencies.suspended
   `.execute(database);
   return rows;
 }

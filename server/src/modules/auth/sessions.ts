@@ -1,12 +1,23 @@
 import type { Account, Session } from '@hearthline/contracts/auth/schemas';
-import { subHours } from 'date-fns';
+import { subHours, subMinutes } from 'date-fns';
+import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { generateToken, hashToken } from '../../infrastructure/encryption/tokens';
 import { recordAuditEvent } from '../audit/service';
 import { toCurrentAccount } from './accounts';
 
-export const SESSION_IDLE_TIMEOUT_MINUTES = 20;
-export const SESSION_LIFETIME_HOURS = 12;
+const SESSION_IDLE_TIMEOUT_MINUTES = 20;
+const SESSION_LIFETIME_HOURS = 12;
+
+/** A FROM clause: the sessions that are valid at `now`, joined with `users` and `agencies`. */
+export function joinValidSessions(now: Date): RawBuilder<unknown> {
+  return sql`
+    sessions
+    join users on users.id = sessions.user_id and users.active
+      and sessions.last_seen_at > ${subMinutes(now, SESSION_IDLE_TIMEOUT_MINUTES)}
+      and sessions.created_at > ${subHours(now, SESSION_LIFETIME_HOURS)}
+    join agencies on agencies.id = sessions.agency_id and not agencies.suspended`;
+}
 
 export async function startSession(
   context: AgencyContext,

@@ -25,9 +25,11 @@ import { MESSAGE_COLUMNS, MESSAGE_JOINS, toMessage, type MessageRow } from './me
 /** With its envelope, a longer text would not fit in a NOTIFY payload. */
 const MAX_ENCRYPTED_CONTENT_LENGTH = 7500;
 
-interface MessageEventContent {
+export interface MessageEventContent {
   message: Message;
   memberIds: string[];
+  /** The members' sessions that were valid when the message was stored. */
+  sessionIds?: string[];
 }
 
 function runDeliveryTransaction<Result>(
@@ -55,12 +57,12 @@ export const messageNewEvent: ServerEvent<{ messageId: string; encryptedContent?
   name: 'message_new',
   async listEmissions(delivery, { messageId, encryptedContent }) {
     const { cipher } = delivery.dependencies;
-    const { message, memberIds } = encryptedContent
+    const { message, memberIds, sessionIds } = encryptedContent
       ? cipher.decryptJson<MessageEventContent>(Buffer.from(encryptedContent, 'base64'))
       : await runDeliveryTransaction(delivery, (context) =>
           loadMessageEventContent(context, messageId),
         );
-    const sockets = await delivery.getAuthenticatedSockets(memberIds);
+    const sockets = await delivery.getAuthenticatedSockets(memberIds, sessionIds);
     return sockets.map((socket) => ({ socket, eventName: MESSAGE_NEW_EVENT, payload: message }));
   },
 };

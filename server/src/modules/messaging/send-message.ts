@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import { requirePermission, type UserContext } from '../../infrastructure/context';
 import { ConflictError } from '../../infrastructure/errors';
 import { recordAuditEvent } from '../audit/service';
+import { joinValidSessions } from '../auth/sessions';
 import { attachFile } from '../files/attachments';
-import { publishNewMessage } from './events';
-import { lockConversation, queueConversationLock, selectMemberIds } from './membership';
+import { publishNewMessage, type MessageEventContent } from './events';
+import { lockConversation, queueConversationLock } from './membership';
 import {
   MESSAGE_COLUMNS,
   MESSAGE_JOINS,
@@ -16,9 +17,7 @@ import {
 import { enqueueMessagePush } from './pushes';
 import { pinStatMessage } from './stat-reminders';
 
-interface NewMessage {
-  message: Message;
-  memberIds: string[];
+interface NewMessage extends MessageEventContent {
   /** The other members who are active users. */
   recipientIds: string[];
 }
@@ -52,16 +51,24 @@ async function insertMessage(
       update conversation_members members set sent_since_read_count = sent_since_read_count + 1
       from inserted
       where members.conversation_id = ${request.conversationId} and user_id = ${context.user.id}
+    ), members as (
+      select user_id from conversation_members where conversation_id = ${request.conversationId}
     )
-    select ${MESSAGE_COLUMNS}, array(
-      select user_id from conversation_members join users recipients on recipients.id = user_id
-      where conversation_id = messages.conversation_id and user_id <> sender_id and recipients.active
-    ) as recipient_ids, ${selectMemberIds('messages.conversation_id')} as member_ids
+    select ${MESSAGE_COLUMNS},
+      to_json(array(select user_id from members)) as member_ids,
+      to_json(array(
+        select user_id from members
+        where user_id <> sender_id and (select active from users where id = user_id)
+      )) as recipient_ids,
+      to_json(array(
+        select sessions.id from ${joinValidSessions(context.now)}
+        where sessions.user_id in (select user_id from members)
+      )) as session_ids
     from inserted messages ${MESSAGE_JOINS}
   `.execute(context.database);
   if (!rows[0]) return undefined;
-  const { memberIds, recipientIds, ...row } = rows[0];
-  return { message: toMessage(context, row), memberIds, recipientIds };
+  const { memberIds, recipientIds, sessionIds, ...row } = rows[0];
+  return { message: toMessage(context, row), memberIds, recipientIds, sessionIds };
 }
 
 async function findSentMessage(
@@ -101,7 +108,7 @@ export async function sendMessage(context: UserContext, request: SendRequest): P
   const newMessage = await insertMessage(context, request, attachmentId);
   if (!newMessage) return getSentMessage(context, request);
 
-  const { message, memberIds, recipientIds } = newMessage;
+  const { message, memberIds, recipientIds, sessionIds } = newMessage;
   if (message.stat) {
     // These checks follow the insert, which a refusal rolls back, so that they never refuse the
     // retry of a message that was already delivered.
@@ -120,6 +127,6 @@ export async function sendMessage(context: UserContext, request: SendRequest): P
     entityId: message.id,
     details: { conversationId: message.conversationId, stat: message.stat },
   });
-  publishNewMessage(context, { message, memberIds });
+  publishNewMessage(context, { message, memberIds, sessionIds });
   return message;
 }
