@@ -3,6 +3,8 @@ import { createNameMatcher } from '../text/client-name';
 import { analyzeText, type AnalyzedSentence } from '../text/context';
 import { createConceptSearch, type MentionFinder } from '../text/mentions';
 import { getTokenSpan } from '../text/tokens';
+import { ALARM, URGENT_RESPONSE } from '../vocabulary/cues/shared';
+import { ESCALATION } from '../vocabulary/documented-follow-up';
 import { GLUCOSE_OUT_OF_RANGE } from '../vocabulary/vitals';
 import { detectAbnormalVitals } from './abnormal-vitals';
 import { EVENT_KINDS } from './event-kinds';
@@ -15,11 +17,14 @@ import {
 
 const QUOTE_MARGIN_LENGTH = 60;
 const MAX_SPAN_COUNT = 10;
+const MAX_BRIEF_NOTE_LENGTH = 250;
+const AUTHOR_CONCERNS = [ESCALATION, URGENT_RESPONSE, ALARM];
 
 const searchConcepts = createConceptSearch([
   ...EVENT_KINDS.map(({ concept }) => concept),
   ...EVENT_KINDS.flatMap(({ topic }) => topic ?? []),
   ...MEDICATION_CONCEPTS,
+  ...AUTHOR_CONCERNS,
   GLUCOSE_OUT_OF_RANGE,
 ]);
 
@@ -38,30 +43,25 @@ function detectEvents(sentences: AnalyzedSentence[], findMentions: MentionFinder
 }
 
 /**
- * Detections from weak evidence. Within one sentence of any of `events`, wording such as "this is
- * new" or "help me" belongs to that event, and raises nothing else.
+ * The longer a note, the more often topic words meet by chance. They count only in a brief note,
+ * or in one whose author was concerned enough to say so or to tell a clinician.
  */
-function detectTopics(
-  sentences: AnalyzedSentence[],
-  findMentions: MentionFinder,
-  events: Detection[],
-): Detection[] {
-  const eventIndexes = new Set(
-    events.flatMap(({ evidence }) => evidence.map(({ sentence }) => sentence.index)),
+function allowsWeakEvidence(text: string, findMentions: MentionFinder): boolean {
+  return (
+    text.length <= MAX_BRIEF_NOTE_LENGTH ||
+    AUTHOR_CONCERNS.some((concept) => findMentions(concept, ['negated', 'hypothetical']).length > 0)
   );
-  const isNearEvent = ({ index }: AnalyzedSentence): boolean =>
-    eventIndexes.has(index - 1) || eventIndexes.has(index) || eventIndexes.has(index + 1);
+}
 
+/** Detections from weak evidence. */
+function detectTopics(sentences: AnalyzedSentence[], findMentions: MentionFinder): Detection[] {
   const topics = EVENT_KINDS.map(({ kind, severity, title, topic, excludingModifiers }) => ({
     kind,
     severity,
     title,
     evidence: topic ? findMentions(topic, excludingModifiers) : [],
   }));
-  return [...topics, detectMedicationTopic(sentences, findMentions)]
-    .filter(hasEvidence)
-    .filter(({ kind }) => !events.some((event) => event.kind === kind))
-    .filter(({ evidence }) => !evidence.some(({ sentence }) => isNearEvent(sentence)));
+  return [...topics, detectMedicationTopic(sentences, findMentions)];
 }
 
 /** The evidence with the words around it in its sentence. An ellipsis marks where that is cut. */
@@ -85,9 +85,9 @@ export function detectRisks(
   const sentences = analyzeText(text, createNameMatcher(clientName));
   const findMentions = searchConcepts(sentences);
   const events = detectEvents(sentences, findMentions);
+  const usesTopics = events.length === 0 && allowsWeakEvidence(text, findMentions);
   const detections = [
-    ...events,
-    ...detectTopics(sentences, findMentions, events),
+    ...(usesTopics ? detectTopics(sentences, findMentions) : events),
     detectAbnormalVitals(sentences, findMentions, thresholds),
   ];
   return detections.flatMap(({ evidence, ...detection }) => {

@@ -19,7 +19,7 @@ import type { Finding } from './finding';
 
 interface EventKind extends Pick<Finding, 'kind' | 'severity' | 'title'> {
   concept: Concept;
-  /** Weak evidence, for a note in which `concept` has no mention. */
+  /** Weak evidence, for a note in which no kind's `concept` has a mention. */
   topic?: Concept;
   excludingModifiers: readonly Modifier[];
 }

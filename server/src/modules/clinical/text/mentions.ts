@@ -49,6 +49,11 @@ function omitModifiers(
   return modifiers.filter((modifier) => !omittedModifiers.includes(modifier));
 }
 
+/** Such as "my check" or "repeating myself", outside reported speech. */
+function isAboutAuthor({ sentence: { tokens }, indexes }: Mention): boolean {
+  return indexes.some((index) => tokens[index]?.alias === '#authors');
+}
+
 /** Indexes `concepts`. The returned function searches a note for all of them in one pass. */
 export function createConceptSearch(
   concepts: Concept[],
@@ -91,25 +96,26 @@ export function createConceptSearch(
       const { overridingPhrases = [], exceptions = [], retractions = [], cueRules = [] } = concept;
       // It is often another person who helps the client up or calls the nurse.
       const confirmationModifiers = omitModifiers(excludingModifiers, ['otherPerson']);
+      const retractedIndexes = new Set(
+        sentencesByList.get(retractions)?.flatMap(({ sentence: { index } }) => [index - 1, index]),
+      );
+      const isAsserted = ({ sentence }: Mention): boolean => !retractedIndexes.has(sentence.index);
       const finders: CueRuleFinders = {
-        findCues: (part) => listMentions(part, exceptions, excludingModifiers),
+        findCues: (part) =>
+          listMentions(part, exceptions, excludingModifiers).filter(
+            (mention) => isAsserted(mention) && !isAboutAuthor(mention),
+          ),
         findConfirmations: (part) => listMentions(part, exceptions, confirmationModifiers),
         findContradictions: (part) => listMentions(part, [], ['negated']),
       };
-      const mentions = listMentions(concept, [], excludingModifiers).concat(
-        listMentions({ phrases: overridingPhrases }, [], excludingModifiers),
-        ...cueRules
-          .filter(({ cue }) => sentencesByList.has(cue.phrases))
-          .map((rule) => applyCueRule(rule, finders)),
-      );
-      if (mentions.length === 0) return mentions;
-      const retractionIndexes = new Set(
-        sentencesByList.get(retractions)?.map(({ sentence }) => sentence.index),
-      );
-      return mentions.filter(
-        ({ sentence: { index } }) =>
-          !retractionIndexes.has(index) && !retractionIndexes.has(index + 1),
-      );
+      return listMentions(concept, [], excludingModifiers)
+        .concat(listMentions({ phrases: overridingPhrases }, [], excludingModifiers))
+        .filter(isAsserted)
+        .concat(
+          ...cueRules
+            .filter(({ cue }) => sentencesByList.has(cue.phrases))
+            .map((rule) => applyCueRule(rule, finders)),
+        );
     };
   };
 }

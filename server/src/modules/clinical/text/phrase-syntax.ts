@@ -10,7 +10,7 @@ import { registerWord } from './lexicon';
  *   confus*     a word with this prefix   ^ and $   the start and the end of a clause
  *   #number     any number                #past     a word that ends in -ed
  *   #time       a clock time or a date    #name     a capitalized word after at, in, to or from
- *   #author     the author's "I"
+ *   #author     the author's "I"          #authors  the author's "my" or "myself"
  *
  * A phrase has a required slot of listed words, and a prefix has three letters or more.
  * Gaps are bounded, so matching takes linear time.

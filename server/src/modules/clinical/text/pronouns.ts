@@ -5,22 +5,33 @@ import {
   PARENT_TERMS,
   PRONOUNS_BY_POSSESSIVE,
   PRONOUNS_BY_TITLE,
+  SUBJECT_PRONOUNS,
 } from '../vocabulary/gendered-words';
-import { OTHER_PERSON, REPORTING_VERB } from '../vocabulary/word-classes';
+import { CLINICIAN, OTHER_PERSON, REPORTING_VERB } from '../vocabulary/word-classes';
 import type { Sentence, Token } from './tokens';
 
 const OTHER_PEOPLE = new Set(OTHER_PERSON.split('|'));
+const CLINICIANS = new Set(CLINICIAN.split('|'));
 const SPEECH_MARKERS = new Set([':', ...REPORTING_VERB.split('|')]);
 const QUOTATION_MARK_PATTERN = /["“”‘]|(?<!\p{L})'|['’](?!\p{L})/gu;
 
-/** From a title ("Mrs. Avery"), or else the possessive before the first other person ("her son"). */
+/**
+ * From a title ("Mrs. Avery"), the possessive before the first other person ("her son"), or a
+ * pronoun that precedes every other person.
+ */
 function findClientPronoun(tokens: Token[]): string | undefined {
   const title = tokens.find(
     ({ word }, index) => tokens[index + 1]?.alias === 'pt' && PRONOUNS_BY_TITLE.has(word),
   );
   if (title) return PRONOUNS_BY_TITLE.get(title.word);
   const personIndex = tokens.findIndex(({ word }) => OTHER_PEOPLE.has(word));
-  return PRONOUNS_BY_POSSESSIVE.get(tokens[personIndex - 1]?.word ?? '');
+  const firstReference = tokens.find(
+    ({ word }) => SUBJECT_PRONOUNS.has(word) || OTHER_PEOPLE.has(word) || CLINICIANS.has(word),
+  );
+  return (
+    PRONOUNS_BY_POSSESSIVE.get(tokens[personIndex - 1]?.word ?? '') ??
+    SUBJECT_PRONOUNS.get(firstReference?.word ?? '')
+  );
 }
 
 /** In "His wife is ill. She fell", the pronoun has an antecedent and cannot be the client. */
@@ -52,6 +63,7 @@ function markSpeakers(text: string, sentences: Sentence[]): void {
     for (const token of sentence) {
       const isSpeech = isAfterMarker || (token.start > quoteStart && token.start < quoteEnd);
       if (!isSpeech && token.word === 'i') token.alias = '#author';
+      if (!isSpeech && (token.word === 'my' || token.word === 'myself')) token.alias = '#authors';
       const isChildsParent =
         isAfterChild || (isSpeech && !PRONOUNS_BY_POSSESSIVE.has(previousWord));
       if (isChildsParent && PARENT_TERMS.has(token.word)) token.alias = 'pt';

@@ -12,11 +12,10 @@ export interface Token extends TextSpan {
   word: string;
   wordId: number;
   /**
-   * A second word that the token matches. `#time` includes dates, `#author` is an "I" outside
-   * quoted speech, `#past` is a word that ends in -ed, `#name` is a capitalized word after a
-   * preposition, `pt` stands for the client, and `relative` is a pronoun for another person.
+   * A second word that the token matches. phrase-syntax.ts describes those that start with #.
+   * `pt` stands for the client, and `relative` is a pronoun for another person.
    */
-  alias?: '#number' | '#time' | '#author' | '#past' | '#name' | 'pt' | 'relative';
+  alias?: '#number' | '#time' | '#author' | '#authors' | '#past' | '#name' | 'pt' | 'relative';
 }
 
 export type Sentence = Token[];
@@ -24,7 +23,7 @@ export type Sentence = Token[];
 const TIME = /\d{1,2}:\d\d(?!\d)|\d{1,2}\/\d{1,2}\/\d{2,4}/u;
 const NUMBER = /\d+(?:\.\d+)?/u;
 /** Shorthand that contains a digit, a slash or a period: E.R., SpO2, O2, mg/dL, c/o, s/sx, w/. */
-const SHORTHAND = /\be\.[rd]\b|s[ap][o0]2|o2|mg\/dl|[a-z]\/(?:sx|[a-z])(?![a-z])|w\//u;
+const SHORTHAND = /\be\.[rdg]\b|\bi\.e\b|s[ap][o0]2|o2|mg\/dl|[a-z]\/(?:sx|[a-z])(?![a-z])|w\//u;
 /** The `[client]` that redaction leaves is one word. */
 const WORD = /\[client\](?:['’]s)?|\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)?/u;
 const TOKEN_PATTERN = new RegExp(
@@ -39,6 +38,11 @@ const IGNORED_SYMBOLS = new Set(['"', '“', '”', "'", '‘', '’', '*', '~']
 /** The hyphen of "teach-back" and "T-98.0", but not of "112-186" or " - ". */
 function isJoiningHyphen(text: string, index: number): boolean {
   return /^\p{L}-[\p{L}\d]$|^\d-\p{L}$/u.test(text.slice(index - 1, index + 2));
+}
+
+/** The charting shorthand "-SOB". At the start of a line, a hyphen is a bullet. */
+function isMinusSign(text: string, index: number): boolean {
+  return /^[^\s:] -\p{Lu}{2,3}(?!\p{L})/u.test(text.slice(index - 2, index + 5));
 }
 
 function getFormAlias(source: string, word: string, previousToken?: Token): Token['alias'] {
@@ -61,6 +65,8 @@ function listTokens(text: string, isClientName: NameMatcher): Token[] {
       const word = /[./]/.test(source) ? source.toLowerCase() : foldText(source);
       const alias = isClientName(source, word) ? 'pt' : getFormAlias(source, word, tokens.at(-1));
       for (const standardWord of listStandardWords(word)) addToken(standardWord, alias, match);
+    } else if (source === '-' && isMinusSign(text, match.index)) {
+      addToken('−', undefined, match);
     } else if (!IGNORED_SYMBOLS.has(source) && !isJoiningHyphen(text, match.index)) {
       addToken(source, undefined, match);
     }

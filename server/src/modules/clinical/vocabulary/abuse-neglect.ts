@@ -33,7 +33,9 @@ const BASIC_NEED =
 
 export const ABUSE_NEGLECT: Concept = {
   phrases: [
-    'abuse|abused|abusing|abusive|neglect|neglected|neglecting|mistreat*|maltreat*|exploit*|molest*|raped|assault*|aps',
+    'abuse|abusive|neglect|mistreat*|maltreat*|exploit*|molest*|raped|assault*|aps',
+    `${CLIENT_SUBJECT}|i|appears|being|verbally|physically|sexually|emotionally|financially .. abused|neglected`,
+    `abused|abuses|abusing|neglected|neglects|neglecting ${CLIENT_OBJECT}|his|by`,
     'adult protective',
     `${OTHER_PERSON} .. ${VIOLENCE}|grabbed|grabs|twisted ${CLIENT_OBJECT}|his`,
     `${ABUSER} .. ${VIOLENCE} me|him|pt`,
@@ -157,7 +159,7 @@ export const ABUSE_NEGLECT: Concept = {
     'left|alone .. with no adult|caregiver|supervision|food|water',
     'tied|bound|taped|chained|lashed|tethered|handcuffed .. to|in|into .. recliner|chair|bed|rail|rails|bedrail*|commode|toilet|wheelchair|bedpost',
     `stole|steals|stealing ${POSSESSIVE}|from|money|cash|#number`,
-    'steals|stealing',
+    `${ABUSER} .. steals|stealing`,
     'dv|ipv',
     'domestic violence',
     `backhand*|~flog|~wallop|~throttle|manhandl* ${CLIENT_OBJECT}`,
@@ -219,6 +221,7 @@ export const ABUSE_NEGLECT: Concept = {
     `kill|hurt ${REFLEXIVE}`,
     'choked up|on',
     `~hit|~beat|~strike ${POSSESSIVE} chest`,
+    'company|insurance|pharmacy|government|store|squirrel|squirrels|birds .. ~steal|stole|~rob',
   ],
   cueRules: [...ABUSE_CUE_RULES, ...NEGLECT_CUE_RULES],
   retractions: [

@@ -5,9 +5,11 @@ import {
   CONTRAST_WORD,
   FINITE_VERB,
   OTHER_PERSON,
+  POSSESSIVE,
   RECENT_TIME,
   REPORTING_VERB,
   VITAL_READING,
+  WEEKDAY,
 } from './word-classes';
 
 const NEW_STATEMENT = [
@@ -52,7 +54,7 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       'must|should have|of',
       'remember|recall if|whether',
       'if anything she|he|it|,',
-      'there|it|that should be',
+      'there|it|that|bottle|count should be|hold|contain',
       'if|whether ... ... yes|nodded|yeah',
       'asked .. if|whether ... said|answered .. daily|often|sometimes|every',
       `${REPORTING_VERB} that? ${CLIENT_SUBJECT}|i|they should`,
@@ -123,6 +125,8 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       '~read|~learn up? about|on',
       'showed|shown|knows|demonstrated .. how to',
       'guidance',
+      'reviewed|discussed|explained with|to .. that',
+      'paper|papers|pamphlet|brochure|flyer|leaflet|booklet|poster|video|class|training|inservice|module|quiz|survey|questionnaire on|about|re',
     ],
     pseudoTriggers: [
       'during|for|before|after .. teaching|education',
@@ -136,6 +140,7 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       'screen*|assess*|checked|evaluated for .. :|,|and|- positive|yes|present',
       'asked about|re|regarding ... ... daily|often|sometimes|every',
       'per|outside|above|below of? parameters',
+      `paper|papers|pamphlet|brochure|flyer|booklet|class|training on the|her|his|${WEEKDAY}`,
     ],
     terminators: [
       ...NEW_STATEMENT,
@@ -197,13 +202,22 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
     ],
     terminators: PHRASE_END,
   },
+  // What a precaution prevents: "moved the rug so she won't trip and fall".
+  {
+    modifier: 'unrealized',
+    direction: 'forward',
+    maxLength: 8,
+    triggers: [`so that? ${CLIENT_SUBJECT}|it|they will|would|does|do not`],
+    pseudoTriggers: [],
+    terminators: [`,|${CONTRAST_WORD}|${CLIENT_SUBJECT}|i|${FINITE_VERB}`],
+  },
   // The teaching is named after its content: "named chest pain and SOB as reasons to call".
   {
     modifier: 'hypothetical',
     direction: 'backward',
     maxLength: 16,
     triggers: [
-      'as|are the|a? reason|reasons|things|warning|red|emergenc*|reportable',
+      'as|are|be the|a|all? reason|reasons|things|warning|red|emergenc*|reportable',
       'as|are the? signs to|of|she|he|that',
       'signs|precautions|prevention|education|teaching|plan were|was? reviewed|taught|discussed|reinforced',
       'means|needs|requires|warrants a|the|an? call|911|er',
@@ -216,7 +230,7 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       `${CONTRAST_WORD}|${FINITE_VERB}|${REPORTING_VERB}|${RECENT_TIME}|so|noted|#number`,
     ],
   },
-  // Fiction, news and dreams.
+  // Fiction, news, dreams and stories about other people.
   {
     modifier: 'hypothetical',
     direction: 'forward',
@@ -226,6 +240,9 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       'show|shows|story|episode about|where',
       'in|on the|her|his|a movie|film|novel|novela|book|soap|show|paper|dream',
       'character|actor|actress|dreamed|dreamt',
+      'the|a .. lady|man|woman|guy|girl|people|dr on|in there|it|tv',
+      `about ${POSSESSIVE}|the|a|some .. ${OTHER_PERSON}|lady|man|woman|guy who`,
+      `how ${POSSESSIVE} daddy|mama|momma|father|mother|grandfather|grandmother`,
     ],
     pseudoTriggers: ['about #number|#time', 'out of character'],
     terminators: [

@@ -65,6 +65,7 @@ export const NEGATION_RULES: ContextRule[] = [
       ', having|voicing|complaining|feeling|experiencing|expressing',
       ', currently|today|tonight',
     ],
+    pseudoTerminators: [`anything|nothing that ${FINITE_VERB}`],
   },
   // A negated verb ends with its clause: "did not fall or hit her head".
   {
@@ -97,6 +98,15 @@ export const NEGATION_RULES: ContextRule[] = [
       'without',
       'before|during|at',
     ],
+  },
+  // A minus sign negates one abbreviation: "-CP -SOB".
+  {
+    modifier: 'negated',
+    direction: 'forward',
+    maxLength: 1,
+    triggers: ['−'],
+    pseudoTriggers: [],
+    terminators: [],
   },
   // One answer follows a list: "Chest pain, dyspnea and edema all denied".
   {

@@ -102,5 +102,6 @@ export const PERSON_RULES: ContextRule[] = [
       `${CLIENT_SUBJECT}|her|him|his|${REPORTING_VERB}|${CONTRAST_WORD}|found|saw|when`,
       VITAL_READING,
     ],
+    pseudoTerminators: ['slipped|tripped|fell on|in|over|down her|his|pt'],
   },
 ];

@@ -1,5 +1,5 @@
 import type { Concept } from './concept';
-import { FALL_CUE_RULES } from './cues/falls';
+import { FALL_CUE_RULES, FELL } from './cues/falls';
 import { SHARED_RETRACTIONS } from './cues/shared';
 import {
   BODY_PART,
@@ -10,6 +10,7 @@ import {
   FALL_SITE,
   FLOOR,
   MONTH,
+  OTHER_NOUN,
   POSSESSIVE,
   RECENT_TIME,
   REFLEXIVE,
@@ -33,15 +34,17 @@ const FALLING_OBJECT = createSlot(`
   napkin pen coins magnet cannula mask sensor tape pad brief filling crown button prices crutch
   broom mop ornament rings head cuff`);
 
-/** Any word of a noun phrase that is not about the client. */
-const OTHER_NOUN = `!${createSlot(`
-  pt she he i mr mrs ms miss lady gentleman man woman guy gal fellow thing dear soul self husband wife and then , :
-  day night morning evening week weekend time ago other same next leg legs knee knees hip ankle body
-  walker wheelchair chair rollator bench ${REPORTING_VERB}`)}`;
+/** Words that can stand between a subject and its verb. */
+const PREVERB = createSlot(`
+  has had have having done also just then again still later actually accidentally apparently
+  reportedly recently suddenly evidently probably likely possibly may must both`);
 
 export const FALL: Concept = {
   phrases: [
-    'fell|fallen|tumbled|toppled|collapsed|glf|glfs|fof|foosh|faceplanted|sprawling|keeled',
+    `^ ${PREVERB}? ${PREVERB}? ${FELL}`,
+    `pt|we|hed|shed|ive|then|:|(|#time|#number|am|pm|night|morning|${RECENT_TIME}|${REPORTING_VERB} ${PREVERB}? ${PREVERB}? ${FELL}`,
+    `mr|mrs|ms|miss .. ${FELL}`,
+    'glf|glfs|fof|foosh|faceplanted|sprawling',
     `had|has|have|having|sustained|suffered|took|experienced|report*|admits|describes .. fall|falls|tumble|spill`,
     `unwitnessed|witnessed|mechanical|assisted|another|new|level|injury|injurious|second|third|${COUNT} fall|falls`,
     `fall|falls .. ${RECENT_TIME}|occurred|happened|#time`,

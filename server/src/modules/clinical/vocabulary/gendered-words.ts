@@ -33,3 +33,10 @@ export const PRONOUNS_BY_POSSESSIVE = new Map([
   ['his', 'he'],
   ['her', 'she'],
 ]);
+
+export const SUBJECT_PRONOUNS = new Map([
+  ...PRONOUNS_BY_POSSESSIVE,
+  ['he', 'he'],
+  ['him', 'he'],
+  ['she', 'she'],
+]);

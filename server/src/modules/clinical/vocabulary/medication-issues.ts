@@ -170,6 +170,10 @@ export const MEDICATION_ISSUE: Concept = {
     `none left in the? ${ORGANIZER}|cup`,
     'second|third nitro|ntg|nitroglycerin|tylenol',
     'days|weeks instead of',
+    `wife has|had|is|was? ran|forgot|forgets|missed|skipped|out .. her .. ${DRUG}`,
+    `husband has|had|is|was? ran|forgot|forgets|missed|skipped|out .. his .. ${DRUG}`,
+    `${OTHER_PERSON} who|had? overdosed`,
+    '#authors|agency|work|telehealth pill',
   ],
   retractions: [
     ...SHARED_RETRACTIONS,

@@ -6,6 +6,7 @@ import {
   CLIENT_SUBJECT,
   OTHER_PERSON,
   OTHER_PERSON_POSSESSIVE,
+  OTHER_SUBJECT,
   POSSESSIVE,
   REFLEXIVE,
   YEAR,
@@ -152,6 +153,7 @@ export const MENTAL_STATUS_CHANGE: Concept = {
     'confused|confusion about what day|time !it',
     '#author do not',
     '#author did not know',
+    `${OTHER_SUBJECT} is|was|are|were|got|gets|seems|seemed all|so|very|still|totally? confused|unresponsive|lethargic|mixed|out`,
   ],
   cueRules: MENTAL_STATUS_CUE_RULES,
   retractions: [

@@ -1,7 +1,7 @@
 import type { Concept } from './concept';
 import { RESPIRATORY_CUE_RULES } from './cues/respiratory-distress';
 import { SHARED_RETRACTIONS } from './cues/shared';
-import { CLIENT_OBJECT, CLIENT_SUBJECT, COUNT, POSSESSIVE } from './word-classes';
+import { CLIENT_OBJECT, CLIENT_SUBJECT, COUNT, OTHER_SUBJECT, POSSESSIVE } from './word-classes';
 
 const DYSPNEA = 'sob|dyspnea|dyspneic|breath|breathless|winded|huffing|panting';
 const EXERTION = 'exertion|activity|ambulat*|walk*|stairs|steps|exercis*|climbing';
@@ -108,10 +108,10 @@ export const RESPIRATORY_DISTRESS: Concept = {
     'breathe|breathing through .. nose|nostril',
     'blue|purple from',
     `smothering ${CLIENT_OBJECT}`,
-    'vacuum|furnace|car|machine|washer|concentrator|fridge|fan is|was ... ~wheeze|~gasp',
     'at the air',
     'see my breath',
     'us|we .. gasping',
+    `${OTHER_SUBJECT} is|was|are|were|got|keeps|kept .. gasping|wheezing|panting|huffing|winded`,
   ],
   overridingPhrases: [
     `new|increased|increasing|worsening|worse|severe|severely|more|extremely onset? short|shortness|out? of? ${DYSPNEA} on|with|after|during|when`,

@@ -30,6 +30,8 @@ const VARIANTS = {
   'blood sugar': 'bloodsugar',
   'chest pain': 'chestpain c/p sscp',
   about: 'abt',
+  always: 'allways alway',
+  admitted: 'adm',
   again: 'agian agin',
   because: 'b/c bc cuz becuase becasue',
   bp: 'b/p',
@@ -113,7 +115,8 @@ export const CORRECTABLE_WORDS = splitWords(`
   bleeding bandage oozing reddened inflamed blister bedsore ceiling wandering mumbling sleeping
   thermometer glucometer accident mistake inhaler nebulizer prescription bedroom kitchen sidewalk
   driveway stretcher observation surgery pneumonia caregiver grandson granddaughter nephew
-  neighbor frightened terrified incontinent different anywhere shoulder stomach trembling`);
+  neighbor frightened terrified incontinent different anywhere shoulder stomach trembling
+  pleasantly baseline`);
 
 /** Short words have real words one typo away, so only swapped letters are corrected in these. */
 export const SHORT_CORRECTABLE_WORDS = splitWords(`
@@ -130,7 +133,7 @@ export const WORDS_NEAR_CORRECTABLE = splitWords(`
 
 /** A period after one of these ends no sentence. */
 export const DOTTED_ABBREVIATIONS = new Set(
-  splitWords('mr mrs ms dr sr sra st approx pt appt temp resp'),
+  splitWords('mr mrs ms dr sr sra st approx pt appt temp resp incl esp e.g i.e'),
 );
 
 /** A line break after one of these is a wrapped line, not a new sentence. */

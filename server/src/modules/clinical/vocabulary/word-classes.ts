@@ -92,3 +92,13 @@ export const BODY_PART = createSlot(`
 export const FALL_SITE = createSlot(`
   yard backyard garden driveway hall hallway garage bathroom kitchen tub bathtub shower porch patio
   deck basement doorway stairs steps street lot ramp ditch foyer entryway`);
+
+/** Any word of a noun phrase that is not about the client. */
+export const OTHER_NOUN = `!${createSlot(`
+  pt she he i mr mrs ms miss lady gentleman man woman guy gal fellow thing dear soul self husband
+  wife and then , : day night morning evening week weekend time ago other same next leg legs knee
+  knees hip ankle body walker wheelchair chair rollator bench mind head speech thinking answers
+  breathing breath respirations child baby ${REPORTING_VERB}`)}`;
+
+/** A clause that starts with a subject other than the client: "the tablet", "my old car". */
+export const OTHER_SUBJECT = `^ the|a|an|#authors ${OTHER_NOUN}? ${OTHER_NOUN}`;

@@ -63,7 +63,7 @@ const DEFINITE_INFECTION_SIGN: Concept = {
   ],
   exceptions: [
     ...OTHER_SOURCES,
-    'cellulitis|infection|abscess is|has? now? resolved|resolving|cleared|healed|improving|improved',
+    'cellulitis|infection|abscess ,|is|has? now|fully|since|completely? resolved|resolving|cleared|healed|improving|improved',
     'infection control|prevention|precautions',
     'signs of? infection .. reviewed|taught|discussed|report',
     'cellulitis|infection|abscess ... is|has fully|completely? resolved|cleared|healed|gone',

@@ -14,6 +14,22 @@ import {
 } from '../word-classes';
 import { URGENT_RESPONSE } from './shared';
 
+export const FELL = 'fell|fallen|tumbled|toppled|collapsed|keeled';
+
+/** Objects and lab values fall too, so a subject that is not clearly the client needs confirming. */
+const UNATTRIBUTED_FALL: Concept = {
+  phrases: [FELL],
+  exceptions: [`that|which|who ${FELL}`, `${FELL} off|out $`],
+};
+
+const FALL_CIRCUMSTANCE: Concept = {
+  phrases: [
+    `in|on|down|off|by|at the|her|his? ${FALL_SITE}|bedroom|toilet`,
+    'out|off of? the|her|his? bed|chair|wheelchair',
+    'while|getting|going|trying|reaching|walking|transferring',
+  ],
+};
+
 export const LOSS_OF_FOOTING: Concept = {
   phrases: [
     createSlot(`
@@ -194,7 +210,8 @@ const FALL_WORD: Concept = { phrases: ['fall|falls|falling|tumble|spill'] };
 export const DOWNWARD_MOTION: Concept = {
   phrases: [
     `~go|~come|~sit|~slide|~sink|~drop|~take|~bring|~pull|~knock|~ease|~let|~lower|~tip|~roll|~pitch ${CLIENT_OBJECT}? right|straight|all? down|over|off|backward|backwards|sideways|forward|flying`,
-    'been|was|is|lay|laid|lying|laying|stuck down|there',
+    'been|lay|laid|lying|laying|stuck down|there',
+    'was|is down',
     'lying|laying|sitting|wedged|stuck|heap .. beside|between|next|behind|under|against|bottom|front',
     `lying|laying|lay|laid|stuck|down|heap in|on|by|at|across .. ${FALL_SITE}`,
     `down for .. ${COUNT}|an|a hour|hours|hrs|minutes|min`,
@@ -205,7 +222,7 @@ export const DOWNWARD_MOTION: Concept = {
     '~look|~stare at the ceiling|underside',
     '~roll|~slide|~bounce to the bottom',
   ],
-  exceptions: LOSS_OF_FOOTING.exceptions,
+  exceptions: [...(LOSS_OF_FOOTING.exceptions ?? []), '~take|~drop off', '~come|~bring over'],
 };
 
 const HAZARD: Concept = {
@@ -236,6 +253,16 @@ export const RECOVERY: Concept = {
 const AFTERMATH = [HELPED_UP, INJURY, INJURY_CHECK];
 
 export const FALL_CUE_RULES: CueRule[] = [
+  {
+    cue: UNATTRIBUTED_FALL,
+    confirmations: [FALL_CIRCUMSTANCE, LOSS_OF_FOOTING],
+    maxSentenceDistance: 0,
+  },
+  {
+    cue: UNATTRIBUTED_FALL,
+    confirmations: [...AFTERMATH, URGENT_RESPONSE],
+    maxSentenceDistance: 1,
+  },
   {
     cue: LOSS_OF_FOOTING,
     confirmations: [ON_THE_FLOOR, LANDING, ...AFTERMATH, ESCALATION],

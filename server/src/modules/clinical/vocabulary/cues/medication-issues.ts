@@ -21,7 +21,6 @@ const MEDICATION_WORD: Concept = {
     'flu|covid|pneumonia shot|shots',
     'dry|red|rough|scaly patch|patches',
     'cough drops',
-    'my|agency|work pill',
   ],
   allowedModifiers: ['negated'],
 };

@@ -37,7 +37,7 @@ export const DEATH: Concept = {
     'disappear|forever|permanently',
     `~join|~see|with|to ${POSSESSIVE} dead|late|deceased`,
     `~join ${POSSESSIVE} wife|husband`,
-    'heaven',
+    'to|in|for heaven',
     `god|lord|jesus .. ~take|~call|get ${CLIENT_OBJECT}`,
     `~end ${POSSESSIVE}|the|this suffering|misery`,
     `${CLIENT_SUBJECT}|i am|is|was|were just? gone`,
