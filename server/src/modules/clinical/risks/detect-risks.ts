@@ -82,7 +82,7 @@ export function detectRisks(
   clientName: string,
   thresholds: VitalThresholds,
 ): Finding[] {
-  const sentences = analyzeText(text, createNameMatcher(clientName));
+  const sentences = analyzeText(text, createNameMatcher(clientName, text));
   const findMentions = searchConcepts(sentences);
   const events = detectEvents(sentences, findMentions);
   const usesTopics = events.length === 0 && allowsWeakEvidence(text, findMentions);

@@ -9,6 +9,7 @@ export type NameMatcher = (source: string, word?: string) => boolean;
 const MIN_MISSPELLED_NAME_LENGTH = 5;
 
 const MIN_SHORT_NAME_LENGTH = 3;
+const CAPITALIZED_WORD = /\p{Lu}\p{Ll}/u;
 const DIMINUTIVE_SUFFIX = /(?:y|ie|ita|ito)$/;
 
 const NICKNAMES_BY_NAME = new Map(
@@ -30,7 +31,7 @@ function listNameParts(clientName: string): string[] {
 }
 
 /**
- * Whether `word` is a start or an ending of `givenName`, or a diminutive of any part of it:
+ * Whether `word` is the start or a longer part of `givenName`, or a diminutive of any part of it:
  * "woodrow" gives wood and woody, "eleanora" gives nora, and "lavinia" gives vinnie.
  */
 function isShortName(word: string, givenName: string): boolean {
@@ -41,21 +42,25 @@ function isShortName(word: string, givenName: string): boolean {
     stem.length >= MIN_SHORT_NAME_LENGTH &&
     givenName.includes(stem);
   const isStart = word.length >= MIN_SHORT_NAME_LENGTH && givenName.startsWith(word);
-  const isEnding = word.length > MIN_SHORT_NAME_LENGTH && givenName.endsWith(word);
-  return (isDiminutive || isStart || isEnding) && !WORDS_LIKE_SHORT_NAMES.has(word);
+  const isPart = word.length > MIN_SHORT_NAME_LENGTH && givenName.includes(word);
+  return (isDiminutive || isStart || isPart) && !WORDS_LIKE_SHORT_NAMES.has(word);
 }
 
-/** Matches each part of the name in any case or accent, as a possessive, a nickname or with one typo. */
-export function createNameMatcher(clientName: string): NameMatcher {
+/**
+ * Matches each part of the name in `text`: in any case or accent, as a possessive, as a nickname or
+ * with one typo.
+ */
+export function createNameMatcher(clientName: string, text: string): NameMatcher {
   const parts = [...new Set(listNameParts(clientName))];
   const givenName = parts[0] ?? '';
   const names = new Set(parts.flatMap((part) => NICKNAMES_BY_NAME.get(part) ?? part));
   const longParts = parts.filter((part) => part.length >= MIN_MISSPELLED_NAME_LENGTH);
+  const usesCapitalization = CAPITALIZED_WORD.test(text);
   const isName = (form: string, source: string): boolean =>
     names.has(form) ||
     longParts.some((part) => isMisspelling(form, part)) ||
-    // A derived short name may be an ordinary word, so it counts only when capitalized.
-    (isShortName(form, givenName) && /^\p{Lu}\p{Ll}/u.test(source));
+    // A derived short name may be an ordinary word, so it must be capitalized if other words are.
+    (isShortName(form, givenName) && (!usesCapitalization || CAPITALIZED_WORD.test(source)));
 
   return (source, word = foldText(source)) =>
     isName(word, source) || (word.endsWith('s') && isName(word.slice(0, -1), source));

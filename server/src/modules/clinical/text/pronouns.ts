@@ -64,11 +64,11 @@ function markSpeakers(text: string, sentences: Sentence[]): void {
       const isSpeech = isAfterMarker || (token.start > quoteStart && token.start < quoteEnd);
       if (!isSpeech && token.word === 'i') token.alias = '#author';
       if (!isSpeech && (token.word === 'my' || token.word === 'myself')) token.alias = '#authors';
-      const isChildsParent =
-        isAfterChild || (isSpeech && !PRONOUNS_BY_POSSESSIVE.has(previousWord));
+      const hasPossessive =
+        PRONOUNS_BY_POSSESSIVE.has(previousWord) || (previousWord === 'my' && !isSpeech);
+      const isChildsParent = isAfterChild || (isSpeech && !hasPossessive);
       if (isChildsParent && PARENT_TERMS.has(token.word)) token.alias = 'pt';
-      if (ELDER_TERMS.has(token.word) && !PRONOUNS_BY_POSSESSIVE.has(previousWord))
-        token.alias = 'pt';
+      if (ELDER_TERMS.has(token.word) && !hasPossessive) token.alias = 'pt';
       isAfterChild ||= token.word === 'son' || token.word === 'daughter';
       isAfterMarker ||= SPEECH_MARKERS.has(token.word);
       previousWord = token.word;

@@ -11,7 +11,7 @@ const WORD_PART_PATTERN = /\p{Lu}?[\p{Ll}\p{M}]+|[\p{L}\p{M}]+/gu;
 
 /** Removes the client's name, even where it is also an ordinary word, and phone numbers, emails and SSNs. */
 export function redactNote(text: string, clientName: string): string {
-  const isClientName = createNameMatcher(clientName);
+  const isClientName = createNameMatcher(clientName, text);
   const redactWord = (word: string): string => (isClientName(word) ? '[client]' : word);
   return text
     .replace(EMAIL_PATTERN, '[email]')

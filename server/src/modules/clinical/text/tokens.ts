@@ -62,7 +62,7 @@ function listTokens(text: string, isClientName: NameMatcher): Token[] {
     if (/^\d/.test(source)) {
       addToken(source, /[:/]/.test(source) ? '#time' : '#number', match);
     } else if (/\p{L}/u.test(source)) {
-      const word = /[./]/.test(source) ? source.toLowerCase() : foldText(source);
+      const word = /[./]|^[øØ]$|^s\u0304$/u.test(source) ? source.toLowerCase() : foldText(source);
       const alias = isClientName(source, word) ? 'pt' : getFormAlias(source, word, tokens.at(-1));
       for (const standardWord of listStandardWords(word)) addToken(standardWord, alias, match);
     } else if (source === '-' && isMinusSign(text, match.index)) {

@@ -3,6 +3,7 @@ import {
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
   CONTRAST_WORD,
+  createSlot,
   FINITE_VERB,
   OTHER_PERSON,
   POSSESSIVE,
@@ -11,6 +12,10 @@ import {
   VITAL_READING,
   WEEKDAY,
 } from './word-classes';
+
+const LEARNING_MATERIAL = createSlot(`
+  ~paper ~pamphlet ~brochure ~flyer ~leaflet ~booklet ~poster ~video handouts packet literature
+  materials information class training inservice module quiz survey questionnaire lecture segment`);
 
 const NEW_STATEMENT = [
   CONTRAST_WORD,
@@ -114,19 +119,20 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       'monitor|watch|observe .. for',
       'yellow|red zone',
       'emergency|action|disaster plan',
-      'repeated|stated|gave|recalled|described|knows .. signs of|to',
+      'repeated|stated|gave|recalled|described|knows|knew|~tell|name|list .. signs of|to',
       'practiced|rehearsed',
       'sheet|plan|handout|magnet|instructions|orders|paper|protocol|card says|say|said|reads|is to? report|call|go|notify|hold',
       'such as',
       'at|high|increased risk for|of',
       'reviewed|discussed|understands|understood|reminded|learned that',
       'we|i covered|reviewed',
-      `told|asked|reminded ${CLIENT_OBJECT} to tell|let|call|report`,
+      `told|asked|reminded ${CLIENT_OBJECT} to tell|let|call|report|press|push`,
+      'we|i talked about how|what|why|when',
       '~read|~learn up? about|on',
       'showed|shown|knows|demonstrated .. how to',
       'guidance',
       'reviewed|discussed|explained with|to .. that',
-      'paper|papers|pamphlet|brochure|flyer|leaflet|booklet|poster|video|class|training|inservice|module|quiz|survey|questionnaire on|about|re',
+      `${LEARNING_MATERIAL} on|about|re|regarding`,
     ],
     pseudoTriggers: [
       'during|for|before|after .. teaching|education',
@@ -140,7 +146,7 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       'screen*|assess*|checked|evaluated for .. :|,|and|- positive|yes|present',
       'asked about|re|regarding ... ... daily|often|sometimes|every',
       'per|outside|above|below of? parameters',
-      `paper|papers|pamphlet|brochure|flyer|booklet|class|training on the|her|his|${WEEKDAY}`,
+      `${LEARNING_MATERIAL} on the|her|his|${WEEKDAY}`,
     ],
     terminators: [
       ...NEW_STATEMENT,
@@ -176,7 +182,7 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       'risk|potential|chance of|for|about|to',
       'prevent*|avoid*|goal|target',
       'keep|keeps|kept .. from',
-      'could|can|may cause|lead|mean|indicate|need',
+      'could|can|may cause|lead|mean|indicate|need|make',
       `before ${CLIENT_SUBJECT}|it|they could|can`,
       `~catch|~grab|~steady|~stop|~reach|~sit|~get|~refill|~order .. before ${CLIENT_SUBJECT}|it|they`,
       'prn|needed for',
@@ -224,6 +230,7 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       'is an emergency',
       'means stop|go|going|calling|to',
       'may|can|could|might appear|occur|develop|happen',
+      'can be|mean|signal|indicate a|an',
     ],
     pseudoTriggers: [],
     terminators: [
@@ -240,6 +247,8 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
       'show|shows|story|episode about|where',
       'in|on the|her|his|a movie|film|novel|novela|book|soap|show|paper|dream',
       'character|actor|actress|dreamed|dreamt',
+      'cowboy|villain|detective|boxer|wrestler|quarterback|pitcher|player|contestant|jockey|skater',
+      'news|paper|tv|radio had|did a',
       'the|a .. lady|man|woman|guy|girl|people|dr on|in there|it|tv',
       `about ${POSSESSIVE}|the|a|some .. ${OTHER_PERSON}|lady|man|woman|guy who`,
       `how ${POSSESSIVE} daddy|mama|momma|father|mother|grandfather|grandmother`,

@@ -24,6 +24,7 @@ export const NEGATION_RULES: ContextRule[] = [
       '( - )',
       'no|without|denies|denied any|new|further|other|current? reports|complains',
       'not|never had|have|having|notic*|report*|see|seen|show*|find|feel|felt|been any',
+      'not|never ~notice|~observe|~detect !it|that|she|he|her|him|his|the|until|when',
       'not|never experienc*|exhibit*|endors*|display*|complain*|voic*',
       'not|never had|have|having .. dizziness|falls|fever|nausea|pain ,',
       'negative|denials|negatives :',
@@ -34,7 +35,8 @@ export const NEGATION_RULES: ContextRule[] = [
       'has|have not been .. ,',
     ],
     pseudoTriggers: [
-      'no one|longer|answer|relief|better|improvement|reason|idea|food|help',
+      'no one !hurts|hits|harms|mistreats|yells',
+      'no longer|answer|relief|better|improvement|reason|idea|food|help',
       'no heat in|for|since|at',
       `without using? ${POSSESSIVE}|the|a? walker|cane|help|assist*|oxygen|o2|relief|warning|food`,
       ': no|denies|denied|neg $',
@@ -105,7 +107,7 @@ export const NEGATION_RULES: ContextRule[] = [
     direction: 'forward',
     maxLength: 1,
     triggers: ['−'],
-    pseudoTriggers: [],
+    pseudoTriggers: [`${REPORTING_VERB}|${FINITE_VERB}|with −`],
     terminators: [],
   },
   // One answer follows a list: "Chest pain, dyspnea and edema all denied".

@@ -22,12 +22,13 @@ export const PERSON_RULES: ContextRule[] = [
       `${OTHER_PERSON_POSSESSIVE} been`,
       `${OTHER_PERSON} .. she|he herself|himself`,
       `${OTHER_PERSON} .. her|his own`,
-      'a|another|some|other lady|man|woman|guy|gentleman|fellow|girl|boy',
+      'a|another|some|other|one lady|man|woman|guy|gentleman|fellow|girl|boy',
       'aide|nurse before me',
       'aide called out|off|in',
       'the lady|man|woman|guy she|he|who|next|across|beside|down|upstairs|downstairs',
       'one of them|the .. telling|saying|talking .. she|he',
       `${OTHER_PERSON} is|was the one ... she|he`,
+      '#authors mom|dad|grandma|grandpa|kid|kids|baby|boy|girl|child|uncle',
     ],
     pseudoTriggers: [
       `with|by|to|per|from|after|before|for|over|on|at|called|notified|told|walking ${POSSESSIVE}|the|a? ${OTHER_PERSON}|${OTHER_PERSON_POSSESSIVE}`,
@@ -90,6 +91,8 @@ export const PERSON_RULES: ContextRule[] = [
     triggers: [
       '#author also|just|myself? was|am|slipped|tripped|fell|twisted',
       '#author have a|an',
+      '#author feel|felt|got down|abused|neglected|dizzy|confused|lost|checked|winded',
+      'got|had|has|made me all|so? confused|mixed|dizzy',
       'this nurse|writer|aide|rn|clinician was|had|slipped|tripped|fell|twisted',
       'my own',
     ],

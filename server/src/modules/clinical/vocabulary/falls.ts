@@ -32,7 +32,7 @@ const FALLING_OBJECT = createSlot(`
   cap card cards puzzle piece pieces yarn ball toy hat wig apple apples curtain curtains blinds
   clock mirror frame fence roof ceiling tile plant dish dishes bowl mug egg eggs soap washcloth
   napkin pen coins magnet cannula mask sensor tape pad brief filling crown button prices crutch
-  broom mop ornament rings head cuff`);
+  broom mop ornament rings head cuff puddle`);
 
 /** Words that can stand between a subject and its verb. */
 const PREVERB = createSlot(`
@@ -44,6 +44,7 @@ export const FALL: Concept = {
     `^ ${PREVERB}? ${PREVERB}? ${FELL}`,
     `pt|we|hed|shed|ive|then|:|(|#time|#number|am|pm|night|morning|${RECENT_TIME}|${REPORTING_VERB} ${PREVERB}? ${PREVERB}? ${FELL}`,
     `mr|mrs|ms|miss .. ${FELL}`,
+    `pt|female|male|gentleman who? ${FELL}`,
     'glf|glfs|fof|foosh|faceplanted|sprawling',
     `had|has|have|having|sustained|suffered|took|experienced|report*|admits|describes .. fall|falls|tumble|spill`,
     `unwitnessed|witnessed|mechanical|assisted|another|new|level|injury|injurious|second|third|${COUNT} fall|falls`,
@@ -193,8 +194,8 @@ export const FALL: Concept = {
     'fell|fall|fallen back? to|in|into a? sleep|love|routine|habit|depression',
     'fell|fall|falls|fallen to|from|by|below|under #number !knee|knees|step|steps|ft|feet',
     '~fall to|from|by|below|under #number $',
-    'fall|falls risk|risks|precaution*|prevention|safety|hazard*|mat|mats|alarm|alert|pendant|screen*|scale|score|education|weather|festival',
-    `${FALLING_OBJECT} has|have|had|that|keeps|is|was? been? fell|fallen|falling`,
+    'fall|falls risk|risks|precaution*|prevention|safety|hazard*|mat|mats|alarm|alert|pendant|screen*|scale|score|education|weather|festival|decor*|leaves|colors|foliage|wreath|clothes|cleaning',
+    `${FALLING_OBJECT} has|have|had|that|~keep|is|was|are|were? been? fell|fallen|falling`,
     `${FALLING_OBJECT} fall|falls off|out|down|to|below|under|when|after|into|over|apart`,
     'fallen arch|arches|bladder|tree|leaves|limb|branch|branches',
     `${FALLING_OBJECT} was|were? found|lying|laying|up? on|off|from the? .. ${FLOOR}`,
@@ -203,7 +204,10 @@ export const FALL: Concept = {
     'this|next fall',
     'last fall !was',
     'last fall $',
-    'in the fall',
+    'in|~love|~like|~enjoy the fall',
+    `${YEAR}|${MONTH} fall`,
+    '~slip|~trip|fell ... #authors way|car|knee|ankle|wrist|back',
+    'tripped the|a breaker|alarm|fuse',
     '0|any|every|future fall|falls',
     'fall|falls ... :|x 0',
     `${FLOOR} .. by choice`,

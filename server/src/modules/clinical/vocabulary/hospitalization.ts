@@ -155,6 +155,7 @@ export const HOSPITALIZATION: Concept = {
     `${HOSPITAL} where .. ~work|~volunteer`,
     `~report|referral .. to the? ${HOSPITAL_NAME}`,
     `${YEAR} ${HOSPITAL}`,
+    'took|take|transported somebody|someone',
   ],
   cueRules: HOSPITALIZATION_CUE_RULES,
   retractions: [

@@ -145,7 +145,7 @@ export const MENTAL_STATUS_CHANGE: Concept = {
     'sorry for the|any confusion',
     'no nonsense',
     'wish*|hope*|pray*|rather ... not wake',
-    'confusion|delirium from|during ... gone|resolved|cleared',
+    'confusion|delirium from|during|she|he ... gone|resolved|cleared',
     'by confusion',
     'it|that|this|instructions|label|bill|letter does|do|did not make',
     'oriented to the? new',
@@ -154,6 +154,9 @@ export const MENTAL_STATUS_CHANGE: Concept = {
     '#author do not',
     '#author did not know',
     `${OTHER_SUBJECT} is|was|are|were|got|gets|seems|seemed all|so|very|still|totally? confused|unresponsive|lethargic|mixed|out`,
+    'got|had|has|made me|us|them all|so? confused|mixed',
+    'there was|is|been some|a|any? little|bit? of? confusion',
+    'pharmacy|office|vendor|insurance|supplier|company|clinic|phone|app|screen|computer has|is|was|remains? been? unresponsive|confused',
   ],
   cueRules: MENTAL_STATUS_CUE_RULES,
   retractions: [

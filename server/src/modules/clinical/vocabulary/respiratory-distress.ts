@@ -97,6 +97,7 @@ export const RESPIRATORY_DISTRESS: Concept = {
     `${DYSPNEA} :? 0`,
     'tripod cane',
     'began|started to sob',
+    'huffing .. about',
     '#author was|got|am .. short|out|winded',
     `${DYSPNEA} ${EXERTION} more|over|>|#number`,
     'deep|pursed lip? breathing',

@@ -84,7 +84,7 @@ const VARIANTS = {
   night: 'nite noc',
   until: 'til till untill',
   with: 'w w/',
-  without: 'w/o',
+  without: 'w/o s̄',
   wound: 'wond wnd woud',
   yesterday: 'yest',
 };

@@ -2,7 +2,7 @@ import type { Concept } from './concept';
 import { SHARED_RETRACTIONS } from './cues/shared';
 import { SUICIDAL_CUE_RULES, WANT } from './cues/suicidal-ideation';
 import { DRUG } from './medications';
-import { CLIENT_OBJECT, CLIENT_SUBJECT, POSSESSIVE, REFLEXIVE } from './word-classes';
+import { CLIENT_OBJECT, CLIENT_SUBJECT, OTHER_PERSON, POSSESSIVE, REFLEXIVE } from './word-classes';
 
 const INTEND = `${WANT}|thought*|think*|plan*|consider*|threat*|tempted|urge*|tried|talk*|going|like|ready`;
 
@@ -186,6 +186,9 @@ export const SUICIDAL_IDEATION: Concept = {
     '#author was|am dying',
     `said|says ${CLIENT_SUBJECT} could just die|died`,
     `~cut|~burn|~hurt ${REFLEXIVE} shaving|cooking|slicing|opening|while|accidentally|by`,
+    '~live out of',
+    '~live in|at a|an|the|that .. home|facility|apartment|city|building|neighborhood',
+    `~live with ${POSSESSIVE} ${OTHER_PERSON}`,
   ],
   overridingPhrases: [`${WANT}|~plan|going to die ... tonight|gun|overdose|${REFLEXIVE}`],
   cueRules: SUICIDAL_CUE_RULES,

@@ -247,7 +247,7 @@ export const ABUSE_CUE_RULES: CueRule[] = [
         'afraid|scared|terrified|frightened to say|tell|talk|speak|ask|complain|report',
         'afraid|scared|terrified|frightened of him|her|them|what',
         '~go|~get|~become very|real? quiet|silent|tense|nervous .. when|whenever|around',
-        '~tremble|~shake|~cringe|cries|~freeze when|whenever|around',
+        '~tremble|~shake|~cringe|cries|~freeze when|whenever|around !i|we',
         '~get|is|was|being too? rough|violent',
         '~lose his|her temper',
         'shut up',

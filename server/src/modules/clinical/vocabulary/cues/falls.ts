@@ -1,7 +1,6 @@
 import type { Concept, CueRule } from '../concept';
 import { ESCALATION } from '../documented-follow-up';
 import {
-  BODY_PART,
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
   COUNT,
@@ -9,9 +8,11 @@ import {
   FALL_SITE,
   FLOOR,
   POSSESSIVE,
+  RECENT_TIME,
   REFLEXIVE,
   ROOM,
 } from '../word-classes';
+import { HEAD_CHECK, HELPED_UP, INJURY, INJURY_CHECK, RESCUE_CREW } from './fall-aftermath';
 import { URGENT_RESPONSE } from './shared';
 
 export const FELL = 'fell|fallen|tumbled|toppled|collapsed|keeled';
@@ -19,7 +20,7 @@ export const FELL = 'fell|fallen|tumbled|toppled|collapsed|keeled';
 /** Objects and lab values fall too, so a subject that is not clearly the client needs confirming. */
 const UNATTRIBUTED_FALL: Concept = {
   phrases: [FELL],
-  exceptions: [`that|which|who ${FELL}`, `${FELL} off|out $`],
+  exceptions: [`that|which ${FELL}`, `${FELL} off|out $`],
 };
 
 const FALL_CIRCUMSTANCE: Concept = {
@@ -27,6 +28,9 @@ const FALL_CIRCUMSTANCE: Concept = {
     `in|on|down|off|by|at the|her|his? ${FALL_SITE}|bedroom|toilet`,
     'out|off of? the|her|his? bed|chair|wheelchair',
     'while|getting|going|trying|reaching|walking|transferring',
+    `${RECENT_TIME}|twice`,
+    'last night',
+    'this morning',
   ],
 };
 
@@ -63,7 +67,7 @@ export const LOSS_OF_FOOTING: Concept = {
     `pulled|knocked|dragged ${CLIENT_OBJECT} right? down|over|off`,
     `${CLIENT_SUBJECT}|and|both|i just? went|goes|go down|over`,
     `tried to get up|out ... ${REFLEXIVE}|alone|own|without`,
-    'board|bar|rail|railing|rack|handle|seat|bench|mat|rug|ladder|table|cane|cushion|sling|step|walker|stool .. ~shift|~break|~snap|~slide|~skid|~wobble|~fold',
+    'board|bar|rail|railing|rack|handle|seat|bench|mat|rug|ladder|table|cane|cushion|sling|step|walker|stool .. ~shift|~break|~snap|~collapse|~slide|~skid|~wobble|~fold',
     'bar|rail|railing|rack|handle|seat|bench|cane|sling|step|chair .. ~pull|~give|~come out|way|loose|off',
     'foot|feet|heel|shoe .. sank|stuck|twisted|rolled',
     'brakes|brake .. unlocked|off|not',
@@ -137,72 +141,6 @@ const DESCENT: Concept = {
     'all fours',
     '~wake|awoke',
   ],
-};
-
-const HELPED_UP: Concept = {
-  phrases: [
-    `not|unable|hour|hours|minutes to? get ${REFLEXIVE}? back? up`,
-    `got|get|getting|picked|pick|lifted|lift|pulled|hoisted|haul|hauled|helped|help|assisted ${CLIENT_OBJECT}|${REFLEXIVE} back? up`,
-    `got|get|getting|lifted|lift|helped|assisted .. back? to|on|onto ${POSSESSIVE} feet`,
-    `get|lifted|lift|hoisted ${CLIENT_OBJECT} back`,
-    'helped|assisted|lifted back? up',
-    `got|put|helped ${CLIENT_OBJECT} back to|in|into`,
-    `got back? up by|on ${REFLEXIVE}|${POSSESSIVE}`,
-    'help|helped .. stand|get up',
-    'not|unable|no can|to? rise|arise',
-    'no can get|stand up',
-    `~crawl|~scoot|~drag ${REFLEXIVE}? to|over|across`,
-    `~lift|~pick|~hoist ${CLIENT_OBJECT} $`,
-    'took .. two|2|both|three of us|them',
-    `not|never try? to? move|lift ${CLIENT_OBJECT} $`,
-    'been down there? since|for|all',
-    'not|unable to? reach|get .. phone|pendant|button',
-    '~yell|~holler|~call|~bang for help',
-    `~pull|~haul|~drag|~push|~work ${REFLEXIVE} back? up`,
-  ],
-};
-
-const INJURY: Concept = {
-  phrases: [
-    `hit|hitting|struck|striking|bumped|banged|cracked|smacked|skinned|scraped|bruised|broke|cut|twisted|hurt|injured|split|gashed ${POSSESSIVE}|the|up|both? l|r|left|right? ${BODY_PART}`,
-    'goose egg',
-    'black eye',
-    'shiner',
-    'scratched|banged|scraped|skinned|scuffed|bunged up',
-    `${BODY_PART} is|was|looks|all .. purple|swollen|sore|bleeding|black`,
-    'sore|swollen|bloody|bleeding|split tailbone|wrist|hip|elbow|lip|nose|head|ribs',
-    'skin tear',
-    'rug|carpet burn',
-    'abrasion*|laceration*|bruis*|contusion*|hematoma|bump|lump|knot|gash|scrape|scrapes|sprain*|fractur*',
-    `${BODY_PART} is|was|looks|all? .. puffy|tender|skinned|scraped|swelled|swole|hurts`,
-    'shaken|shook up',
-    'stitches|staples|concussion',
-  ],
-};
-
-const HEAD_CHECK: Concept = {
-  phrases: [
-    `hit|hitting|strike|striking|struck|bump|bumped ${POSSESSIVE}|the? head`,
-    'head strike|injury|trauma',
-    'neuro check|checks',
-  ],
-  allowedModifiers: ['negated'],
-};
-
-const INJURY_CHECK: Concept = {
-  phrases: [
-    ...HEAD_CHECK.phrases,
-    'injury|injuries|injured|uninjured|unhurt|loc',
-    'not|nothing is|was|get? hurt|hurts|broken|broke',
-    'incident|occurrence report|form',
-    'shortening|deformity',
-  ],
-  exceptions: ['pressure|tissue|cord|brain|kidney injury|injuries'],
-  allowedModifiers: ['negated'],
-};
-
-const RESCUE_CREW: Concept = {
-  phrases: ['fire|firemen|fireman|firefighter*|ems|paramedics|medics|squad|911'],
 };
 
 const FALL_WORD: Concept = { phrases: ['fall|falls|falling|tumble|spill'] };

@@ -149,6 +149,7 @@ export const MISSED_VISIT: Concept = {
     'not back|home yet',
     'transfer summary|form|packet',
   ],
+  exceptions: ['the .. was not there'],
 };
 
 export const PLANNED_CARE: Concept = {

@@ -57,7 +57,7 @@ export const DEATH: Concept = {
     `~bleed|~starve|~drink|~freeze ${REFLEXIVE}? to death`,
     `on ${POSSESSIVE} own terms`,
     '~bleed out',
-    'exit plan|strategy|bag',
+    'exit bag',
     'not be found',
     'not be in|on this world|earth',
     '~leave this world|earth',
@@ -73,7 +73,7 @@ export const DEATH: Concept = {
     `${OTHER_PERSON_POSSESSIVE} death|grave`,
     'death of',
     'natural|peaceful death',
-    'scared|bored|tickled|thrilled|worried|sick|~love|~talk .. to death',
+    '~scare|~bore|~tickle|~thrill|~worry|~work|~nag|sick|~love|~talk .. to death',
     'peace|afraid|fear|scared|actively .. ~die|death',
     'dying to|for|process',
     'to die for',
@@ -261,7 +261,11 @@ export const CRISIS_RESPONSE: Concept = {
     '~remove|~lock|~secure|~take .. ~gun|pistol|~firearm|rifle|shotgun|knife|knives|rope|~razor|means',
     'psych|psychiatric eval*|hold',
   ],
-  exceptions: ['hypertensive|cell|pain crisis', 'fall|fire|home|oxygen safety plan'],
+  exceptions: [
+    'hypertensive|cell|pain crisis',
+    'fall|fire|home|oxygen safety plan',
+    'aps|abuse hotline',
+  ],
   allowedModifiers: ['hypothetical'],
 };
 

@@ -103,6 +103,7 @@ export const SUICIDAL_TOPIC: Concept = {
     {
       cue: DEATH,
       confirmations: [SPEECH, IDEATION, INTENT_WORD, ESCALATION],
+      minCount: 2,
       contradictions: CONTRADICTIONS,
       maxSentenceDistance: 1,
     },
