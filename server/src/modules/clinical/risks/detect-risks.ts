@@ -3,10 +3,10 @@ import { createNameMatcher } from '../text/client-name';
 import { analyzeText, type AnalyzedSentence } from '../text/context';
 import { createConceptSearch, type MentionFinder } from '../text/mentions';
 import { getTokenSpan } from '../text/tokens';
-import { ALARM, URGENT_RESPONSE } from '../vocabulary/cues/shared';
-import { ESCALATION } from '../vocabulary/documented-follow-up';
+import { AUTHOR_CONCERNS } from '../vocabulary/note-tone';
 import { GLUCOSE_OUT_OF_RANGE } from '../vocabulary/vitals';
 import { detectAbnormalVitals } from './abnormal-vitals';
+import { ASIDE_CONCEPTS, isAside } from './asides';
 import { EVENT_KINDS } from './event-kinds';
 import type { Detection, Finding } from './finding';
 import {
@@ -18,13 +18,13 @@ import {
 const QUOTE_MARGIN_LENGTH = 60;
 const MAX_SPAN_COUNT = 10;
 const MAX_BRIEF_NOTE_LENGTH = 250;
-const AUTHOR_CONCERNS = [ESCALATION, URGENT_RESPONSE, ALARM];
 
 const searchConcepts = createConceptSearch([
   ...EVENT_KINDS.map(({ concept }) => concept),
   ...EVENT_KINDS.flatMap(({ topic }) => topic ?? []),
   ...MEDICATION_CONCEPTS,
   ...AUTHOR_CONCERNS,
+  ...ASIDE_CONCEPTS,
   GLUCOSE_OUT_OF_RANGE,
 ]);
 
@@ -32,36 +32,43 @@ function hasEvidence({ evidence }: Detection): boolean {
   return evidence.length > 0;
 }
 
-function detectEvents(sentences: AnalyzedSentence[], findMentions: MentionFinder): Detection[] {
-  const events = EVENT_KINDS.map(({ kind, severity, title, concept, excludingModifiers }) => ({
-    kind,
-    severity,
-    title,
-    evidence: findMentions(concept, excludingModifiers),
-  }));
-  return [...events, detectMedicationIssue(sentences, findMentions)].filter(hasEvidence);
-}
-
-/**
- * The longer a note, the more often topic words meet by chance. They count only in a brief note,
- * or in one whose author was concerned enough to say so or to tell a clinician.
- */
-function allowsWeakEvidence(text: string, findMentions: MentionFinder): boolean {
-  return (
-    text.length <= MAX_BRIEF_NOTE_LENGTH ||
-    AUTHOR_CONCERNS.some((concept) => findMentions(concept, ['negated', 'hypothetical']).length > 0)
+function isAuthorConcerned(findMentions: MentionFinder): boolean {
+  return AUTHOR_CONCERNS.some(
+    (concept) => findMentions(concept, ['negated', 'hypothetical']).length > 0,
   );
 }
 
-/** Detections from weak evidence. */
-function detectTopics(sentences: AnalyzedSentence[], findMentions: MentionFinder): Detection[] {
-  const topics = EVENT_KINDS.map(({ kind, severity, title, topic, excludingModifiers }) => ({
-    kind,
-    severity,
-    title,
-    evidence: topic ? findMentions(topic, excludingModifiers) : [],
-  }));
-  return [...topics, detectMedicationTopic(sentences, findMentions)];
+/** `tier` selects each kind's direct wording or its weak evidence. */
+function detectEventKinds(findMentions: MentionFinder, tier: 'concept' | 'topic'): Detection[] {
+  return EVENT_KINDS.flatMap((eventKind) => {
+    const { kind, severity, title, excludingModifiers, includesAsides } = eventKind;
+    const concept = eventKind[tier];
+    const evidence = concept ? findMentions(concept, excludingModifiers) : [];
+    const isIgnored =
+      !includesAsides && isAside(evidence, findMentions) && !isAuthorConcerned(findMentions);
+    return isIgnored ? [] : { kind, severity, title, evidence };
+  });
+}
+
+/**
+ * Topic words are the fallback for a note without other events. The longer a note, the more often
+ * they meet by chance, so in a long note they count only if its author was concerned.
+ */
+function detectEvents(
+  text: string,
+  sentences: AnalyzedSentence[],
+  findMentions: MentionFinder,
+): Detection[] {
+  const events = [
+    ...detectEventKinds(findMentions, 'concept'),
+    detectMedicationIssue(sentences, findMentions),
+  ];
+  if (events.some(hasEvidence)) return events;
+  if (text.length > MAX_BRIEF_NOTE_LENGTH && !isAuthorConcerned(findMentions)) return [];
+  return [
+    ...detectEventKinds(findMentions, 'topic'),
+    detectMedicationTopic(sentences, findMentions),
+  ];
 }
 
 /** The evidence with the words around it in its sentence. An ellipsis marks where that is cut. */
@@ -84,10 +91,8 @@ export function detectRisks(
 ): Finding[] {
   const sentences = analyzeText(text, createNameMatcher(clientName, text));
   const findMentions = searchConcepts(sentences);
-  const events = detectEvents(sentences, findMentions);
-  const usesTopics = events.length === 0 && allowsWeakEvidence(text, findMentions);
   const detections = [
-    ...(usesTopics ? detectTopics(sentences, findMentions) : events),
+    ...detectEvents(text, sentences, findMentions),
     detectAbnormalVitals(sentences, findMentions, thresholds),
   ];
   return detections.flatMap(({ evidence, ...detection }) => {

@@ -22,6 +22,8 @@ interface EventKind extends Pick<Finding, 'kind' | 'severity' | 'title'> {
   /** Weak evidence, for a note in which no kind's `concept` has a mention. */
   topic?: Concept;
   excludingModifiers: readonly Modifier[];
+  /** Even a passing remark raises this kind. See asides.ts. */
+  includesAsides?: boolean;
 }
 
 /** An incident matters even when it is usual for the client. A symptom does not. */
@@ -35,6 +37,7 @@ export const EVENT_KINDS: EventKind[] = [
     title: 'Chest pain',
     concept: CHEST_PAIN,
     topic: CHEST_PAIN_TOPIC,
+    includesAsides: true,
     excludingModifiers: MODIFIERS,
   },
   {
@@ -59,6 +62,7 @@ export const EVENT_KINDS: EventKind[] = [
     title: 'Suicidal thoughts',
     concept: SUICIDAL_IDEATION,
     topic: SUICIDAL_TOPIC,
+    includesAsides: true,
     // A suicide that is feared, or was almost attempted, matters too.
     excludingModifiers: ['negated', 'hypothetical', 'historical', 'otherPerson'],
   },
@@ -92,6 +96,7 @@ export const EVENT_KINDS: EventKind[] = [
     severity: 'medium',
     title: 'Signs of wound infection',
     concept: WOUND_INFECTION,
+    includesAsides: true,
     excludingModifiers: MODIFIERS,
   },
 ];

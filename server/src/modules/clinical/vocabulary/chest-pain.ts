@@ -59,6 +59,7 @@ export const CHEST_PAIN: Concept = {
     'in a chest',
     `~sound|noise|~rattle|~gurgle|~bubble ... in ${POSSESSIVE}|the chest`,
     'gait belt',
+    'it|that would|will hurt',
   ],
   cueRules: CHEST_PAIN_CUE_RULES,
   retractions: SHARED_RETRACTIONS,

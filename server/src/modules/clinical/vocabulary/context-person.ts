@@ -3,6 +3,7 @@ import {
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
   CONTRAST_WORD,
+  createSlot,
   OTHER_PERSON,
   OTHER_PERSON_POSSESSIVE,
   PET,
@@ -10,6 +11,10 @@ import {
   REPORTING_VERB,
   VITAL_READING,
 } from './word-classes';
+
+const ACQUAINTANCE = createSlot(`
+  preacher priest deacon minister rabbi barber hairdresser plumber driver cashier waitress coach
+  mayor ladies gals fellas classmates neighbors friends`);
 
 export const PERSON_RULES: ContextRule[] = [
   // Another person as the subject. One who reports, finds or drives the client is not.
@@ -19,6 +24,7 @@ export const PERSON_RULES: ContextRule[] = [
     maxLength: 14,
     triggers: [
       OTHER_PERSON,
+      ACQUAINTANCE,
       `${OTHER_PERSON_POSSESSIVE} been`,
       `${OTHER_PERSON} .. she|he herself|himself`,
       `${OTHER_PERSON} .. her|his own`,
@@ -31,7 +37,7 @@ export const PERSON_RULES: ContextRule[] = [
       '#authors mom|dad|grandma|grandpa|kid|kids|baby|boy|girl|child|uncle',
     ],
     pseudoTriggers: [
-      `with|by|to|per|from|after|before|for|over|on|at|called|notified|told|walking ${POSSESSIVE}|the|a? ${OTHER_PERSON}|${OTHER_PERSON_POSSESSIVE}`,
+      `with|by|to|per|from|after|before|for|over|on|at|called|notified|told|walking ${POSSESSIVE}|the|a? ${OTHER_PERSON}|${OTHER_PERSON_POSSESSIVE}|${ACQUAINTANCE}`,
       `${OTHER_PERSON} present|aware|notified|informed|left|away`,
       `${OTHER_PERSON} died|passed .. and|,`,
       `son|daughter .. ${REPORTING_VERB}|found|took|drove that|${POSSESSIVE}? mom|dad|mother|father`,
@@ -68,6 +74,18 @@ export const PERSON_RULES: ContextRule[] = [
       'paramedics|medics|ems|they|we',
     ],
     pseudoTerminators: [`${OTHER_PERSON} was|were|got found|discovered`, 'not the|our|my pt'],
+  },
+  // A relative clause: "worries for a cousin who is in the hospital".
+  {
+    modifier: 'otherPerson',
+    direction: 'forward',
+    maxLength: 6,
+    triggers: [`${OTHER_PERSON}|${ACQUAINTANCE}|someone|somebody .. ,? who|whos`],
+    pseudoTriggers: ['pt ,? who|whos', '~know|~ask|~remember|~recognize|~tell .. who'],
+    terminators: [
+      `${CLIENT_SUBJECT}|${CLIENT_OBJECT}|${REPORTING_VERB}|${CONTRAST_WORD}|,|found|saw|called|drove|took|witnessed`,
+      VITAL_READING,
+    ],
   },
   // Another person's fall, reading or illness.
   {

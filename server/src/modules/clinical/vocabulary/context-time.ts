@@ -34,6 +34,7 @@ export const TIME_RULES: ContextRule[] = [
       'about when she|he',
       'about the time',
       'reminisc*',
+      'used to get|have',
       `back in ${MONTH}`,
       'dx|diagnoses :|of',
       `in ${YEAR}`,

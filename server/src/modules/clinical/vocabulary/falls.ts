@@ -43,7 +43,8 @@ export const FALL: Concept = {
   phrases: [
     `^ ${PREVERB}? ${PREVERB}? ${FELL}`,
     `pt|we|hed|shed|ive|then|:|(|#time|#number|am|pm|night|morning|${RECENT_TIME}|${REPORTING_VERB} ${PREVERB}? ${PREVERB}? ${FELL}`,
-    `mr|mrs|ms|miss .. ${FELL}`,
+    `mr|mrs|ms|miss|per .. ${FELL}`,
+    `${FELL} again`,
     `pt|female|male|gentleman who? ${FELL}`,
     'glf|glfs|fof|foosh|faceplanted|sprawling',
     `had|has|have|having|sustained|suffered|took|experienced|report*|admits|describes .. fall|falls|tumble|spill`,

@@ -111,6 +111,7 @@ export const HOSPITALIZATION: Concept = {
     'bed upstairs',
     `${CLIENT_SUBJECT} was|is|got being? kept at #name`,
     `inpatient ${RECENT_TIME}|until|through|x`,
+    'night|nights|overnight|days|hours in|under|on observation|obs',
   ],
   exceptions: [
     'hospital bed|gown|discharge|paperwork|papers|bill|lab|pharmacy|follow',
@@ -126,6 +127,7 @@ export const HOSPITALIZATION: Concept = {
     `appointment|appt|clinic|checkup|dialysis|therapy|scan|labs at the? ${HOSPITAL_NAME}`,
     `hospitalized ${YEAR}`,
     'hospital to|for visit|see|visiting',
+    `hospital ... to visit|see|meet ${POSSESSIVE}|the|a .. ${OTHER_PERSON}|baby`,
     'advised|told|instructed|encouraged|recommend*|urged|refus*|declin*|want*|need* .. to go',
     'refus*|declin*|no|not .. transport*',
     'took|take her|his? vitals|bp|blood|pulse|ekg',

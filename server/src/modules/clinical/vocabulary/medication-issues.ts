@@ -181,7 +181,7 @@ export const MEDICATION_ISSUE: Concept = {
   ],
   retractions: [
     ...SHARED_RETRACTIONS,
-    'no|not .. dose was|were? missed|skipped|omitted',
+    'no|not .. dose was|were|has|have? been? missed|skipped|omitted',
     'nothing was? missed|skipped|omitted',
     '~catch|~spot|~notice it|this|that? before',
     'all on track',
@@ -235,6 +235,7 @@ export const UNNAMED_MEDICATION_ISSUE: Concept = {
   ],
   exceptions: [
     'ran|run out of|to',
+    'before it|they|she|he ~run out',
     'twice a|per? day|daily',
     'dr|md|np|pcp .. stopped',
     'both as ordered|prescribed|directed',

@@ -174,7 +174,7 @@ export const LINKING_WORDS = new Set(
   pounding mid upper lower reached hit peaked peak ) radial apical nc from improved decreased
   increased counted count counts flashed showing saying displayed sank slid plunged shot climbed
   jumped stuck kept coming give gave gives she he lows highs nadir for times both each too much
-  walking ambulation ambulating exertion activity`),
+  walking ambulation ambulating exertion activity clip`),
 );
 
 /** After one of these labels, a few other words may precede the reading: "sugar bottomed out at 48". */

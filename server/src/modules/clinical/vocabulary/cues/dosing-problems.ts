@@ -38,6 +38,7 @@ export const DOSING_PROBLEM: Concept = {
     `threw|throws|tossed|chucked|dumped|pitched away|out? ${POSSESSIVE}|the? it|them|${DRUG}`,
     'still .. in the|its|their? .. cup|box|planner|organizer|bag|pack|slot|slots|dispenser',
     'still full|sealed|stapled',
+    `${CLIENT_SUBJECT} had|has? been? ~leave .. ${DRUG} in .. ${ORGANIZER}`,
     `${TOOK} ... only|just when|if|on|once|half|every|sometimes`,
     `only|just ${TOOK} ... when|if|half|every|sometimes|some`,
     'when|if|whenever she|he remembers|thinks',

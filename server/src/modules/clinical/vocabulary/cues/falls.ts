@@ -115,7 +115,8 @@ export const ON_THE_FLOOR: Concept = {
 
 const LANDING: Concept = {
   phrases: [
-    'landed|landing|sprawled|crumpled',
+    'landed|sprawled|crumpled',
+    'landing on|in|hard|flat|against',
     'went|came|go down $',
     'slid|bounced|bumped down',
     'sat|plopped|came|went down hard',

@@ -129,6 +129,7 @@ export const CHANGE_FROM_BASELINE: Concept = {
   exceptions: [
     'more alert|awake|steady|talkative|oriented ... than',
     'better|clearer|brighter|sharper .. than',
+    '#past|talking|acting|eating|walking|speaking|spoke|ate normally',
     'weight|wt|edema|swelling|pain|wound|bp|pressure|sugar|appetite|cough|drainage|gait .. than|from',
     'weight|wt|edema|swelling|pain|wound|bp|pressure|sugar .. down|change',
   ],
@@ -215,4 +216,5 @@ export const SHARED_RETRACTIONS = [
   'false alarm',
   'entered|charted|checked|documented .. in|by error|mistake',
   'clerical|charting error',
+  'wrong pt|person $',
 ];

@@ -1,0 +1,38 @@
+import type { Concept } from './concept';
+import { ALARM, HUMOR, URGENT_RESPONSE } from './cues/shared';
+import { ESCALATION } from './documented-follow-up';
+import { CLIENT_SUBJECT, createSlot, FINITE_VERB, OTHER_NOUN } from './word-classes';
+
+/** The author was worried enough to say so, or to tell a clinician. */
+export const AUTHOR_CONCERNS = [ESCALATION, URGENT_RESPONSE, ALARM];
+
+export const ALL_CLEAR: Concept = {
+  phrases: [
+    `${CLIENT_SUBJECT}|everything|all|visit is|was|went|seems|seemed|looks|looked just|real|very|doing? fine|ok|okay|good|well|great|stable|alright`,
+    'doing fine|ok|okay|good|well|great',
+    'nothing new',
+    'nothing to report|add',
+    'uneventful',
+  ],
+};
+
+/** Entertainment, anecdotes and jokes, in which falls and illnesses happen to anyone. */
+export const SMALL_TALK: Concept = {
+  phrases: [
+    createSlot(`
+      tv television movie movies film soap novela novel mystery book newspaper news radio game
+      story stories gossip* ~watch`),
+    '~talk|~chat|~tell|~reminisce|~whisper|~brag ... about',
+    '~go on about',
+    ...HUMOR.phrases,
+  ],
+  exceptions: ['soap and|&|dish', 'kid|kids', '~laugh at her|him|pt', 'in the book'],
+};
+
+/** The start of a clause whose subject is not the client: "the sheriff got". */
+export const OTHER_CLAUSE: Concept = {
+  phrases: [
+    `the|that|a|an|some|one ${OTHER_NOUN}? ${OTHER_NOUN} ${FINITE_VERB}|gets|goes|are|were|#past`,
+    'old|young|bad man|woman|lady|guy in|on',
+  ],
+};
