@@ -117,6 +117,7 @@ export const NEGATION_RULES: ContextRule[] = [
     maxLength: 14,
     triggers: [
       'all|both|are|were denied|absent|negative $',
+      'and found|saw|noted none $',
       'she|he|pt said|says|say|answered no|never $',
       'she|he|pt said|says|say|answered no to both|all|each|everything',
     ],
@@ -131,7 +132,7 @@ export const NEGATION_RULES: ContextRule[] = [
     direction: 'backward',
     maxLength: 7,
     triggers: [
-      'no|n|none|denied|denies|absent|negative|neg|n/a $',
+      'no|nope|n|none|denied|denies|absent|negative|neg|n/a $',
       'none|not noted|reported|present|observed|seen|voiced|suspected|identified|needed|indicated',
       ':|- none|never',
       'denied by',

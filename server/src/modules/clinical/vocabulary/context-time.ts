@@ -2,6 +2,7 @@ import type { ContextRule } from './context-rule';
 import {
   CONTRAST_WORD,
   MONTH,
+  OTHER_PERSON,
   POSSESSIVE,
   RECENT_TIME,
   REPORTING_VERB,
@@ -34,6 +35,9 @@ export const TIME_RULES: ContextRule[] = [
       'about when she|he',
       'about the time',
       'reminisc*',
+      `late|deceased ${OTHER_PERSON} had|was|used`,
+      'year|years|months since|after',
+      'old chart|records|notes',
       'used to get|have',
       `back in ${MONTH}`,
       'dx|diagnoses :|of',

@@ -141,4 +141,4 @@ export const CONTINUATION_WORDS = new Set(
   splitWords(', denies not without or and of for if the to on in with any his'),
 );
 
-export const ANSWER_WORDS = new Set(splitWords('yes y no n none denies denied negative n/a'));
+export const ANSWER_WORDS = new Set(splitWords('yes y no nope n none denies denied negative n/a'));

@@ -11,7 +11,7 @@ export const SUICIDAL_IDEATION: Concept = {
     'suicid*|si',
     `kill|killing|shoot|shooting|hang|hanging|harm|harming|starve|drown ${REFLEXIVE}`,
     `almost|nearly shot|killed|hanged|hung ${REFLEXIVE}`,
-    `almost|nearly took|swallowed all|the .. pill|bottle`,
+    'almost|nearly took|swallowed the? all|whole .. pill|bottle',
     `${WANT}|thought*|think*|urge*|plan*|going|threat* .. hurt|hurting|cut|cutting|off ${REFLEXIVE}`,
     'self harm',
     `end|ending|take|taking|finish ${POSSESSIVE} own? life`,

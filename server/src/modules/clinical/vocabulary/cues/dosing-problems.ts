@@ -20,6 +20,11 @@ export const TOOK = 'took|taken|taking|takes|take|gave|given|giving|injected|got
 export const ORGANIZER =
   'box|planner|organizer|slot|slots|compartment|compartments|pack|packs|dispenser';
 
+const OTHER_OMISSION = createSlot(`
+  church visit visits appointment therapy dialysis breakfast lunch dinner meal meals dessert snack
+  bath shower walk nap exercises beat beats glasses teeth hat coat keys purse phone cane walker name
+  birthday password game show bingo party`);
+
 const NO_MEDICATION = `not|no|never had|done|got|seen? ${POSSESSIVE}|the|any|a? ${DRUG}`;
 
 export const DOSING_PROBLEM: Concept = {
@@ -198,7 +203,7 @@ export const DOSING_PROBLEM: Concept = {
     'not knowing|realizing ... generic|same|brand',
   ],
   exceptions: [
-    'missed|misses|missing|skip*|forgot .. church|visit|visits|appointment|therapy|dialysis|breakfast|lunch|dinner|meal|meals|bath|shower|beat|beats|glasses|teeth',
+    `missed|misses|missing|skip*|forgot .. ${OTHER_OMISSION}`,
     '0|none missed|missing',
     'double check*|lumen',
     'extra strength',

@@ -39,7 +39,7 @@ const EMERGENCY_DESTINATION: Concept = {
     'hospital list|orders|records|summary|instructions',
     'triage nurse|line|rn',
     'va clinic|benefits|pharmacy|appointment|appt|check',
-    `${DRUG}|bottle|bottles|list|bill|papers .. from the? hospital`,
+    `${DRUG}|bottle|bottles|list|bill|papers|letter|records .. from the? hospital|er`,
   ],
 };
 

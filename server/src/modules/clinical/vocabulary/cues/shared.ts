@@ -217,4 +217,5 @@ export const SHARED_RETRACTIONS = [
   'entered|charted|checked|documented .. in|by error|mistake',
   'clerical|charting error',
   'wrong pt|person $',
+  'thought|feared|worried|suspected ... ... but it|that|she|he was just|only',
 ];

@@ -129,6 +129,7 @@ export const LETHAL_MEANS: Concept = {
     'razor ... ~shave',
     'shoulder ~blade',
     'glue|massage|nail gun',
+    '~gun|~rifle|~firearm are|is? locked|unloaded|secured',
     'poison ivy|oak|control',
     'trigger finger|point',
     'monoxide detector|alarm',

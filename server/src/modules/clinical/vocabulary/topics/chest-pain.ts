@@ -27,7 +27,7 @@ const OTHER_CHEST_TOPIC: Concept = {
       catheter tube drain dressing incision scar staples ~bruise tape congestion congested
       phlegm mucus percussion vest auscultat* ~listen clear xray ~spill bib napkin blanket
       pillow ~hug ~cross ~fold chin ~stretch ~purr ~nap ${PET} baby grief skin noise ~rattle
-      wheez* seatbelt ~smile`),
+      wheez* seatbelt ~smile mammogram`),
   ],
 };
 
