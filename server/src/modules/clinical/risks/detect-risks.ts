@@ -3,10 +3,8 @@ import { createNameMatcher } from '../text/client-name';
 import { analyzeText, type AnalyzedSentence } from '../text/context';
 import { createConceptSearch, type MentionFinder } from '../text/mentions';
 import { getTokenSpan } from '../text/tokens';
-import { AUTHOR_CONCERNS } from '../vocabulary/note-tone';
 import { GLUCOSE_OUT_OF_RANGE } from '../vocabulary/vitals';
 import { detectAbnormalVitals } from './abnormal-vitals';
-import { ASIDE_CONCEPTS, isAside } from './asides';
 import { EVENT_KINDS } from './event-kinds';
 import type { Detection, Finding } from './finding';
 import {
@@ -14,6 +12,7 @@ import {
   detectMedicationTopic,
   MEDICATION_CONCEPTS,
 } from './medication-issues';
+import { hasAllClear, isAside, isAuthorConcerned, TONE_CONCEPTS } from './note-tone';
 
 const QUOTE_MARGIN_LENGTH = 60;
 const MAX_SPAN_COUNT = 10;
@@ -23,19 +22,12 @@ const searchConcepts = createConceptSearch([
   ...EVENT_KINDS.map(({ concept }) => concept),
   ...EVENT_KINDS.flatMap(({ topic }) => topic ?? []),
   ...MEDICATION_CONCEPTS,
-  ...AUTHOR_CONCERNS,
-  ...ASIDE_CONCEPTS,
+  ...TONE_CONCEPTS,
   GLUCOSE_OUT_OF_RANGE,
 ]);
 
 function hasEvidence({ evidence }: Detection): boolean {
   return evidence.length > 0;
-}
-
-function isAuthorConcerned(findMentions: MentionFinder): boolean {
-  return AUTHOR_CONCERNS.some(
-    (concept) => findMentions(concept, ['negated', 'hypothetical']).length > 0,
-  );
 }
 
 /** `tier` selects each kind's direct wording or its weak evidence. */
@@ -44,15 +36,14 @@ function detectEventKinds(findMentions: MentionFinder, tier: 'concept' | 'topic'
     const { kind, severity, title, excludingModifiers, includesAsides } = eventKind;
     const concept = eventKind[tier];
     const evidence = concept ? findMentions(concept, excludingModifiers) : [];
-    const isIgnored =
-      !includesAsides && isAside(evidence, findMentions) && !isAuthorConcerned(findMentions);
+    const isIgnored = !includesAsides && isAside(evidence, findMentions);
     return isIgnored ? [] : { kind, severity, title, evidence };
   });
 }
 
 /**
  * Topic words are the fallback for a note without other events. The longer a note, the more often
- * they meet by chance, so in a long note they count only if its author was concerned.
+ * they meet by chance, so in a long note or beside an all-clear they need a concerned author.
  */
 function detectEvents(
   text: string,
@@ -64,7 +55,8 @@ function detectEvents(
     detectMedicationIssue(sentences, findMentions),
   ];
   if (events.some(hasEvidence)) return events;
-  if (text.length > MAX_BRIEF_NOTE_LENGTH && !isAuthorConcerned(findMentions)) return [];
+  const requiresConcern = text.length > MAX_BRIEF_NOTE_LENGTH || hasAllClear(findMentions);
+  if (requiresConcern && !isAuthorConcerned(findMentions)) return [];
   return [
     ...detectEventKinds(findMentions, 'topic'),
     detectMedicationTopic(sentences, findMentions),

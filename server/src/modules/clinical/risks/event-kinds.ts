@@ -22,7 +22,7 @@ interface EventKind extends Pick<Finding, 'kind' | 'severity' | 'title'> {
   /** Weak evidence, for a note in which no kind's `concept` has a mention. */
   topic?: Concept;
   excludingModifiers: readonly Modifier[];
-  /** Even a passing remark raises this kind. See asides.ts. */
+  /** Even a passing remark raises this kind. See `isAside`. */
   includesAsides?: boolean;
 }
 

@@ -251,6 +251,7 @@ export const HYPOTHETICAL_RULES: ContextRule[] = [
     triggers: [
       'tv|movie|film|news|program|novel|novela|book|soap|soaps|article|documentary|western|mystery|sermon ... about|where',
       'show|shows|story|episode about|where',
+      'news|tv|radio story|report|piece|program|special on',
       'in|on the|her|his|a movie|film|novel|novela|book|soap|show|paper|dream',
       'character|actor|actress|dreamed|dreamt',
       'had a bad? dream|nightmare !and|,|so',

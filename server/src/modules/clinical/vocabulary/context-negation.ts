@@ -20,6 +20,7 @@ export const NEGATION_RULES: ContextRule[] = [
     triggers: [
       'no|without|denies|denied|deny|denying|neither|nor|zero|neg|nothing',
       'negative for',
+      '^ negative',
       'free|absence of|from',
       '( - )',
       'no|without|denies|denied any|new|further|other|current? reports|complains',
@@ -42,6 +43,7 @@ export const NEGATION_RULES: ContextRule[] = [
       ': no|denies|denied|neg $',
       'no warning|money|refill|refills|energy|appetite|strength',
       'she|he|pt no',
+      'negative pressure|thoughts|attitude|mood|,|but|and',
       'no air|meaning|point|hope',
       'said|says no you|i',
       'not|unable|barely|hardly ... without ~gasp|~stop|~get|~become|~pause|~lose|~fall|~have|~feel|~pant',

@@ -103,7 +103,7 @@ export const TIME_RULES: ContextRule[] = [
       'in the? war|army|navy|service|vietnam|korea',
       `in the|${POSSESSIVE} twenties|thirties|forties|fifties|sixties`,
       `during the ${MONTH}`,
-      'last cert*|episode period',
+      'last cert*',
       `before .. surgery|stent|bypass|operation|transplant`,
       'in the spring|summer|winter $',
       'in the spring|summer|fall|winter for|with',

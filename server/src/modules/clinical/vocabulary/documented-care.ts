@@ -56,7 +56,7 @@ export const CARE: Concept = {
 
 export const TEACHING: Concept = {
   phrases: [
-    'taught|educated|instructed|reinforced|reviewed|explained|coached|counseled|advised|discussed|reminded|remind|encouraged|cued|prompted|reeducated|reinstructed|retaught|instr|trained|warned',
+    'taught|educated|instructed|reinforced|reviewed|explained|coached|counseled|advised|discussed|reminded|remind|encouraged|cued|prompted|reeducated|reinstructed|retaught|instr|trained|warned|drill|drilled|briefed|counselled',
     'teaching|education|instruction|instructions|edu|ed .. on|re|about|regarding|given|provided|done',
     'teaching|education|edu :',
     'went over|through',
@@ -85,7 +85,7 @@ export const RESPONSE: Concept = {
     'verbaliz*|demonstrat*|redemonstrat*|demo|demod|restated|recited|recalled|understood|understands|agreed|agrees|agreeable|chose|declined',
     'taught|repeated|read|teaches|repeats|stated|said .. back',
     'teach back .. #number|correct|accurate|complete*|successful|done|good|ok|by|given',
-    'correctly|accurately|properly|independently',
+    'correctly|accurately|properly|independently|unassisted|unaided',
     'listed|named|identified|showed|repeated|stated|states|explained|described|picked|counted|lists|names .. #number|me|will|signs|how|when|out|own|all|both|two|three|steps|understanding',
     'able|could|can to? tell|state|name|list|explain|repeat|show|identify|describe',
     'felt|feels|feel|feeling .. better|good|fresh|clean|relief|fine|nice|great|safe|tired|worse',
@@ -106,7 +106,7 @@ export const RESPONSE: Concept = {
     `in ${POSSESSIVE} own words`,
     `on ${POSSESSIVE} own`,
     `did|gave|drew|applied|changed|checked|pressed|used|put|moved|fixed|filled|injected|set|took ... ${REFLEXIVE}`,
-    'without|no any? cue|cues|cueing|prompt*|error|errors|help|difficulty|trouble',
+    'without|no any|a? break|cue|cues|cueing|prompt*|error|errors|help|difficulty|trouble',
     'good|correct|proper|safe technique|use',
     `${COUNT} of|/ ${COUNT} correct|times|steps|signs`,
     `${LEARNER} knows|knew|promised|plans|voiced|accepted|refused|consented`,

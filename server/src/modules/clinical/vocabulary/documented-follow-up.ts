@@ -4,7 +4,7 @@ import { CLINICIAN, COUNT, createSlot, WEEKDAY } from './word-classes';
 const NOTIFIED = createSlot(`
   called call calling phoned paged texted messaged faxed notified informed contacted reached
   alerted updated told tell reported reporting spoke talked consulted sent activated verified
-  confirmed clarified discussed emailed let`);
+  confirmed clarified discussed emailed let rang escalated`);
 
 export const ESCALATION: Concept = {
   phrases: [
@@ -20,6 +20,7 @@ export const ESCALATION: Concept = {
     'sent|taken|transported to the? er|ed|hospital|emergency',
     `${CLINICIAN} by|via|on phone|fax|text|portal|video|speaker`,
     `left a? message|msg|voicemail|vm ... ${CLINICIAN}`,
+    'told|called|phoned|texted|informed you',
   ],
   exceptions: [
     'to|will|should|can call|tell',

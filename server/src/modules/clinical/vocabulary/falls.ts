@@ -218,6 +218,7 @@ export const FALL: Concept = {
     'collapsed lung|vein|veins',
     'hoyer|mechanical lift',
     '#author also|just|myself? fell|slipped|tripped|sat|knelt',
+    `#author was|got|sat|knelt|crawled down? on the ${FLOOR}`,
     'tends|tend|starts|began to fall',
     'falling|fell|fall asleep|apart',
     'fell|fall|fallen off the wagon',

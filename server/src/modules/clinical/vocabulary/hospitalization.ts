@@ -22,7 +22,7 @@ import {
 export const HOSPITALIZATION: Concept = {
   phrases: [
     'hospitalized|rehospitalized|readmitted',
-    `went|go|gone|sent|send|taken|took|take|taking|transported|transport|transferred|brought|drove|driving|driven|rushed|admitted|route|left|carried|bring|bringing|headed|heading|presented .. to|for .. ${HOSPITAL}`,
+    `went|go|gone|sent|send|taken|took|take|taking|transported|transport|transferred|brought|drove|driving|driven|rushed|admitted|route|left|carried|bring|bringing|headed|heading|presented|conveyed|shifted|evacuated .. to|for .. ${HOSPITAL}`,
     `sent|transported|transferred|rushed|admitted .. to .. ${HOSPITAL_NAME}|medical`,
     '911|ems ,? to the? er|ed|hospital',
     `is|was|still|now|currently|been|seen|treated|evaluated|up|night|nights|days|weekend|week|hours|back|overnight|stayed|remains|stitches|staples|checked|pt in|at the? .. ${HOSPITAL}`,
@@ -74,7 +74,7 @@ export const HOSPITALIZATION: Concept = {
     `discharged|released from ${HOSPITAL_NAME}`,
     `${HOSPITAL_NAME} ... room|bed #number`,
     `${HOSPITAL} ... kept|admitted|released|discharged ${CLIENT_OBJECT}`,
-    `pt|is|still|been|currently|now at|in ${HOSPITAL_NAME} .. since|with`,
+    `pt|is|was|still|been|currently|now at|in ${HOSPITAL_NAME} .. since|with|days|nights|overnight`,
     `${AMBULANCE} .. loaded ${CLIENT_OBJECT}`,
     'transferred|transfer|sent to .. acute|higher .. care',
     'go|gone .. by|in|with an|the? ambulance',

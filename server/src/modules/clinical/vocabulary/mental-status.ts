@@ -16,7 +16,7 @@ export const MENTAL_STATUS_CHANGE: Concept = {
   phrases: [
     'confused|confusion*|disoriented|disorientation|delirium|delirious|ams',
     'lethargic|lethargy|obtunded|stupor*|somnolent|unresponsive|unarousable|unconscious',
-    'hallucinat*|incoheren*|gibberish|~babble|slurring|aphasic|catatonic|comatose|semiconscious|nonresponsive',
+    'hallucinat*|incoheren*|gibberish|~babble|slurring|catatonic|comatose|semiconscious|nonresponsive',
     'altered|decreased .. mental|mentation|loc|consciousness|responsiveness|alertness',
     'change|changes|decline in .. mental|mentation|loc|consciousness|cognition',
     'mental|cognitive status? change|changes',

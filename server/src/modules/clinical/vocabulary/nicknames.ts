@@ -83,7 +83,7 @@ export const NAME_FORMS = `
   roberta bobbie bobbi bobby; roderick rod; rodney rod; ronald ron ronnie; roosevelt rosie;
   rosalind roslyn roz lindy; rosario charo chayo; rose rosa rosemary rosalie rosie;
   rudolph rodolfo rudy; russell russ; ruth ruthie; rutherford ford; salvador chava;
-  salvatore salvador sal; samuel samantha sam sammy; sandra sandy; santiago santi;
+  salvatore salvador sal; samuel samantha sam sammy; sandra sandy; sanford sandy; santiago santi;
   sarah sara sally sadie sal; seymour silas sy si; sheldon shelly; sherman sherm; shirley shirl;
   sidney sid; sigmund siegfried ziggy; socorro coco; soledad chole; solomon sol;
   sophia sofia sophie; stanislaw stanislaus stan; stanley stan; stephanie steph stevie;
@@ -98,8 +98,8 @@ export const NAME_FORMS = `
   wesley wes; wilbur wilbert willard willis willie; wilfred fred; wilhelm willi willy;
   wilhelmina wilma minnie billie mina willa; wilhelmine mina minnie billie;
   william bill billy will willie wm willy billie liam; winifred winnie; wojciech wojtek;
-  wolfgang wolf; xavier javier javi; yevgeny evgeny zhenya; yolanda yoli; yvonne vonnie;
-  zachariah zack zeke; zachary zach; zbigniew zbyszek; zebulon zeb`
+  wolfgang wolf; xavier javier javi; yevgenia evgenia zhenya; yevgeny evgeny zhenya; yolanda yoli;
+  yvonne vonnie; zachariah zack zeke; zachary zach; zbigniew zbyszek; zebulon zeb`
   .split(';')
   .map(splitWords);
 

@@ -1,7 +1,7 @@
 import type { Concept } from './concept';
 import { ALARM, HUMOR, URGENT_RESPONSE } from './cues/shared';
 import { ESCALATION } from './documented-follow-up';
-import { CLIENT_SUBJECT, createSlot, FINITE_VERB, OTHER_NOUN } from './word-classes';
+import { CLIENT_SUBJECT, createSlot, FINITE_VERB, OTHER_NOUN, WEEKDAY } from './word-classes';
 
 /** The author was worried enough to say so, or to tell a clinician. */
 export const AUTHOR_CONCERNS = [ESCALATION, URGENT_RESPONSE, ALARM];
@@ -13,6 +13,9 @@ export const ALL_CLEAR: Concept = {
     'nothing new',
     'nothing to report|add',
     'uneventful',
+  ],
+  exceptions: [
+    `was|seemed|looked .. fine|ok|okay|good|well .. yesterday|before|until|last|ago|when|first|${WEEKDAY}`,
   ],
 };
 

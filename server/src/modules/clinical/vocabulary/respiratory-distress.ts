@@ -1,7 +1,14 @@
 import type { Concept } from './concept';
 import { RESPIRATORY_CUE_RULES } from './cues/respiratory-distress';
 import { SHARED_RETRACTIONS } from './cues/shared';
-import { CLIENT_OBJECT, CLIENT_SUBJECT, COUNT, OTHER_SUBJECT, POSSESSIVE } from './word-classes';
+import {
+  CLIENT_OBJECT,
+  CLIENT_SUBJECT,
+  COUNT,
+  OTHER_NOUN,
+  OTHER_SUBJECT,
+  POSSESSIVE,
+} from './word-classes';
 
 const DYSPNEA = 'sob|dyspnea|dyspneic|breath|breathless|winded|huffing|panting';
 const EXERTION = 'exertion|activity|ambulat*|walk*|stairs|steps|exercis*|climbing';
@@ -97,6 +104,7 @@ export const RESPIRATORY_DISTRESS: Concept = {
     `${DYSPNEA} :? 0`,
     'tripod cane',
     'began|started to sob',
+    `the|her|his|that ${OTHER_NOUN}? ${OTHER_NOUN} is|was|are suffocating|smothering`,
     'huffing .. about',
     '#author was|got|am .. short|out|winded',
     `${DYSPNEA} ${EXERTION} more|over|>|#number`,

@@ -85,6 +85,7 @@ export const SUICIDAL_IDEATION: Concept = {
     'should|might|may .. end it $',
     'should|might|may .. end it all|and|now',
     'should|might|may as? well? just die',
+    `that ${CLIENT_SUBJECT}|i should die`,
     'item|question #? 9 .. positive|endorsed|yes|several|more|nearly',
     'positive .. item|question #? 9',
     'ssrs .. positive',

@@ -15,7 +15,8 @@ import {
   YEAR,
 } from '../word-classes';
 
-export const TOOK = 'took|taken|taking|takes|take|gave|given|giving|injected|got|received';
+export const TOOK =
+  'took|taken|taking|takes|take|gave|given|giving|injected|got|received|swallowed';
 
 export const ORGANIZER =
   'box|planner|organizer|slot|slots|compartment|compartments|pack|packs|dispenser';

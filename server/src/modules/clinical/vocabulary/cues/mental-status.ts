@@ -14,7 +14,7 @@ import { ALARM, AS_USUAL, CHANGE_FROM_BASELINE, ONSET, URGENT_RESPONSE } from '.
 
 const ALTERED_BEHAVIOR: Concept = {
   phrases: [
-    'paranoi*|agitat*|combative|groggy|drowsy|dazed|foggy|loopy|spacey|rambling|mumbling|wandering|accusing|listless',
+    'aphasic|paranoi*|agitat*|combative|groggy|drowsy|dazed|foggy|loopy|spacey|rambling|mumbling|wandering|accusing|listless',
     'very|so|extra|too sleepy',
     'mixed up',
     'staring off|blankly|into',

@@ -62,7 +62,7 @@ export const UNMET_NEED: Concept = {
       dehydrated emaciated malnourished matted caked roaches lice squalor reeked`),
     'no|without|nothing|any .. food|water|heat|eat|drink|meals|groceries|electricity|power',
     'not|never|nobody .. eaten|fed|changed|turned|bathed|washed|repositioned|toileted|moved',
-    `not|never|no|nobody ~give|~bring|~get ${CLIENT_OBJECT}? .. supper|dinner|lunch|breakfast|food|water|meals`,
+    `not|never|no|nobody ~give|~bring|~get ${CLIENT_OBJECT}? .. supper|dinner|lunch|breakfast|food|water|meals|groceries`,
     'fridge|refrigerator|cupboards|cabinets|pantry .. empty|bare',
     'empty|bare fridge|refrigerator|cupboards|cabinets|pantry',
     'same .. brief|diaper|depends|clothes|gown|nightgown|pad|position',
@@ -87,6 +87,7 @@ const DEPENDENCE: Concept = {
     '24 hour|hr|/',
     'total care',
     'out of reach',
+    'no way to|of',
   ],
   allowedModifiers: ['hypothetical'],
 };

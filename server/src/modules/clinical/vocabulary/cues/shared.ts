@@ -61,6 +61,7 @@ export const CHANGE_FROM_BASELINE: Concept = {
     `not like|been|acting? ${REFLEXIVE}`,
     `not|nothing like? ${CLIENT_OBJECT} at all`,
     `not|nothing like? ${CLIENT_OBJECT} $`,
+    `not a|one|at bit|all like ${CLIENT_OBJECT}|${REFLEXIVE}`,
     `not|nothing at|like? ${POSSESSIVE}? normal|usual|baseline|norm|typical`,
     `unlike ${CLIENT_OBJECT}|his|last|yesterday`,
     `new|first for ${CLIENT_OBJECT}`,

@@ -91,6 +91,7 @@ const DEPRIVATION_WORD: Concept = {
     `in ${POSSESSIVE} own mess|waste|filth|urine|stool`,
     'cold shower|bath|water .. when|for|because|after',
   ],
+  exceptions: ['no food|water .. until|after|before'],
 };
 
 const CONTRADICTIONS = [GOOD_RELATIONSHIP, HUMOR, REASSURANCE];

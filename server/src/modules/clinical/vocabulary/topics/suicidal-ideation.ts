@@ -34,7 +34,7 @@ const MORTALITY_WORD: Concept = {
     `${OTHER_PERSON_POSSESSIVE} death`,
     'to death',
     'death of',
-    'dying to|for|process',
+    'dying to|for|of|process',
     'to die for',
     `dead ${OTHER_PERSON_POSSESSIVE}`,
     'about to die',

@@ -1,7 +1,7 @@
 import type { Mention, MentionFinder } from '../text/mentions';
-import { ALL_CLEAR, OTHER_CLAUSE, SMALL_TALK } from '../vocabulary/note-tone';
+import { ALL_CLEAR, AUTHOR_CONCERNS, OTHER_CLAUSE, SMALL_TALK } from '../vocabulary/note-tone';
 
-export const ASIDE_CONCEPTS = [ALL_CLEAR, OTHER_CLAUSE, SMALL_TALK];
+export const TONE_CONCEPTS = [...AUTHOR_CONCERNS, ALL_CLEAR, OTHER_CLAUSE, SMALL_TALK];
 
 const CLIENT_WORDS = new Set(['pt', 'she', 'he', 'her', 'him']);
 
@@ -11,6 +11,16 @@ const MAX_MENTION_COUNT = 4;
 const MAX_SUBJECT_DISTANCE = 16;
 /** In characters. */
 const MAX_SMALL_TALK_DISTANCE = 200;
+
+export function isAuthorConcerned(findMentions: MentionFinder): boolean {
+  return AUTHOR_CONCERNS.some(
+    (concept) => findMentions(concept, ['negated', 'hypothetical']).length > 0,
+  );
+}
+
+export function hasAllClear(findMentions: MentionFinder): boolean {
+  return findMentions(ALL_CLEAR, ['negated', 'otherPerson']).length > 0;
+}
 
 /** Whether `clause` starts shortly before `mention`, with no word for the client in either. */
 function isSubjectOf(clause: Mention, { sentence, firstIndex, lastIndex }: Mention): boolean {
@@ -24,7 +34,7 @@ function isSubjectOf(clause: Mention, { sentence, firstIndex, lastIndex }: Menti
 
 /**
  * Whether `mentions` are only a passing remark: about a subject other than the client, and made
- * during small talk or in a note that says that the client is well.
+ * during small talk or beside an all-clear, by an author who shows no concern.
  */
 export function isAside(mentions: Mention[], findMentions: MentionFinder): boolean {
   const [firstMention] = mentions;
@@ -38,5 +48,5 @@ export function isAside(mentions: Mention[], findMentions: MentionFinder): boole
     ({ start }) =>
       start < firstMention.start && firstMention.start - start <= MAX_SMALL_TALK_DISTANCE,
   );
-  return followsSmallTalk || findMentions(ALL_CLEAR, ['negated', 'otherPerson']).length > 0;
+  return (followsSmallTalk || hasAllClear(findMentions)) && !isAuthorConcerned(findMentions);
 }
