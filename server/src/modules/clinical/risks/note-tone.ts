@@ -1,16 +1,24 @@
 import type { Mention, MentionFinder } from '../text/mentions';
-import { ALL_CLEAR, AUTHOR_CONCERNS, OTHER_CLAUSE, SMALL_TALK } from '../vocabulary/note-tone';
+import type { Token } from '../text/tokens';
+import {
+  ALL_CLEAR,
+  AUTHOR_CONCERNS,
+  CLIENT_WORDS,
+  DIGRESSION,
+  OTHER_CLAUSE,
+  RECENCY_WORDS,
+  STATEMENT_WORDS,
+} from '../vocabulary/note-tone';
+import { CLAUSE_BOUNDARIES } from '../vocabulary/word-classes';
 
-export const TONE_CONCEPTS = [...AUTHOR_CONCERNS, ALL_CLEAR, OTHER_CLAUSE, SMALL_TALK];
-
-const CLIENT_WORDS = new Set(['pt', 'she', 'he', 'her', 'him']);
+export const TONE_CONCEPTS = [...AUTHOR_CONCERNS, ALL_CLEAR, OTHER_CLAUSE, DIGRESSION];
 
 /** Overlapping phrases can match one remark up to this many times. */
 const MAX_MENTION_COUNT = 4;
-/** In tokens. */
-const MAX_SUBJECT_DISTANCE = 16;
-/** In characters. */
-const MAX_SMALL_TALK_DISTANCE = 200;
+const MAX_SUBJECT_DISTANCE_TOKENS = 16;
+const MAX_STATEMENT_DISTANCE_TOKENS = 4;
+const MAX_RECENCY_DISTANCE_TOKENS = 6;
+const MAX_DIGRESSION_DISTANCE_CHARACTERS = 200;
 
 export function isAuthorConcerned(findMentions: MentionFinder): boolean {
   return AUTHOR_CONCERNS.some(
@@ -22,31 +30,52 @@ export function hasAllClear(findMentions: MentionFinder): boolean {
   return findMentions(ALL_CLEAR, ['negated', 'otherPerson']).length > 0;
 }
 
+function isClientWord({ word, alias }: Token): boolean {
+  return alias === 'pt' || CLIENT_WORDS.has(word);
+}
+
 /** Whether `clause` starts shortly before `mention`, with no word for the client in either. */
 function isSubjectOf(clause: Mention, { sentence, firstIndex, lastIndex }: Mention): boolean {
   const distance = firstIndex - clause.firstIndex;
-  if (clause.sentence !== sentence || distance <= 0 || distance > MAX_SUBJECT_DISTANCE)
-    return false;
-  return !sentence.tokens
-    .slice(clause.firstIndex, lastIndex + 1)
-    .some(({ word, alias }) => alias === 'pt' || CLIENT_WORDS.has(word));
+  return (
+    clause.sentence === sentence &&
+    distance > 0 &&
+    distance <= MAX_SUBJECT_DISTANCE_TOKENS &&
+    !sentence.tokens.slice(clause.firstIndex, lastIndex + 1).some(isClientWord)
+  );
+}
+
+/** Whether `mention` starts its clause, or is near the client, a complaint or a recent time. */
+function isDirectStatement({ sentence: { tokens }, firstIndex, lastIndex }: Mention): boolean {
+  if (firstIndex < MAX_STATEMENT_DISTANCE_TOKENS) return true;
+  const leadingTokens = tokens.slice(firstIndex - MAX_STATEMENT_DISTANCE_TOKENS, lastIndex + 1);
+  const nearbyTokens = tokens.slice(
+    Math.max(0, firstIndex - MAX_RECENCY_DISTANCE_TOKENS),
+    lastIndex + MAX_RECENCY_DISTANCE_TOKENS + 1,
+  );
+  return (
+    CLAUSE_BOUNDARIES.has(tokens[firstIndex - 1]?.word ?? '') ||
+    leadingTokens.some((token) => isClientWord(token) || STATEMENT_WORDS.has(token.word)) ||
+    nearbyTokens.some(({ word }) => RECENCY_WORDS.has(word))
+  );
 }
 
 /**
- * Whether `mentions` are only a passing remark: about a subject other than the client, and made
- * during small talk or beside an all-clear, by an author who shows no concern.
+ * Whether `mentions` are only a passing remark: none is a direct statement about the client, the
+ * note digresses before them or gives an all-clear, and its author shows no concern.
  */
 export function isAside(mentions: Mention[], findMentions: MentionFinder): boolean {
   const [firstMention] = mentions;
   if (!firstMention || mentions.length > MAX_MENTION_COUNT) return false;
   const clauses = findMentions(OTHER_CLAUSE, []);
-  if (!mentions.every((mention) => clauses.some((clause) => isSubjectOf(clause, mention)))) {
-    return false;
-  }
+  const isAboutClient = (mention: Mention): boolean =>
+    isDirectStatement(mention) && !clauses.some((clause) => isSubjectOf(clause, mention));
+  if (mentions.some(isAboutClient)) return false;
 
-  const followsSmallTalk = findMentions(SMALL_TALK, ['negated']).some(
+  const followsDigression = findMentions(DIGRESSION, ['negated']).some(
     ({ start }) =>
-      start < firstMention.start && firstMention.start - start <= MAX_SMALL_TALK_DISTANCE,
+      start < firstMention.start &&
+      firstMention.start - start <= MAX_DIGRESSION_DISTANCE_CHARACTERS,
   );
-  return (followsSmallTalk || hasAllClear(findMentions)) && !isAuthorConcerned(findMentions);
+  return (followsDigression || hasAllClear(findMentions)) && !isAuthorConcerned(findMentions);
 }

@@ -191,7 +191,7 @@ export const ABUSE_NEGLECT: Concept = {
     'left|right|l|r|sided|side|spatial|unilateral|visual neglect',
     'neglected to !feed|change|bathe|turn|give',
     'abuse|neglect /|and? neglect? screen*|training|inservice|class|module|policy|pamphlet|brochure|poster|awareness',
-    'nobody|noone|one ~mistreat|~abuse|~neglect|~threaten',
+    `nobody|noone|one has|is|was? ever? been|being? ${VIOLENCE}|${INTIMIDATION}|~mistreat|~abuse|~neglect|~threaten|rough|mean`,
     'pushed|pushes ... wheelchair|w/c',
     `beat|beats ${CLIENT_OBJECT} at|in`,
     `she|fell .. hit|struck her head|hip|knee|arm|elbow`,

@@ -42,6 +42,7 @@ export const TIME_RULES: ContextRule[] = [
       `back in ${MONTH}`,
       'dx|diagnoses :|of',
       `in ${YEAR}`,
+      `spring|summer|fall|winter of ${YEAR}`,
       'years|yrs|months ago',
       'last year',
       '^ childhood',

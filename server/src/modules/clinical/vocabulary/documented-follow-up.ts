@@ -4,7 +4,7 @@ import { CLINICIAN, COUNT, createSlot, WEEKDAY } from './word-classes';
 const NOTIFIED = createSlot(`
   called call calling phoned paged texted messaged faxed notified informed contacted reached
   alerted updated told tell reported reporting spoke talked consulted sent activated verified
-  confirmed clarified discussed emailed let rang escalated`);
+  confirmed clarified discussed emailed let rang escalated intimated`);
 
 export const ESCALATION: Concept = {
   phrases: [

@@ -77,6 +77,7 @@ export const FALL: Concept = {
     `found|pt|she|he|her|him .. lying|laying|sprawled|crumpled in|on|across|by|near .. ${FALL_SITE}|mailbox|car|toilet`,
     `was|is|lying|laying|lay|laid|sitting|sat|sprawled|kneeling|down|hard|flat|been|up|night|hours|pt|her|him on the? ${ROOM}? room? ${FLOOR}`,
     `lowered|eased|assisted|guided|slid|slide|slipped|slumped|sank|went|go|dropped .. to|onto the? ${ROOM}? ${FLOOR}`,
+    `${CLIENT_SUBJECT} drop|land to|on|onto the? ${FLOOR}`,
     `slid|slide|slipped|rolled|buckled|gave ... to|onto|on the? ${ROOM}? ${FLOOR}`,
     `up|${CLIENT_OBJECT} off|from of? the? ${FLOOR}`,
     `hit the ${ROOM}? ${FLOOR}|deck`,
@@ -252,6 +253,9 @@ export const FALL: Concept = {
     '~fall back to #number',
     '~land ... in|on the seat|chair|recliner|cushion|mattress $',
     `lowered the|${POSSESSIVE}? bed ... ${FLOOR}`,
+    '~fall out|over laughing',
+    '~fall out with|over|about',
+    'fell correction',
   ],
   overridingPhrases: [
     `carrying|reaching|getting|fetching|bending|picking|holding|pulling|putting .. ${FALLING_OBJECT} fell`,

@@ -31,6 +31,7 @@ export const MEDICATION_ISSUE: Concept = {
     `not|never been? ~take|~inject|using|had|receive*|gotten|getting|started .. ${DRUG}`,
     `not get ${POSSESSIVE}|the|any .. ${DRUG}`,
     `no take .. ${DRUG}`,
+    `not|never been? ~take the|${POSSESSIVE} morning|noon|evening|night|bedtime ones`,
     `not|no drink|eat ${POSSESSIVE}|the .. ${DRUG}`,
     `${DRUG} ... was|were never started|filled|picked`,
     `${DRUG} .. not|never been? taken|started|filled|refilled|delivered|picked`,

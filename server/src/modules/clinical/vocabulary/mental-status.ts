@@ -28,6 +28,7 @@ export const MENTAL_STATUS_CHANGE: Concept = {
     'speech|words|talk|talking .. slurred|slurry|garbled|jumbled|nonsense',
     'not making|make .. sense',
     'making|made|make no sense',
+    '~talk|~say|~speak .. without|no sense',
     'not even? know|remember|tell .. who|where i|she|he was|is|am',
     `not even? know|remember me|${POSSESSIVE} own? name|${OTHER_PERSON}|${OTHER_PERSON_POSSESSIVE}`,
     'not|no know me',

@@ -1,7 +1,15 @@
 import type { Concept } from './concept';
 import { ALARM, HUMOR, URGENT_RESPONSE } from './cues/shared';
 import { ESCALATION } from './documented-follow-up';
-import { CLIENT_SUBJECT, createSlot, FINITE_VERB, OTHER_NOUN, WEEKDAY } from './word-classes';
+import {
+  CLIENT_SUBJECT,
+  createSlot,
+  FINITE_VERB,
+  OTHER_NOUN,
+  RECENT_TIME,
+  splitWords,
+  WEEKDAY,
+} from './word-classes';
 
 /** The author was worried enough to say so, or to tell a clinician. */
 export const AUTHOR_CONCERNS = [ESCALATION, URGENT_RESPONSE, ALARM];
@@ -19,12 +27,12 @@ export const ALL_CLEAR: Concept = {
   ],
 };
 
-/** Entertainment, anecdotes and jokes, in which falls and illnesses happen to anyone. */
-export const SMALL_TALK: Concept = {
+/** Entertainment, anecdotes, jokes and teaching, in which falls and illnesses happen to anyone. */
+export const DIGRESSION: Concept = {
   phrases: [
     createSlot(`
       tv television movie movies film soap novela novel mystery book newspaper news radio game
-      story stories gossip* ~watch`),
+      story stories gossip* ~watch ~read memoir* taught reviewed explained instructed`),
     '~talk|~chat|~tell|~reminisce|~whisper|~brag ... about',
     '~go on about',
     ...HUMOR.phrases,
@@ -39,3 +47,19 @@ export const OTHER_CLAUSE: Concept = {
     'old|young|bad man|woman|lady|guy in|on',
   ],
 };
+
+export const CLIENT_WORDS = new Set(splitWords('pt she he her him'));
+
+/** Shortly before a mention, these show that it is an observation or a complaint. */
+export const STATEMENT_WORDS = new Set(
+  splitWords(`
+    , : - + complains complained reports reported endorses developed became having episode with
+    appears appeared seems seemed is was got`),
+);
+
+export const RECENCY_WORDS = new Set([
+  ...RECENT_TIME.split('|'),
+  ...splitWords(`
+    new since again sudden suddenly morning night weekend found noted noticed increased worse
+    worsening`),
+]);

@@ -1,5 +1,5 @@
 import type { Concept } from './concept';
-import { createSlot, splitWords } from './word-classes';
+import { createRangeSlot, createSlot, splitWords } from './word-classes';
 
 export type VitalName =
   'systolic' | 'diastolic' | 'pulse' | 'respirations' | 'oxygen' | 'temperature' | 'glucose';
@@ -156,6 +156,7 @@ export const VITAL_EXCEPTIONS = [
   'pulse|hr|rr|respirations .. #number in|for the|a? half|30|15',
   'sugar free|cookie|cookies|bowl|packets',
   'typed|entered|wrote #number ... mistake|error',
+  `^ ${createRangeSlot(18, 95)} f`,
 ];
 
 /** Words that may stand between a label and its reading: "sats were only like 84". */

@@ -98,6 +98,8 @@ export const LOSS_OF_FOOTING: Concept = {
     'it|dressing|bandage|sock|wrap .. slid|slipped down',
     `slid ${CLIENT_OBJECT} up|over|across|back`,
     'shoe|slipper|sock|ring|glasses|mask|blanket slipped|slid off',
+    'lifeline|pendant|alert|life .. accident|accidentally|mistake',
+    'accidentally pushed|pressed|hit',
   ],
 };
 

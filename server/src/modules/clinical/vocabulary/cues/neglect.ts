@@ -126,6 +126,7 @@ export const WITHHOLDING: Concept = {
     `~hide ${POSSESSIVE} ${DRUG}|food`,
     'not|no ~let me ~give|~feed|~change|~bathe',
     `~leave ${CLIENT_OBJECT} dirty|wet|soiled|hungry|naked`,
+    `quit|stopped .. feeding|changing|bathing|turning ${CLIENT_OBJECT}`,
   ],
 };
 

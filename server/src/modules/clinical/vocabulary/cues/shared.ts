@@ -208,6 +208,7 @@ export const EPISODE: Concept = {
 /** The event did not happen, or not to the client. */
 export const SHARED_RETRACTIONS = [
   'none of these|those|that|this .. ~occur|~happen|present|~apply',
+  'has|had|have none of these|those|that $',
   'nothing .. has happened',
   'was|is not involved',
   `${CLIENT_SUBJECT} ${REFLEXIVE} is|was fine|well|ok|okay|stable|fit|unharmed`,

@@ -256,18 +256,14 @@ const PREPARATION: Concept = {
 
 export const CRISIS_RESPONSE: Concept = {
   phrases: [
-    '988|crisis|hotline',
+    '988|crisis',
     'safety plan|contract',
     '~contract for safety',
     `not .. ~leave ${CLIENT_OBJECT}? alone`,
     '~remove|~lock|~secure|~take .. ~gun|pistol|~firearm|rifle|shotgun|knife|knives|rope|~razor|means',
     'psych|psychiatric eval*|hold',
   ],
-  exceptions: [
-    'hypertensive|cell|pain crisis',
-    'fall|fire|home|oxygen safety plan',
-    'aps|abuse hotline',
-  ],
+  exceptions: ['hypertensive|cell|pain crisis', 'fall|fire|home|oxygen safety plan'],
   allowedModifiers: ['hypothetical'],
 };
 
