@@ -3,6 +3,7 @@ import { ABUSE_CUE_RULES } from './cues/abuse';
 import { NEGLECT_CUE_RULES } from './cues/neglect';
 import { SHARED_RETRACTIONS } from './cues/shared';
 import { DRUG } from './medications';
+import { ABUSE_OTHER_SENSES } from './other-senses';
 import {
   BODY_PART,
   CLIENT_OBJECT,
@@ -109,7 +110,9 @@ export const ABUSE_NEGLECT: Concept = {
     'not allowed to .. phone|visitors|leave|friends|talk',
     `left|leaves|leaving|lets ${CLIENT_OBJECT} .. in .. urine|feces|stool|soiled|wet|dirty|mess`,
     `${OTHER_PERSON} ... ${INTIMIDATION} ... cry|cries|cried|crying|scared|afraid|shaking`,
-    'robbed|scammed|swindled',
+    'scammed|swindled',
+    `${ABUSER} .. robbed|robbing ${CLIENT_OBJECT}`,
+    'robbed by',
     `${OTHER_PERSON} no|not|never give|gives|giving|bring|brings|bringing .. food|water|meals`,
     'welt|welts|bruise|bruises|marks|burn|burns ... shape of',
     `knocks|knocked|pushes|slaps|throws ${CLIENT_OBJECT} around $`,
@@ -224,6 +227,7 @@ export const ABUSE_NEGLECT: Concept = {
     'choked up|on',
     `~hit|~beat|~strike ${POSSESSIVE} chest`,
     'company|insurance|pharmacy|government|store|squirrel|squirrels|birds .. ~steal|stole|~rob',
+    ...ABUSE_OTHER_SENSES,
   ],
   cueRules: [...ABUSE_CUE_RULES, ...NEGLECT_CUE_RULES],
   retractions: [

@@ -1,6 +1,7 @@
 import type { Concept } from './concept';
 import { CHEST_PAIN_CUE_RULES, CHEST_SYMPTOM } from './cues/chest-pain';
 import { SHARED_RETRACTIONS } from './cues/shared';
+import { CHEST_OTHER_SENSES } from './other-senses';
 import { CLIENT_OBJECT, COUNT, POSSESSIVE } from './word-classes';
 
 export const CHEST_PAIN: Concept = {
@@ -60,6 +61,7 @@ export const CHEST_PAIN: Concept = {
     `~sound|noise|~rattle|~gurgle|~bubble ... in ${POSSESSIVE}|the chest`,
     'gait belt',
     'it|that would|will hurt',
+    ...CHEST_OTHER_SENSES,
   ],
   cueRules: CHEST_PAIN_CUE_RULES,
   retractions: SHARED_RETRACTIONS,

@@ -1,6 +1,7 @@
 import type { Concept } from './concept';
 import { FALL_CUE_RULES, FELL } from './cues/falls';
 import { SHARED_RETRACTIONS } from './cues/shared';
+import { FALL_OTHER_SENSES } from './other-senses';
 import {
   BODY_PART,
   CLIENT_OBJECT,
@@ -44,7 +45,6 @@ export const FALL: Concept = {
     `^ ${PREVERB}? ${PREVERB}? ${FELL}`,
     `pt|we|hed|shed|ive|then|:|(|#time|#number|am|pm|night|morning|${RECENT_TIME}|${REPORTING_VERB} ${PREVERB}? ${PREVERB}? ${FELL}`,
     `mr|mrs|ms|miss|per .. ${FELL}`,
-    `${FELL} again`,
     `pt|female|male|gentleman who? ${FELL}`,
     'glf|glfs|fof|foosh|faceplanted|sprawling',
     `had|has|have|having|sustained|suffered|took|experienced|report*|admits|describes .. fall|falls|tumble|spill`,
@@ -256,6 +256,7 @@ export const FALL: Concept = {
     '~fall out|over laughing',
     '~fall out with|over|about',
     'fell correction',
+    ...FALL_OTHER_SENSES,
   ],
   overridingPhrases: [
     `carrying|reaching|getting|fetching|bending|picking|holding|pulling|putting .. ${FALLING_OBJECT} fell`,

@@ -6,6 +6,7 @@ import {
   HOSPITALIZATION_CUE_RULES,
 } from './cues/hospitalization';
 import { SHARED_RETRACTIONS } from './cues/shared';
+import { HOSPITAL_OTHER_SENSES } from './other-senses';
 import {
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
@@ -132,7 +133,6 @@ export const HOSPITALIZATION: Concept = {
     'advised|told|instructed|encouraged|recommend*|urged|refus*|declin*|want*|need* .. to go',
     'refus*|declin*|no|not .. transport*',
     'took|take her|his? vitals|bp|blood|pulse|ekg',
-    'hospital for .. appointment|appt|labs|scheduled|routine|outpatient|mammogram',
     `#author was|went|am|go .. ${HOSPITAL}`,
     `${HOSPITAL} visiting|volunteer*|cafeteria|parking|gift`,
     `${HOSPITAL} with ${POSSESSIVE} sick|ill`,
@@ -159,6 +159,7 @@ export const HOSPITALIZATION: Concept = {
     `~report|referral .. to the? ${HOSPITAL_NAME}`,
     `${YEAR} ${HOSPITAL}`,
     'took|take|transported somebody|someone',
+    ...HOSPITAL_OTHER_SENSES,
   ],
   cueRules: HOSPITALIZATION_CUE_RULES,
   retractions: [

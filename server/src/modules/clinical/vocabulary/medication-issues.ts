@@ -3,6 +3,7 @@ import { ORGANIZER, TOOK } from './cues/dosing-problems';
 import { MEDICATION_CUE_RULES } from './cues/medication-issues';
 import { SHARED_RETRACTIONS } from './cues/shared';
 import { DRUG } from './medications';
+import { MEDICATION_OTHER_SENSES } from './other-senses';
 import {
   CLIENT_SUBJECT,
   COUNT,
@@ -185,6 +186,7 @@ export const MEDICATION_ISSUE: Concept = {
     'before it|they|she|he ~run out',
     '~finish|~complete .. antibiotic|antibiotics|course|taper ... empty',
     `${PRESCRIBER} ... gave|give|administered an? extra`,
+    ...MEDICATION_OTHER_SENSES,
   ],
   retractions: [
     ...SHARED_RETRACTIONS,

@@ -1,6 +1,7 @@
 import type { Concept } from './concept';
 import { MENTAL_STATUS_CUE_RULES } from './cues/mental-status';
 import { SHARED_RETRACTIONS } from './cues/shared';
+import { MENTAL_STATUS_OTHER_SENSES } from './other-senses';
 import {
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
@@ -16,7 +17,7 @@ export const MENTAL_STATUS_CHANGE: Concept = {
   phrases: [
     'confused|confusion*|disoriented|disorientation|delirium|delirious|ams',
     'lethargic|lethargy|obtunded|stupor*|somnolent|unresponsive|unarousable|unconscious',
-    'hallucinat*|incoheren*|gibberish|~babble|slurring|catatonic|comatose|semiconscious|nonresponsive',
+    'hallucinat*|incoheren*|gibberish|babbling|slurring|catatonic|comatose|semiconscious|nonresponsive',
     'altered|decreased .. mental|mentation|loc|consciousness|responsiveness|alertness',
     'change|changes|decline in .. mental|mentation|loc|consciousness|cognition',
     'mental|cognitive status? change|changes',
@@ -66,15 +67,16 @@ export const MENTAL_STATUS_CHANGE: Concept = {
     `called|calling|calls me by? ${POSSESSIVE} dead|late? ${OTHER_PERSON}|${OTHER_PERSON_POSSESSIVE} name`,
     `talking|talks|talked to ${POSSESSIVE} dead|late|deceased`,
     'seeing|sees|saw .. people|children|men|animals|snakes|spiders|cats .. wall|walls|ceiling|closet|corner',
-    'delusion*|nonsensical|nonsense|encephalopath*',
+    'delusion*|nonsensical|encephalopath*',
+    '~talk|~speak|~mumble|~mutter|~babble|~answer|saying|rambling .. nonsense',
     'drifting in and out',
     'in and out of consciousness',
     'more|so|completely|pretty|was|is out of it than|today|this|all|and',
     'can|could|would not hardly|barely? be woke|woken|awakened|aroused|roused',
     'talking|talks|acting crazy|funny|strange|strangely|wild',
     `not tell|say|give|state me? ${POSSESSIVE} own? name`,
-    'altered $',
-    'is|was|seems|appears|more|acutely altered',
+    'pt|is|was|seems|appears|more|acutely|newly|very|found|now altered',
+    '^ altered $',
     'semi conscious',
     'not think|tell|figure out? where i|she|he am|is|was',
     'personality change|changes',
@@ -158,6 +160,7 @@ export const MENTAL_STATUS_CHANGE: Concept = {
     'got|had|has|made me|us|them all|so? confused|mixed',
     'there was|is|been some|a|any? little|bit? of? confusion',
     'pharmacy|office|vendor|insurance|supplier|company|clinic|phone|app|screen|computer has|is|was|remains? been? unresponsive|confused',
+    ...MENTAL_STATUS_OTHER_SENSES,
   ],
   cueRules: MENTAL_STATUS_CUE_RULES,
   retractions: [

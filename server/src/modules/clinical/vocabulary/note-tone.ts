@@ -33,7 +33,7 @@ export const DIGRESSION: Concept = {
     createSlot(`
       tv television movie movies film soap novela novel mystery book newspaper news radio game
       story stories gossip* ~watch ~read memoir* taught reviewed explained instructed`),
-    '~talk|~chat|~tell|~reminisce|~whisper|~brag ... about',
+    '~talk|~chat|telling|~reminisce|~whisper|~brag ... about',
     '~go on about',
     ...HUMOR.phrases,
   ],

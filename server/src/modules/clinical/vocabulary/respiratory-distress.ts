@@ -1,6 +1,7 @@
 import type { Concept } from './concept';
 import { RESPIRATORY_CUE_RULES } from './cues/respiratory-distress';
 import { SHARED_RETRACTIONS } from './cues/shared';
+import { BREATHING_OTHER_SENSES } from './other-senses';
 import {
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
@@ -121,6 +122,7 @@ export const RESPIRATORY_DISTRESS: Concept = {
     'see my breath',
     'us|we .. gasping',
     `${OTHER_SUBJECT} is|was|are|were|got|keeps|kept .. gasping|wheezing|panting|huffing|winded`,
+    ...BREATHING_OTHER_SENSES,
   ],
   overridingPhrases: [
     `new|increased|increasing|worsening|worse|severe|severely|more|extremely onset? short|shortness|out? of? ${DYSPNEA} on|with|after|during|when`,

@@ -2,6 +2,7 @@ import type { Concept } from './concept';
 import { SHARED_RETRACTIONS } from './cues/shared';
 import { SUICIDAL_CUE_RULES, WANT } from './cues/suicidal-ideation';
 import { DRUG } from './medications';
+import { SUICIDE_OTHER_SENSES } from './other-senses';
 import { CLIENT_OBJECT, CLIENT_SUBJECT, OTHER_PERSON, POSSESSIVE, REFLEXIVE } from './word-classes';
 
 const INTEND = `${WANT}|thought*|think*|plan*|consider*|threat*|tempted|urge*|tried|talk*|going|like|ready`;
@@ -190,6 +191,7 @@ export const SUICIDAL_IDEATION: Concept = {
     '~live out of',
     '~live in|at a|an|the|that .. home|facility|apartment|city|building|neighborhood',
     `~live with ${POSSESSIVE} ${OTHER_PERSON}`,
+    ...SUICIDE_OTHER_SENSES,
   ],
   overridingPhrases: [`${WANT}|~plan|going to die ... tonight|gun|overdose|${REFLEXIVE}`],
   cueRules: SUICIDAL_CUE_RULES,

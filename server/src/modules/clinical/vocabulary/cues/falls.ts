@@ -7,6 +7,7 @@ import {
   createSlot,
   FALL_SITE,
   FLOOR,
+  OTHER_NOUN,
   POSSESSIVE,
   RECENT_TIME,
   REFLEXIVE,
@@ -20,7 +21,7 @@ export const FELL = 'fell|fallen|tumbled|toppled|collapsed|keeled';
 /** Objects and lab values fall too, so a subject that is not clearly the client needs confirming. */
 const UNATTRIBUTED_FALL: Concept = {
   phrases: [FELL],
-  exceptions: [`that|which ${FELL}`, `${FELL} off|out $`],
+  exceptions: [`that|which ${FELL}`, `the|a|an ${OTHER_NOUN} ${FELL}`, `${FELL} off|out $`],
 };
 
 const FALL_CIRCUMSTANCE: Concept = {
@@ -28,7 +29,7 @@ const FALL_CIRCUMSTANCE: Concept = {
     `in|on|down|off|by|at the|her|his? ${FALL_SITE}|bedroom|toilet`,
     'out|off of? the|her|his? bed|chair|wheelchair',
     'while|getting|going|trying|reaching|walking|transferring',
-    `${RECENT_TIME}|twice`,
+    `${RECENT_TIME}|twice|again`,
     'last night',
     'this morning',
   ],
@@ -98,7 +99,7 @@ export const LOSS_OF_FOOTING: Concept = {
     'it|dressing|bandage|sock|wrap .. slid|slipped down',
     `slid ${CLIENT_OBJECT} up|over|across|back`,
     'shoe|slipper|sock|ring|glasses|mask|blanket slipped|slid off',
-    'lifeline|pendant|alert|life .. accident|accidentally|mistake',
+    'pushed|pressed ... accident|accidentally|mistake',
     'accidentally pushed|pressed|hit',
   ],
 };
