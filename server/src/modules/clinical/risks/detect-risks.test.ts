@@ -40,6 +40,16 @@ test.each([
   ['retracted in the next sentence', 'A note says he fell. That was the wrong chart.'],
   ['a topic word without other signs', 'He has a tattoo on his chest'],
   ['weak evidence next to reassurance', 'He took quick breaths and was comfortable'],
+  ['negated by a minus sign', 'Seen today. -CP -SOB'],
+  ['negated by a symbol', 'Ø chest pain'],
+  ['teaching with an abbreviation', 'Taught clot signs incl. sudden chest pain'],
+  ['the subject of a handout', 'Left a pamphlet on elder abuse'],
+  ['prevented by a precaution', 'Moved the rug so he will not trip and fall'],
+  ['a fall of something other than a person', 'Today the cholesterol fell nicely'],
+  ['about another person in a relative clause', 'He prays for a cousin who is in the hospital'],
+  ['about a relative of the author', 'My mom is in the hospital'],
+  ['an aside during small talk', 'We watched a western and the sheriff got shot and fell'],
+  ['an everyday sense of a clinical word', 'He was breathless with excitement'],
 ])('skips what is %s', (_reason, text) => {
   expect(listFindings(text)).toEqual([]);
 });
@@ -78,6 +88,12 @@ test.each([
   ['from several weak signs', 'Her son mocks her and she flinches', 'abuse_neglect'],
   ['from a topic word and a sign', 'He describes a misery in his chest', 'chest_pain'],
   ['with its reading in the next sentence', 'Checked his sugar. It was 48.', 'abnormal_vital'],
+  ['after an all-clear', 'He was fine. Later in the day he fell.', 'fall'],
+  ['during small talk', 'While watching TV he got short of breath', 'respiratory_distress'],
+  ['with an implied subject', 'Got up to change the TV channel and fell', 'fall'],
+  ['under an unknown nickname', 'Bubba fell last night', 'fall'],
+  ['in a bulleted list', 'Findings:\n-SOB at rest', 'respiratory_distress'],
+  ['after dictated punctuation', 'no fever period chest pain at rest', 'chest_pain'],
 ])('finds a risk %s', (_situation, text, kind) => {
   expect(listFindings(text)).toMatchObject([{ kind }]);
 });
@@ -111,6 +127,18 @@ test('ignores weak evidence that belongs to another finding', () => {
   const text = 'He is gasping and cannot talk, which is new';
 
   expect(listFindings(text)).toMatchObject([{ kind: 'respiratory_distress' }]);
+});
+
+describe('weak evidence in a long note', () => {
+  const text = `He describes a misery in his chest. ${'Swept the porch. '.repeat(20)}`;
+
+  test('raises nothing by itself', () => {
+    expect(listFindings(text)).toEqual([]);
+  });
+
+  test('raises a finding when the author told a clinician', () => {
+    expect(listFindings(`${text}Called the nurse.`)).toMatchObject([{ kind: 'chest_pain' }]);
+  });
 });
 
 test('reports the riskiest of several medications', () => {

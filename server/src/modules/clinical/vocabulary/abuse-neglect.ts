@@ -142,6 +142,7 @@ export const ABUSE_NEGLECT: Concept = {
     'was|been|being|got|gets yelled|screamed|cursed|cussed|hollered|shouted at',
     `${INTIMIDATION} at her|him|pt`,
     'left ... in .. soiled|soaked|filthy|urine|feces',
+    'left ... in .. wet bed|brief|diaper|sheets',
     `fearful|afraid|scared|frightened|terrified when|around|whenever ${POSSESSIVE}|the? ${OTHER_PERSON} is? present|around|home|comes|enters|near`,
     `they|${OTHER_PERSON} do|does|will not feed ${CLIENT_OBJECT}`,
     `${OTHER_PERSON} .. opened|took|ran .. card|cards|loan|loans|account|accounts|debt in ${POSSESSIVE} name`,
@@ -188,6 +189,8 @@ export const ABUSE_NEGLECT: Concept = {
     `~tie|~tape|~strap|~bind|bound ${POSSESSIVE} hand|hands|wrist|wrists|arm|arms|ankles|legs|feet to|down|together|behind`,
     `popped|belted|decked|slugged|cuffed|clocked ${CLIENT_OBJECT} one|a|in|across|upside`,
     `${OTHER_PERSON} ... ... refuses|refused|refusing to buy|bring|give ${CLIENT_OBJECT}? food|groceries|briefs|diapers|meals|water`,
+    `${OTHER_PERSON} is|has not been? giving ${CLIENT_OBJECT} any|enough? food|water|meals`,
+    `${POSSESSIVE} ${MONEY} is|was|are|were being? taken|stolen|spent by .. ${OTHER_PERSON}`,
   ],
   exceptions: [
     'substance|alcohol|drug|etoh|opioid|tobacco|polysubstance abuse',

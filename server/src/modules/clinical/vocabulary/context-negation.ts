@@ -138,6 +138,8 @@ export const NEGATION_RULES: ContextRule[] = [
       'none|not noted|reported|present|observed|seen|voiced|suspected|identified|needed|indicated',
       ':|- none|never',
       'denied by',
+      'not one|once $',
+      'not at all $',
       ':|= 0 $',
       ': _|[',
       ': $',

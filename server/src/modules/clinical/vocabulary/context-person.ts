@@ -35,6 +35,7 @@ export const PERSON_RULES: ContextRule[] = [
       'one of them|the .. telling|saying|talking .. she|he',
       `${OTHER_PERSON} is|was the one ... she|he`,
       '#authors mom|dad|grandma|grandpa|kid|kids|baby|boy|girl|child|uncle',
+      `${OTHER_PERSON} had|has|is|was|got .. operation|surgery|stroke|attack|accident|pneumonia|baby|sick|ill and she|he`,
     ],
     pseudoTriggers: [
       `with|by|to|per|from|after|before|for|over|on|at|called|notified|told|walking ${POSSESSIVE}|the|a? ${OTHER_PERSON}|${OTHER_PERSON_POSSESSIVE}|${ACQUAINTANCE}`,

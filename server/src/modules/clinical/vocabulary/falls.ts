@@ -77,7 +77,7 @@ export const FALL: Concept = {
     `found|pt|she|he|her|him .. lying|laying|sprawled|crumpled in|on|across|by|near .. ${FALL_SITE}|mailbox|car|toilet`,
     `was|is|lying|laying|lay|laid|sitting|sat|sprawled|kneeling|down|hard|flat|been|up|night|hours|pt|her|him on the? ${ROOM}? room? ${FLOOR}`,
     `lowered|eased|assisted|guided|slid|slide|slipped|slumped|sank|went|go|dropped .. to|onto the? ${ROOM}? ${FLOOR}`,
-    `${CLIENT_SUBJECT} drop|land to|on|onto the? ${FLOOR}`,
+    `${CLIENT_SUBJECT} ~drop|land down? to|in|on|onto the? ${FLOOR}|${FALL_SITE}`,
     `slid|slide|slipped|rolled|buckled|gave ... to|onto|on the? ${ROOM}? ${FLOOR}`,
     `up|${CLIENT_OBJECT} off|from of? the? ${FLOOR}`,
     `hit the ${ROOM}? ${FLOOR}|deck`,

@@ -35,7 +35,7 @@ export const HOSPITALIZATION: Concept = {
     `they|hospital ~admit ${CLIENT_OBJECT}`,
     `admitted ${RECENT_TIME}|for|with|inpatient`,
     `admitted to|at ${HOSPITAL_NAME}|telemetry|psych*|observation`,
-    'direct admit|admission',
+    'direct admit|admission|admitted',
     'ambulance|ems|paramedics|medics|emts|squad|911 ... took|take|transported|transporting|transport|taken',
     'ambulance|ems|paramedics|medics ... left with them',
     'taken|transported|left|went|sent|out .. by|via|in|with an|the? ambulance|ems|paramedics|stretcher|squad',
@@ -113,6 +113,8 @@ export const HOSPITALIZATION: Concept = {
     `${CLIENT_SUBJECT} was|is|got being? kept at #name`,
     `inpatient ${RECENT_TIME}|until|through|x`,
     'night|nights|overnight|days|hours in|under|on observation|obs',
+    'to|in|at a & e',
+    'after|following .. day|days|d|night admission',
   ],
   exceptions: [
     'hospital bed|gown|discharge|paperwork|papers|bill|lab|pharmacy|follow',

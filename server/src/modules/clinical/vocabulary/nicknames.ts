@@ -2,13 +2,13 @@ import { splitWords } from './word-classes';
 
 /** Between semicolons, the forms of one given name. A client with one may be called by the others. */
 export const NAME_FORMS = `
-  abdullah abdul; abigail abby abbie gail; abraham abe; adelaide adeline addie; agnes agatha aggie;
-  albert alberto al bert bertie beto; alberta bertha bertie birdie;
-  aleksandr aleksandra sasha shura alex; alexander alexandra alejandro alex sandy sasha;
-  alfonso poncho; alfred alfredo al fred alfie; alice alicia allie;
-  alistair alastair alton alden alvaro aldo al; alonzo lonnie lon; aloysius alphonse alonzo al;
-  alphonso fonzie; alvin alan allen al; amanda mandy; ambrose brose; amelia millie amy;
-  anastasia stacy nastya; andrew andres andy drew; angela angelina angie;
+  abdullah abdul; abigail abby abbie gail; abraham abe; adalberto norberto rigoberto beto;
+  adelaide adeline addie; agnes agatha aggie; albert alberto al bert bertie beto;
+  alberta bertha bertie birdie; aleksandr aleksandra sasha shura alex;
+  alexander alexandra alejandro alex sandy sasha; alfonso poncho; alfred alfredo al fred alfie;
+  alice alicia allie; alistair alastair alton alden alvaro aldo al; alonzo lonnie lon;
+  aloysius alphonse alonzo al; alphonso fonzie; alvin alan allen al; amanda mandy; ambrose brose;
+  amelia millie amy; anastasia stacy nastya; andrew andres andy drew; angela angelina angie;
   ann anne anna annie nan nancy; anthony antonio tony; antoinette antonia toni; anton tony;
   antonio tono; araceli cheli; archibald archie; arnold arnie; arthur arturo art artie;
   assunta susie; august augustus gustavo gus; augusta gussie; augustine gus augie;

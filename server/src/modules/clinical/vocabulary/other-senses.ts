@@ -26,6 +26,7 @@ export const FALL_OTHER_SENSES = [
   `${FLOOR} ,? doing|fixing|working|building|painting|scrubbing|reading|coloring`,
   `${FLOOR} for tummy|therapy`,
   'floor mattress|bed|cushion|time',
+  'which|it|stock|stocks|market|price|prices|team|savings|weight|sugar took a .. tumble|dive|nosedive|fall',
 ];
 
 export const BREATHING_OTHER_SENSES = [
@@ -73,6 +74,7 @@ export const HOSPITAL_OTHER_SENSES = [
   `hospital|${HOSPITAL_NAME} .. for .. ${PLANNED_SERVICE}`,
   'hospital for .. pacemaker|device|eye|hearing check|test|exam',
   `hospital|er ... sitting|visiting with? ${POSSESSIVE} ${OTHER_PERSON}`,
+  `admitted by|into .. ${OTHER_PERSON}|home|house|residence|apartment|building`,
 ];
 
 export const MEDICATION_OTHER_SENSES = [
@@ -81,4 +83,5 @@ export const MEDICATION_OTHER_SENSES = [
   'coupon|card|warranty|license .. expired',
   'forgot|forgets to tell|mention|ask|say',
   `skipped|omitted .. ${DRUG} .. per|as the|${POSSESSIVE}? order|orders|ordered|instructed|directed|md|dr|cardiolog*|surgeon`,
+  'nitro|ntg|nitroglycerin the|a second|third time',
 ];

@@ -25,6 +25,8 @@ export const RESPIRATORY_DISTRESS: Concept = {
     'trouble|difficulty|struggl*|fighting|problem|problems|hard|unable time? to|for|with? breathing|breathe|breath|air',
     'can|could not|hardly|barely hardly? breathe|breath',
     'no can breathe|breath',
+    'breathing difficulty|difficulties|trouble|distress',
+    'has|having a? breathing problem|problems',
     `not|hardly|barely|unable|trouble|time|struggl* .. catch|catching|get|getting .. breath|air`,
     'using|use|uses of? accessory|neck muscle|muscles',
     'accessory muscle use',

@@ -34,14 +34,18 @@ const VARIANTS = {
   '.': 'period',
 
   about: 'abt',
+  apical: 'apicals',
+  oxygen: 'oxygens',
+  glucose: 'glucoses',
+  ox: 'oxs',
   always: 'allways alway',
   admitted: 'adm',
   again: 'agian agin',
   because: 'b/c bc cuz becuase becasue',
-  bp: 'b/p',
+  bp: 'b/p bps',
   breath: 'breth breaf',
   breathe: 'breeth breethe',
-  caregiver: 'cg pcg',
+  caregiver: 'cg pcg carer',
   chest: 'chset',
   complains: 'c/o',
   confused: 'confuse confuzed',
@@ -61,7 +65,7 @@ const VARIANTS = {
   dressing: 'dsg drsg',
   bathroom: 'bathrm',
   bedroom: 'bedrm',
-  er: 'e.r e.d',
+  er: 'e.r e.d casualty',
   fell: 'fel falled felled',
   floor: 'flor flore flr',
   found: 'fond foud fnd',
@@ -73,6 +77,7 @@ const VARIANTS = {
   hospitalized: 'hospitalised',
   hospitalization: 'hospitalisation',
   recognize: 'recognise reconize recanize',
+  recognizing: 'recognising',
   recognized: 'recognised reconized',
   disoriented: 'disorientated',
   hospital: 'hosp hospitol hospitle',
@@ -153,4 +158,6 @@ export const CONTINUATION_WORDS = new Set(
   splitWords(', denies not without or and of for if the to on in with any his'),
 );
 
-export const ANSWER_WORDS = new Set(splitWords('yes y no nope n none denies denied negative n/a'));
+export const ANSWER_WORDS = new Set(
+  splitWords('yes y no nope not never n none denies denied negative n/a'),
+);

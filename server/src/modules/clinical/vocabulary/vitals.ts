@@ -41,8 +41,8 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
   pulse: {
     displayName: 'pulse',
     labels: [
-      'hr|p|ap|pr|pulse|puls|apical|radial|heartrate|heartbeat|tachy*|brady*',
-      'heart rate|beat|racing|going|beating',
+      'hr|p|ap|pr|pulse|pulses|puls|apical|radial|heartrate|heartbeat|tachy*|brady*',
+      'heart rate|rates|beat|racing|going|beating',
       'afib|fib|rvr|ventricular|rhythm ,? rate',
       'heart was|is|at just? racing|going|beating|pounding|running|doing|only?',
       'heart .. racing|pounding|beating',
@@ -115,7 +115,7 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
   glucose: {
     displayName: 'blood sugar',
     labels: [
-      'bg|bs|bgl|bsl|fs|fsbs|fsbg|fsg|fbs|fbg|cbg|cgm|glu|gluc|glucose|glucometer|sugar|sugars|suger|accuche*|fingerstick|meter',
+      'bg|bs|rbs|grbs|bgl|bsl|fs|fsbs|fsbg|fsg|fbs|fbg|cbg|cgm|glu|gluc|glucose|glucometer|sugar|sugars|suger|accuche*|fingerstick|meter',
       'accu check|chek',
       'finger stick',
       'dexcom|libre',

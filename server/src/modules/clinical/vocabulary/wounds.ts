@@ -57,6 +57,8 @@ const DEFINITE_INFECTION_SIGN: Concept = {
     'redness|erythema ... beyond|past|outside .. mark*|line|outline*',
     'streak|streaks .. up',
     'new odor',
+    '~turn|~go|~look septic',
+    'running|discharging|oozing matter',
     'red|redness .. going|running|creeping|climbing|tracking|moving up',
     'smell|smelled ... from|across the door|doorway|hall|room',
     '~grow|growth|positive .. staph*|strep*|mrsa|mssa|pseudomonas|bacteria|coli',
@@ -103,7 +105,7 @@ const POSSIBLE_INFECTION_SIGNS: Concept[] = [
   },
   {
     phrases: [
-      'oozing|oozy|weepy|goop|goopy|gunky|nasty|green|greenish|dehisc*',
+      'oozing|oozy|weepy|sloughy|goop|goopy|gunky|nasty|green|greenish|dehisc*',
       `white|nasty|ugly|looking|yellow .. stuff|gunk|goo|water|matter`,
       'and|is leaking',
       `yellow|yellowish|tan|increased|increasing|more|copious|brown|gray .. ${DRAINAGE}`,
@@ -118,7 +120,7 @@ const POSSIBLE_INFECTION_SIGNS: Concept[] = [
     ],
     exceptions: RECEDING_SIGNS,
   },
-  { phrases: ['odor|odour|smell|smells|smelled|smelling'], exceptions: OTHER_SOURCES },
+  { phrases: ['odor|odour|smell|smells|smelled|smelling|offensive'], exceptions: OTHER_SOURCES },
 ];
 
 export const WOUND_INFECTION: Concept = {

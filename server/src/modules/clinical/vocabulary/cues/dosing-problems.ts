@@ -108,7 +108,7 @@ export const DOSING_PROBLEM: Concept = {
     `order|ordered|orders|label|list|prescribed ... but ... ${TOOK}|using|injecting`,
     `still ${TOOK}|using|on ... discontinued|stopped|dcd|d/c|dc|held`,
     `discontinued|stopped|dcd|held ... still|kept|continu* to? ${TOOK}|using|in`,
-    'two|2|both bottles',
+    `${TOOK}|using|has|found .. two|2|both bottles`,
     `${COUNT} short|unaccounted`,
     // Out of supply, or unusable
     'ran|run|runs|running out|dry',
@@ -173,7 +173,8 @@ export const DOSING_PROBLEM: Concept = {
     'in half ... last|save|stretch',
     `${TOOK} ... ${DRUG} ... ... over again`,
     'once a week ... every day',
-    'seal|sealed|unbroken',
+    'seal|unbroken',
+    'is|are|was|were|remain*|found .. sealed',
     `${TOOK}|drew ... in place of`,
     `${COUNT}|a days|nights|weeks|week without`,
     `~replace|~swap|~trade|~substitute ${POSSESSIVE}|the ${DRUG} with|for`,

@@ -6,7 +6,7 @@ import { BODY_PART, CLIENT_OBJECT, POSSESSIVE, REFLEXIVE } from '../word-classes
 export const HELPED_UP: Concept = {
   phrases: [
     `not|unable|hour|hours|minutes to? get ${REFLEXIVE}? back? up`,
-    `got|get|getting|picked|pick|lifted|lift|pulled|hoisted|haul|hauled|helped|help|assisted ${CLIENT_OBJECT}|${REFLEXIVE} back? up`,
+    `got|get|getting|picked|pick|lifted|lift|pulled|hoisted|haul|hauled|helped|help|assisted|raise ${CLIENT_OBJECT}|${REFLEXIVE} back? up`,
     `got|get|getting|lifted|lift|helped|assisted .. back? to|on|onto ${POSSESSIVE} feet`,
     `get|lifted|lift|hoisted ${CLIENT_OBJECT} back`,
     'helped|assisted|lifted back? up',
@@ -37,7 +37,7 @@ export const INJURY: Concept = {
     'sore|swollen|bloody|bleeding|split tailbone|wrist|hip|elbow|lip|nose|head|ribs',
     'skin tear',
     'rug|carpet burn',
-    'abrasion*|laceration*|bruis*|contusion*|hematoma|bump|lump|knot|gash|scrape|scrapes|sprain*|fractur*',
+    'abrasion*|laceration*|bruis*|contusion*|hematoma|bump|lump|knot|gash|graze|scrape|scrapes|sprain*|fractur*',
     `${BODY_PART} is|was|looks|all? .. puffy|tender|skinned|scraped|swelled|swole|hurts`,
     'shaken|shook up',
     'stitches|staples|concussion',

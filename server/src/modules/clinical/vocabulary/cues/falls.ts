@@ -59,7 +59,7 @@ export const LOSS_OF_FOOTING: Concept = {
     `next thing ${CLIENT_SUBJECT} knew`,
     `pushed|pressed|hit|used ${POSSESSIVE}|the lifeline|pendant|alert|life`,
     'dizzy|woozy|lightheaded|wobbly ... and|then went|landed|hit|ended|dropped',
-    'found|discovered|find .. beside|next|lying|laying|sprawled|crumpled|face|stuck|wedged',
+    `found|discovered|find ${CLIENT_OBJECT}? pt? beside|next|lying|laying|sprawled|crumpled|face|stuck|wedged`,
     'foot|feet|toe|walker|cane|slipper|shoe|heel|wheel .. caught|snagged|hooked',
     `caught|snagged|hooked ${POSSESSIVE}|a foot|toe|heel|slipper|shoe|walker|cane`,
     'missed|miss .. step|stair|curb|chair|seat|toilet|commode|bed|edge',

@@ -77,7 +77,7 @@ const ALTERED_BEHAVIOR: Concept = {
     'arousable|rousable|rouses|arouses .. loud|shaking|vigorous|briefly|difficulty',
     `~sleep ${createRangeSlot(16, 24)} .. hours|hrs|last`,
     '~stare|~look right? through',
-    'addled|discombobulated|scattered|zombie|dopey|fuddled|flighty|spaced|stupefied|erratic|irrational|batty',
+    'raving|addled|discombobulated|scattered|zombie|dopey|fuddled|flighty|spaced|stupefied|erratic|irrational|batty',
     'no|without .. pants|clothes|trousers on',
     'conversation|~talk|~speak|~argue|~wait|~look|~call|~cook with|to|for .. dead|late|deceased',
     'day or|from night',
