@@ -50,6 +50,8 @@ test.each([
   ['about a relative of the author', 'My mom is in the hospital'],
   ['an aside during small talk', 'We watched a western and the sheriff got shot and fell'],
   ['an everyday sense of a clinical word', 'He was breathless with excitement'],
+  ['a question with a negative answer', 'Any chest pain, SOB or dizziness? "Not lately."'],
+  ['a single cue after an all-clear', 'He is fine. He follows the overdose crisis closely.'],
 ])('skips what is %s', (_reason, text) => {
   expect(listFindings(text)).toEqual([]);
 });
@@ -161,7 +163,7 @@ test('finds a fall at the end of a 50,000-character sentence, and quotes only it
   expect(detail).toMatch(/^….{1,70} fell$/);
 });
 
-test.each(['development-1', 'development-2', 'development-8'])(
+test.each(['development-1', 'development-2', 'development-8', 'development-9'])(
   'agrees with the labels of %s.jsonl',
   async (name) => {
     const checks = await evaluateNoteFiles([

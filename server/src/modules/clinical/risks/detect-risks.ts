@@ -1,22 +1,31 @@
 import type { VitalThresholds } from '@hearthline/contracts/clinical/vitals';
 import { createNameMatcher } from '../text/client-name';
 import { analyzeText, type AnalyzedSentence } from '../text/context';
-import { createConceptSearch, type MentionFinder } from '../text/mentions';
+import { createConceptSearch, type Mention, type MentionFinder } from '../text/mentions';
 import { getTokenSpan } from '../text/tokens';
+import type { Concept } from '../vocabulary/concept';
 import { GLUCOSE_OUT_OF_RANGE } from '../vocabulary/vitals';
 import { detectAbnormalVitals } from './abnormal-vitals';
-import { EVENT_KINDS } from './event-kinds';
+import { EVENT_KINDS, type EventKind } from './event-kinds';
 import type { Detection, Finding } from './finding';
 import {
   detectMedicationIssue,
   detectMedicationTopic,
   MEDICATION_CONCEPTS,
 } from './medication-issues';
-import { hasAllClear, isAside, isAuthorConcerned, TONE_CONCEPTS } from './note-tone';
+import {
+  followsAllClear,
+  hasAllClear,
+  isAside,
+  isAuthorConcerned,
+  TONE_CONCEPTS,
+} from './note-tone';
 
 const QUOTE_MARGIN_LENGTH = 60;
 const MAX_SPAN_COUNT = 10;
 const MAX_BRIEF_NOTE_LENGTH = 250;
+/** One cue and one confirmation. */
+const MAX_SINGLE_CUE_MENTION_COUNT = 2;
 
 const searchConcepts = createConceptSearch([
   ...EVENT_KINDS.map(({ concept }) => concept),
@@ -30,14 +39,28 @@ function hasEvidence({ evidence }: Detection): boolean {
   return evidence.length > 0;
 }
 
+/** The mentions of `concept`, unless the rest of the note outweighs them. */
+function findEvidence(
+  findMentions: MentionFinder,
+  concept: Concept,
+  { excludingModifiers, includesAsides }: EventKind,
+): Mention[] {
+  const mentions = findMentions(concept, excludingModifiers);
+  const [firstMention] = mentions;
+  if (!firstMention || (!includesAsides && isAside(mentions, findMentions))) return [];
+  const isSingleCue =
+    mentions.length <= MAX_SINGLE_CUE_MENTION_COUNT &&
+    findMentions({ ...concept, cueRules: [] }, excludingModifiers).length === 0;
+  return isSingleCue && followsAllClear(firstMention, findMentions) ? [] : mentions;
+}
+
 /** `tier` selects each kind's direct wording or its weak evidence. */
 function detectEventKinds(findMentions: MentionFinder, tier: 'concept' | 'topic'): Detection[] {
-  return EVENT_KINDS.flatMap((eventKind) => {
-    const { kind, severity, title, excludingModifiers, includesAsides } = eventKind;
+  return EVENT_KINDS.map((eventKind) => {
+    const { kind, severity, title } = eventKind;
     const concept = eventKind[tier];
-    const evidence = concept ? findMentions(concept, excludingModifiers) : [];
-    const isIgnored = !includesAsides && isAside(evidence, findMentions);
-    return isIgnored ? [] : { kind, severity, title, evidence };
+    const evidence = concept ? findEvidence(findMentions, concept, eventKind) : [];
+    return { kind, severity, title, evidence };
   });
 }
 

@@ -17,7 +17,7 @@ import { SUICIDAL_TOPIC } from '../vocabulary/topics/suicidal-ideation';
 import { WOUND_INFECTION } from '../vocabulary/wounds';
 import type { Finding } from './finding';
 
-interface EventKind extends Pick<Finding, 'kind' | 'severity' | 'title'> {
+export interface EventKind extends Pick<Finding, 'kind' | 'severity' | 'title'> {
   concept: Concept;
   /** Weak evidence, for a note in which no kind's `concept` has a mention. */
   topic?: Concept;

@@ -26,8 +26,20 @@ export function isAuthorConcerned(findMentions: MentionFinder): boolean {
   );
 }
 
+function findAllClears(findMentions: MentionFinder): Mention[] {
+  return findMentions(ALL_CLEAR, ['negated', 'otherPerson']);
+}
+
 export function hasAllClear(findMentions: MentionFinder): boolean {
-  return findMentions(ALL_CLEAR, ['negated', 'otherPerson']).length > 0;
+  return findAllClears(findMentions).length > 0;
+}
+
+/** Whether the author gave an all-clear before `mention`, and shows no concern. */
+export function followsAllClear({ start }: Mention, findMentions: MentionFinder): boolean {
+  return (
+    findAllClears(findMentions).some((allClear) => allClear.start < start) &&
+    !isAuthorConcerned(findMentions)
+  );
 }
 
 function isClientWord({ word, alias }: Token): boolean {

@@ -140,6 +140,7 @@ describe('redaction', () => {
     ['Margaret Van der Meer', 'Peggy Vandermeer', '[client] [client]'],
     ['Yolanda Sørensen', 'Yolonda Sorensen', '[client] [client]'],
     ['Woodrow Finney', 'Woody chops wood', '[client] chops wood'],
+    ['Milton Szabo', 'milt ate lunch', '[client] ate lunch'],
     ['Esmeralda Ruiz', 'Ralda ate lunch', '[client] ate lunch'],
     ['Herbert Cole', 'Her son called', 'Her son called'],
     ['Li Wu', 'MrsWu, LI2', 'Mrs[client], [client]2'],

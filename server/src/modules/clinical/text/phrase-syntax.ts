@@ -11,6 +11,7 @@ import { registerWord } from './lexicon';
  *   #number     any number                #past     a word that ends in -ed
  *   #time       a clock time or a date    #name     a capitalized word after at, in, to or from
  *   #author     the author's "I"          #authors  the author's "my" or "myself"
+ *   #denial     a word such as "no" that follows a question mark
  *
  * A phrase has a required slot of listed words, and a prefix has three letters or more.
  * Gaps are bounded, so matching takes linear time.

@@ -1,5 +1,10 @@
 import type { TextSpan } from '@hearthline/contracts/clinical/schemas';
-import { ANSWER_WORDS, CONTINUATION_WORDS, DOTTED_ABBREVIATIONS } from '../vocabulary/spelling';
+import {
+  ANSWER_WORDS,
+  CONTINUATION_WORDS,
+  DENIAL_WORDS,
+  DOTTED_ABBREVIATIONS,
+} from '../vocabulary/spelling';
 import type { NameMatcher } from './client-name';
 import { foldText } from './fold-text';
 import { getWordId } from './lexicon';
@@ -15,7 +20,16 @@ export interface Token extends TextSpan {
    * A second word that the token matches. phrase-syntax.ts describes those that start with #.
    * `pt` stands for the client, and `relative` is a pronoun for another person.
    */
-  alias?: '#number' | '#time' | '#author' | '#authors' | '#past' | '#name' | 'pt' | 'relative';
+  alias?:
+    | '#number'
+    | '#time'
+    | '#author'
+    | '#authors'
+    | '#denial'
+    | '#past'
+    | '#name'
+    | 'pt'
+    | 'relative';
 }
 
 export type Sentence = Token[];
@@ -88,6 +102,7 @@ export function splitSentences(text: string, isClientName: NameMatcher): Sentenc
   for (const [index, token] of tokens.entries()) {
     if (!SENTENCE_END_SYMBOLS.has(token.word)) {
       if (sentence.length === 0) sentences.push(sentence);
+      if (DENIAL_WORDS.has(token.word) && tokens[index - 1]?.word === '?') token.alias = '#denial';
       sentence.push(token);
     } else if (
       isSentenceEnd(token.word, sentence.at(-1)?.word ?? '', tokens[index + 1]?.word ?? '')

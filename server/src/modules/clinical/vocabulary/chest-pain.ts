@@ -10,6 +10,7 @@ export const CHEST_PAIN: Concept = {
     `chest .. ${CHEST_SYMPTOM}`,
     `${CHEST_SYMPTOM}|weight|band|elephant|sitting|pressing|brick|bricks|vise .. in|on|across|around|to|of|over|under|behind .. chest|sternum|breastbone`,
     'tight|heavy chest',
+    `pressure|tightness|heaviness|squeezing ... radiat* .. left|l arm`,
     `chest ... it is|was|felt|feels? real|really|very? ${CHEST_SYMPTOM}`,
     'chest ... sitting|standing|pressing on it',
     `substernal|retrosternal|midsternal|precordial .. ${CHEST_SYMPTOM}`,

@@ -120,10 +120,15 @@ export const NEGATION_RULES: ContextRule[] = [
     triggers: [
       'all|both|are|were denied|absent|negative $',
       'and found|saw|noted none $',
+      '#denial $',
+      '#denial since|once|at|lately|really|maam|sir',
       'she|he|pt said|says|say|answered no|never $',
       'she|he|pt said|says|say|answered no to both|all|each|everything',
     ],
-    pseudoTriggers: ['when|though|although|if .. said|says|say no'],
+    pseudoTriggers: [
+      'when|though|although|if .. said|says|say no',
+      `^ ${CLIENT_SUBJECT} is|has ... #denial`,
+    ],
     terminators: [
       `${CONTRAST_WORD}|${REPORTING_VERB}|${FINITE_VERB}|call|go|offered|ekg|ct|xray|xrays|labs|tests`,
     ],

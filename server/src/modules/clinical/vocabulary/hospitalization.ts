@@ -75,7 +75,7 @@ export const HOSPITALIZATION: Concept = {
     `discharged|released from ${HOSPITAL_NAME}`,
     `${HOSPITAL_NAME} ... room|bed #number`,
     `${HOSPITAL} ... kept|admitted|released|discharged ${CLIENT_OBJECT}`,
-    `pt|is|was|still|been|currently|now at|in ${HOSPITAL_NAME} .. since|with|days|nights|overnight`,
+    `pt|is|was|still|been|currently|now at|in ${HOSPITAL_NAME} .. since|with|days|nights|overnight|from|until`,
     `${AMBULANCE} .. loaded ${CLIENT_OBJECT}`,
     'transferred|transfer|sent to .. acute|higher .. care',
     'go|gone .. by|in|with an|the? ambulance',

@@ -229,7 +229,7 @@ export const UNNAMED_MEDICATION_ISSUE: Concept = {
     'from both bottles',
     'wrong strength|dose|time|amount|day|one|pen|bottle',
     'had|taken none',
-    'not had|taken one since',
+    'not had|taken one|none since',
     'no refill|refills .. home|house',
     'not afford',
     'misread|misunderstood|mistook',

@@ -46,9 +46,9 @@ export const NAME_FORMS = `
   heinrich hendrik henry hank; helen nellie; henrietta etta hettie hattie; henry hank harry;
   herbert herb; hezekiah hez; hildegard hilda; hortencia hortensia tencha; hortense tensie;
   howard howie; hubert hugh; humberto heriberto gilberto beto; hyman hy; ibrahim abe;
-  ignacio nacho; ignatius ignacio iggy; imogene jean genie; inocencia chencha; irene rene;
-  irina ira; irving irv; isaac ike; isabel isabella izzy bella chabela; isadora izzy dora;
-  isadore isidore izzy; isaiah ike; ivan vanya; jacob jake; jacqueline jackie;
+  ignacia nacha; ignacio nacho; ignatius ignacio iggy; imogene jean genie; inocencia chencha;
+  irene rene; irina ira; irving irv; isaac ike; isabel isabella izzy bella chabela;
+  isadora izzy dora; isadore isidore izzy; isaiah ike; ivan vanya; jacob jake; jacqueline jackie;
   james jim jimmy jamie jimmie; janet janice jan; jeanette annette nettie; jebediah jeb;
   jedediah jed; jefferson geoffrey jeff; jeffrey jeff; jennifer jen jenny; jeremiah jerry;
   jessica jess jessie; jesus chuy; joan joanne joanie; joaquim joaquin jack;

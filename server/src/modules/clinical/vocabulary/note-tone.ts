@@ -16,7 +16,7 @@ export const AUTHOR_CONCERNS = [ESCALATION, URGENT_RESPONSE, ALARM];
 
 export const ALL_CLEAR: Concept = {
   phrases: [
-    `${CLIENT_SUBJECT}|everything|all|visit is|was|went|seems|seemed|looks|looked just|real|very|doing? fine|ok|okay|good|well|great|stable|alright`,
+    `${CLIENT_SUBJECT}|everything|all|visit is|was|went|seems|seemed|looks|looked just|real|very|doing? fine|ok|okay|good|well|great|stable|alright|normal`,
     'doing fine|ok|okay|good|well|great',
     'nothing new',
     'nothing to report|add',
@@ -24,6 +24,7 @@ export const ALL_CLEAR: Concept = {
   ],
   exceptions: [
     `was|seemed|looked .. fine|ok|okay|good|well .. yesterday|before|until|last|ago|when|first|${WEEKDAY}`,
+    'fine|ok|okay|good|well|stable|alright .. ,? but|except|other|aside|apart|besides',
   ],
 };
 

@@ -1,6 +1,13 @@
 import { HOSPITAL_NAME } from './cues/hospitalization';
 import { DRUG } from './medications';
-import { CLIENT_OBJECT, createSlot, FLOOR, OTHER_PERSON, POSSESSIVE } from './word-classes';
+import {
+  CLIENT_OBJECT,
+  CLIENT_SUBJECT,
+  createSlot,
+  FLOOR,
+  OTHER_PERSON,
+  POSSESSIVE,
+} from './word-classes';
 
 // Idioms and everyday senses of clinical words. Each list is part of one kind's exceptions.
 
@@ -47,6 +54,7 @@ export const MENTAL_STATUS_OTHER_SENSES = [
   `delirious|mind|head with ${EMOTION}`,
   'government|politics|politicians|congress|baby|grandbaby is|are|was all? delusional|confused|babbling',
   'droop|slurring|speech is|are old|chronic|longstanding',
+  'crossword|puzzle|plot|sudoku|taxes|paperwork|forms|rules ... left|had|got|made her|him .. confused',
 ];
 
 export const SUICIDE_OTHER_SENSES = [
@@ -55,6 +63,7 @@ export const SUICIDE_OTHER_SENSES = [
   'could|can die happy',
   'rather be? die|dead than eat|wear|miss|drink|let|give|vote|use|ask|root|watch|have',
   '~live on|hooked a|to? machine|machines|ventilator|tubes|support',
+  `thought|afraid|scared ${CLIENT_SUBJECT}|i would|was going? to? die|dead|dying`,
 ];
 
 export const ABUSE_OTHER_SENSES = [

@@ -158,6 +158,8 @@ export const CONTINUATION_WORDS = new Set(
   splitWords(', denies not without or and of for if the to on in with any his'),
 );
 
-export const ANSWER_WORDS = new Set(
-  splitWords('yes y no nope not never n none denies denied negative n/a'),
+export const DENIAL_WORDS = new Set(
+  splitWords('no nope not never n none denies denied negative n/a'),
 );
+
+export const ANSWER_WORDS = new Set(['yes', 'y', ...DENIAL_WORDS]);

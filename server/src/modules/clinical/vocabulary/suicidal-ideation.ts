@@ -62,6 +62,7 @@ export const SUICIDAL_IDEATION: Concept = {
     // A method.
     `blow|blowing ${POSSESSIVE} brains|head`,
     'put|putting a bullet',
+    'to|will|would drink|swallow the|some? weed|rat|drain? poison|killer|cleaner|bleach|antifreeze|pesticide',
     `slit|slitting|cut|cutting|slash* ${POSSESSIVE} wrists|throat`,
     `${INTEND} .. jump|jumping off|from .. bridge|balcony|roof|building|window`,
     'walk*|step*|jump*|throw* .. in front of a|the .. truck|car|bus|train',

@@ -13,6 +13,7 @@ const CHEST: Concept = {
   phrases: [
     'chest|sternum|breastbone|substernal|pecho|bosom',
     'breast bone|area',
+
     'left|l breast',
     `over|around|near ${POSSESSIVE}|the? heart`,
     `on|at|in|to ${POSSESSIVE}|the? heart`,

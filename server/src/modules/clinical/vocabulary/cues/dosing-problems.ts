@@ -19,7 +19,7 @@ export const TOOK =
   'took|taken|taking|takes|take|gave|given|giving|injected|got|received|swallowed';
 
 export const ORGANIZER =
-  'box|planner|organizer|slot|slots|compartment|compartments|pack|packs|dispenser';
+  'box|boxes|planner|organizer|slot|slots|compartment|compartments|pack|packs|dispenser';
 
 const OTHER_OMISSION = createSlot(`
   church visit visits appointment therapy dialysis breakfast lunch dinner meal meals dessert snack
@@ -221,6 +221,7 @@ export const DOSING_PROBLEM: Concept = {
     'forgot my',
     'forgot to clock|signs|write|mention|chart',
     '#author forgot',
+    'accidental* checked|clicked|marked|charted|typed|wrote|entered',
     'finished|stopped|held|supposed ... as planned|ordered|directed|instructed',
     'held|holding|hold .. per|for ... supposed',
     'only|just when|if|at .. pain|hurts|needs|needed|bad',

@@ -21,7 +21,12 @@ export const FELL = 'fell|fallen|tumbled|toppled|collapsed|keeled';
 /** Objects and lab values fall too, so a subject that is not clearly the client needs confirming. */
 const UNATTRIBUTED_FALL: Concept = {
   phrases: [FELL],
-  exceptions: [`that|which ${FELL}`, `the|a|an ${OTHER_NOUN} ${FELL}`, `${FELL} off|out $`],
+  exceptions: [
+    `that|which ${FELL}`,
+    'the|a|many|some|of fallen',
+    `the|a|an ${OTHER_NOUN} ${FELL}`,
+    `${FELL} off|out $`,
+  ],
 };
 
 const FALL_CIRCUMSTANCE: Concept = {

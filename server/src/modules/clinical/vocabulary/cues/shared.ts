@@ -143,7 +143,7 @@ export const AS_USUAL: Concept = {
     `is|thats|its|just|all ${POSSESSIVE} normal|usual`,
     'normal|typical|usual|ordinary for her|him|pt',
     'same as always|usual|ever|every',
-    'as|like usual|always',
+    'as|like is? usual|always|customary|expected',
     'like|as every day|visit|afternoon|evening|time',
     'nothing new|different|unusual',
     'no change|different|worse from|than',
@@ -220,4 +220,6 @@ export const SHARED_RETRACTIONS = [
   'clerical|charting error',
   'wrong pt|person $',
   'thought|feared|worried|suspected ... ... but it|that|she|he was just|only',
+  'thought|feared|worried|suspected ... but she|he simply|merely',
+  'please|so ignore|disregard that',
 ];

@@ -263,7 +263,7 @@ export const CRISIS_RESPONSE: Concept = {
     '~remove|~lock|~secure|~take .. ~gun|pistol|~firearm|rifle|shotgun|knife|knives|rope|~razor|means',
     'psych|psychiatric eval*|hold',
   ],
-  exceptions: ['hypertensive|cell|pain crisis', 'fall|fire|home|oxygen safety plan'],
+  exceptions: ['hypertensive|cell|pain|opioid crisis', 'fall|fire|home|oxygen safety plan'],
   allowedModifiers: ['hypothetical'],
 };
 
