@@ -96,6 +96,7 @@ test.each([
   ['under an unknown nickname', 'Bubba fell last night', 'fall'],
   ['in a bulleted list', 'Findings:\n-SOB at rest', 'respiratory_distress'],
   ['after dictated punctuation', 'no fever period chest pain at rest', 'chest_pain'],
+  ['that ended the same day', 'The chest pain he had this morning is gone', 'chest_pain'],
 ])('finds a risk %s', (_situation, text, kind) => {
   expect(listFindings(text)).toMatchObject([{ kind }]);
 });

@@ -195,6 +195,7 @@ export const ABUSE_NEGLECT: Concept = {
   exceptions: [
     'substance|alcohol|drug|etoh|opioid|tobacco|polysubstance abuse',
     'left|right|l|r|sided|side|spatial|unilateral|visual neglect',
+    `${OTHER_PERSON} is|was being? abused|neglected`,
     'neglected to !feed|change|bathe|turn|give',
     'abuse|neglect /|and? neglect? screen*|training|inservice|class|module|policy|pamphlet|brochure|poster|awareness',
     `nobody|noone|one has|is|was? ever? been|being? ${VIOLENCE}|${INTIMIDATION}|~mistreat|~abuse|~neglect|~threaten|rough|mean`,

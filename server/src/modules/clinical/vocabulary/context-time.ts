@@ -1,5 +1,6 @@
 import type { ContextRule } from './context-rule';
 import {
+  CLIENT_SUBJECT,
   CONTRAST_WORD,
   MONTH,
   OTHER_PERSON,
@@ -75,6 +76,7 @@ export const TIME_RULES: ContextRule[] = [
       's/p|prior|previous|previously|remote|former|resolved',
       'status post',
       'used to',
+      'first|late husband|wife',
       'recover* from',
       'residual',
       `since ${POSSESSIVE} last|old`,
@@ -95,6 +97,10 @@ export const TIME_RULES: ContextRule[] = [
       `in|of|from|(|/|${MONTH} ${YEAR}`,
       'year|years|yr|yrs|month|months|mos|weeks|wks|decades|long ago',
       'long time ago',
+      'summers|winters|christmases ago',
+      'years|months|decades back',
+      'at the? age of? #number',
+      'was a child|girl|boy|kid|teen*',
       `last year|yr|month|spring|summer|winter|${MONTH}`,
       `in ${MONTH}`,
       'in the past $',

@@ -148,7 +148,7 @@ export const MENTAL_STATUS_CHANGE: Concept = {
     'sorry for the|any confusion',
     'no nonsense',
     'wish*|hope*|pray*|rather ... not wake',
-    'confusion|delirium from|during|she|he ... gone|resolved|cleared',
+    'confusion|delirium from|during ... gone|resolved|cleared',
     'by confusion',
     'it|that|this|instructions|label|bill|letter does|do|did not make',
     'oriented to the? new',

@@ -84,6 +84,7 @@ export const HOSPITAL_OTHER_SENSES = [
   'hospital for .. pacemaker|device|eye|hearing check|test|exam',
   `hospital|er ... sitting|visiting with? ${POSSESSIVE} ${OTHER_PERSON}`,
   `admitted by|into .. ${OTHER_PERSON}|home|house|residence|apartment|building`,
+  'months|year|~stay|~keep out of the hospital',
 ];
 
 export const MEDICATION_OTHER_SENSES = [
@@ -93,4 +94,8 @@ export const MEDICATION_OTHER_SENSES = [
   'forgot|forgets to tell|mention|ask|say',
   `skipped|omitted .. ${DRUG} .. per|as the|${POSSESSIVE}? order|orders|ordered|instructed|directed|md|dr|cardiolog*|surgeon`,
   'nitro|ntg|nitroglycerin the|a second|third time',
+  'backup|spare ... unopened|sealed|untouched',
+  `not ~take .. ${DRUG} with grapefruit|milk|alcohol|coffee|juice`,
+  `not ~take .. ${DRUG} unless .. ~need`,
+  'only on ... as ordered|prescribed|directed',
 ];

@@ -67,10 +67,11 @@ const DEFINITE_INFECTION_SIGN: Concept = {
     ...OTHER_SOURCES,
     'cellulitis|infection|abscess ,|is|has? now|fully|since|completely? resolved|resolving|cleared|healed|improving|improved',
     'infection control|prevention|precautions',
+    'was infected .. now clean|healed|healing|closed',
     'foul mouth|mood|language|temper|weather|ball|play|humor',
     'computer|phone|plants|tree|roses .. infected',
     'signs of? infection .. reviewed|taught|discussed|report',
-    'cellulitis|infection|abscess ... is|has fully|completely? resolved|cleared|healed|gone',
+    'cellulitis|infection|abscess|pus ... is|has fully|completely? resolved|cleared|healed|gone',
   ],
 };
 

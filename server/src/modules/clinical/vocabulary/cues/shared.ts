@@ -222,4 +222,6 @@ export const SHARED_RETRACTIONS = [
   'thought|feared|worried|suspected ... ... but it|that|she|he was just|only',
   'thought|feared|worried|suspected ... but she|he simply|merely',
   'please|so ignore|disregard that',
+  `thought|rumor ... ... but ${CLIENT_SUBJECT} did|was|had|has not $`,
+  'was|is a typo',
 ];
