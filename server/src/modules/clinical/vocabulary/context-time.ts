@@ -1,6 +1,5 @@
 import type { ContextRule } from './context-rule';
 import {
-  CLIENT_SUBJECT,
   CONTRAST_WORD,
   MONTH,
   OTHER_PERSON,
