@@ -1,7 +1,7 @@
 import type { VitalThresholds } from '@hearthline/contracts/clinical/vitals';
 import { createNameMatcher } from '../text/client-name';
 import { analyzeText, type AnalyzedSentence } from '../text/context';
-import { createConceptSearch, type Mention, type MentionFinder } from '../text/mentions';
+import { createConceptSearch, type MentionFinder } from '../text/mentions';
 import { getTokenSpan } from '../text/tokens';
 import type { Concept } from '../vocabulary/concept';
 import { GLUCOSE_OUT_OF_RANGE } from '../vocabulary/vitals';
@@ -14,18 +14,20 @@ import {
   MEDICATION_CONCEPTS,
 } from './medication-issues';
 import {
-  followsAllClear,
   hasAllClear,
+  isAnecdote,
   isAside,
   isAuthorConcerned,
+  isAuthorReassured,
+  MAX_SINGLE_CUE_MENTION_COUNT,
   TONE_CONCEPTS,
 } from './note-tone';
 
 const QUOTE_MARGIN_LENGTH = 60;
 const MAX_SPAN_COUNT = 10;
 const MAX_BRIEF_NOTE_LENGTH = 250;
-/** One cue and one confirmation. */
-const MAX_SINGLE_CUE_MENTION_COUNT = 2;
+/** The kinds whose cues are everyday words, which often occur in the account of another event. */
+const INCIDENTAL_KINDS: Finding['kind'][] = ['fall', 'mental_status_change', 'wound_infection'];
 
 const searchConcepts = createConceptSearch([
   ...EVENT_KINDS.map(({ concept }) => concept),
@@ -43,15 +45,26 @@ function hasEvidence({ evidence }: Detection): boolean {
 function findEvidence(
   findMentions: MentionFinder,
   concept: Concept,
-  { excludingModifiers, includesAsides }: EventKind,
-): Mention[] {
-  const mentions = findMentions(concept, excludingModifiers);
-  const [firstMention] = mentions;
-  if (!firstMention || (!includesAsides && isAside(mentions, findMentions))) return [];
+  { kind, excludingModifiers, includesAsides }: EventKind,
+): Pick<Detection, 'evidence' | 'isSingleCue'> {
+  const evidence = findMentions(concept, excludingModifiers);
+  if (evidence.length === 0) return { evidence };
+  const directEvidence = findMentions({ ...concept, cueRules: [] }, excludingModifiers);
   const isSingleCue =
-    mentions.length <= MAX_SINGLE_CUE_MENTION_COUNT &&
-    findMentions({ ...concept, cueRules: [] }, excludingModifiers).length === 0;
-  return isSingleCue && followsAllClear(firstMention, findMentions) ? [] : mentions;
+    directEvidence.length === 0 && evidence.length <= MAX_SINGLE_CUE_MENTION_COUNT;
+  const isOutweighed =
+    (!includesAsides && isAside(evidence, findMentions)) ||
+    (excludingModifiers.includes('otherPerson') && isAnecdote(evidence, findMentions)) ||
+    (isSingleCue && kind !== 'suicidal_ideation' && isAuthorReassured(findMentions));
+  if (isOutweighed) return { evidence: [] };
+  // Beside direct wording, a confirmation such as "Dr. Lee notified" is not worth highlighting.
+  return { evidence: directEvidence.length > 0 ? directEvidence : evidence, isSingleCue };
+}
+
+/** A firm event also explains the alarm or the call for help that confirmed another kind's single cue. */
+function omitIncidentalCues(events: Detection[]): Detection[] {
+  if (events.every(({ isSingleCue }) => isSingleCue)) return events;
+  return events.filter(({ kind, isSingleCue }) => !isSingleCue || !INCIDENTAL_KINDS.includes(kind));
 }
 
 /** `tier` selects each kind's direct wording or its weak evidence. */
@@ -59,8 +72,8 @@ function detectEventKinds(findMentions: MentionFinder, tier: 'concept' | 'topic'
   return EVENT_KINDS.map((eventKind) => {
     const { kind, severity, title } = eventKind;
     const concept = eventKind[tier];
-    const evidence = concept ? findEvidence(findMentions, concept, eventKind) : [];
-    return { kind, severity, title, evidence };
+    const result = concept ? findEvidence(findMentions, concept, eventKind) : { evidence: [] };
+    return { kind, severity, title, ...result };
   });
 }
 
@@ -76,8 +89,8 @@ function detectEvents(
   const events = [
     ...detectEventKinds(findMentions, 'concept'),
     detectMedicationIssue(sentences, findMentions),
-  ];
-  if (events.some(hasEvidence)) return events;
+  ].filter(hasEvidence);
+  if (events.length > 0) return omitIncidentalCues(events);
   const requiresConcern = text.length > MAX_BRIEF_NOTE_LENGTH || hasAllClear(findMentions);
   if (requiresConcern && !isAuthorConcerned(findMentions)) return [];
   return [
@@ -110,7 +123,7 @@ export function detectRisks(
     ...detectEvents(text, sentences, findMentions),
     detectAbnormalVitals(sentences, findMentions, thresholds),
   ];
-  return detections.flatMap(({ evidence, ...detection }) => {
+  return detections.flatMap(({ evidence, isSingleCue, ...detection }) => {
     const [firstEvidence] = evidence;
     if (!firstEvidence) return [];
     const spans = evidence.slice(0, MAX_SPAN_COUNT).map(({ start, end }) => ({ start, end }));

@@ -16,4 +16,6 @@ export interface Finding {
 /** A finding before its evidence is quoted. The first piece of evidence is the one to quote. */
 export interface Detection extends Omit<Finding, 'detail' | 'spans'> {
   evidence: (TextSpan & { sentence: AnalyzedSentence })[];
+  /** The evidence is one indirect cue with its confirmation. */
+  isSingleCue?: boolean;
 }

@@ -9,6 +9,7 @@ import {
 import { MEDICATIONS_BY_NAME, type Medication } from '../vocabulary/medications';
 import { MEDICATION_TOPIC } from '../vocabulary/topics/medication-issues';
 import type { Detection } from './finding';
+import { isAnecdote } from './note-tone';
 
 export const MEDICATION_CONCEPTS = [
   MEDICATION_ISSUE,
@@ -120,7 +121,8 @@ export function detectMedicationIssue(
   sentences: AnalyzedSentence[],
   findMentions: MentionFinder,
 ): Detection {
-  return buildDetection(sentences, findIssueMentions(findMentions));
+  const mentions = findIssueMentions(findMentions);
+  return buildDetection(sentences, isAnecdote(mentions, findMentions) ? [] : mentions);
 }
 
 export function detectMedicationTopic(

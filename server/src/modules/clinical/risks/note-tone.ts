@@ -8,6 +8,7 @@ import {
   OTHER_CLAUSE,
   RECENCY_WORDS,
   STATEMENT_WORDS,
+  THIRD_PARTY_WORDS,
 } from '../vocabulary/note-tone';
 import { CLAUSE_BOUNDARIES } from '../vocabulary/word-classes';
 
@@ -15,6 +16,9 @@ export const TONE_CONCEPTS = [...AUTHOR_CONCERNS, ALL_CLEAR, OTHER_CLAUSE, DIGRE
 
 /** Overlapping phrases can match one remark up to this many times. */
 const MAX_MENTION_COUNT = 4;
+/** One cue and one confirmation. */
+export const MAX_SINGLE_CUE_MENTION_COUNT = 2;
+const MAX_THIRD_PARTY_DISTANCE_TOKENS = 30;
 const MAX_SUBJECT_DISTANCE_TOKENS = 16;
 const MAX_STATEMENT_DISTANCE_TOKENS = 4;
 const MAX_RECENCY_DISTANCE_TOKENS = 6;
@@ -26,19 +30,29 @@ export function isAuthorConcerned(findMentions: MentionFinder): boolean {
   );
 }
 
-function findAllClears(findMentions: MentionFinder): Mention[] {
-  return findMentions(ALL_CLEAR, ['negated', 'otherPerson']);
-}
-
 export function hasAllClear(findMentions: MentionFinder): boolean {
-  return findAllClears(findMentions).length > 0;
+  return findMentions(ALL_CLEAR, ['negated', 'otherPerson']).length > 0;
 }
 
-/** Whether the author gave an all-clear before `mention`, and shows no concern. */
-export function followsAllClear({ start }: Mention, findMentions: MentionFinder): boolean {
+/** Whether the author gives an all-clear and shows no concern. */
+export function isAuthorReassured(findMentions: MentionFinder): boolean {
+  return hasAllClear(findMentions) && !isAuthorConcerned(findMentions);
+}
+
+/** Whether the last person whom the sentence names, up to the end of `mention`, is not the client. */
+function followsThirdParty({ sentence: { tokens }, firstIndex, lastIndex }: Mention): boolean {
+  const person = tokens
+    .slice(Math.max(0, firstIndex - MAX_THIRD_PARTY_DISTANCE_TOKENS), lastIndex + 1)
+    .findLast(({ word, alias = word }) =>
+      [word, alias].some((form) => form === 'pt' || THIRD_PARTY_WORDS.has(form)),
+    );
+  return person !== undefined && person.word !== 'pt' && person.alias !== 'pt';
+}
+
+/** Whether `mentions` tell of someone else, in a note that calls the client well. */
+export function isAnecdote(mentions: Mention[], findMentions: MentionFinder): boolean {
   return (
-    findAllClears(findMentions).some((allClear) => allClear.start < start) &&
-    !isAuthorConcerned(findMentions)
+    mentions.length > 0 && mentions.every(followsThirdParty) && isAuthorReassured(findMentions)
   );
 }
 

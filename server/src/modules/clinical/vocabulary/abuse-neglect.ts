@@ -35,6 +35,7 @@ const BASIC_NEED =
 export const ABUSE_NEGLECT: Concept = {
   phrases: [
     'abuse|abusive|neglect|mistreat*|maltreat*|exploit*|molest*|raped|assault*|aps',
+    '~yank|~drag|~pull|~grab her|him|pt by the|her|his hair|throat|neck|ear',
     `${CLIENT_SUBJECT}|i|appears|being|verbally|physically|sexually|emotionally|financially .. abused|neglected`,
     `abused|abuses|abusing|neglected|neglects|neglecting ${CLIENT_OBJECT}|his|by|to`,
     'adult protective',

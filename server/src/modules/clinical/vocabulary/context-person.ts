@@ -1,5 +1,6 @@
 import type { ContextRule } from './context-rule';
 import {
+  ACQUAINTANCE,
   CLIENT_OBJECT,
   CLIENT_SUBJECT,
   CONTRAST_WORD,
@@ -11,10 +12,6 @@ import {
   REPORTING_VERB,
   VITAL_READING,
 } from './word-classes';
-
-const ACQUAINTANCE = createSlot(`
-  preacher priest deacon minister rabbi barber hairdresser plumber driver cashier waitress coach
-  mayor ladies gals fellas classmates neighbors friends`);
 
 export const PERSON_RULES: ContextRule[] = [
   // Another person as the subject. One who reports, finds or drives the client is not.
@@ -30,6 +27,8 @@ export const PERSON_RULES: ContextRule[] = [
       `${OTHER_PERSON} .. her|his own`,
       'a|another|some|other|one lady|man|woman|guy|gentleman|fellow|girl|boy',
       'aide|nurse before me',
+      'another|other|different resident|residents',
+      'resident across|next|down|upstairs|downstairs',
       'aide called out|off|in',
       'the lady|man|woman|guy she|he|who|next|across|beside|down|upstairs|downstairs',
       'one of them|the .. telling|saying|talking .. she|he',
@@ -74,7 +73,7 @@ export const PERSON_RULES: ContextRule[] = [
       ':',
       'paramedics|medics|ems|they|we',
     ],
-    pseudoTerminators: [`${OTHER_PERSON} was|were|got found|discovered`, 'not the|our|my pt'],
+    pseudoTerminators: ['was|were|got found|discovered', 'not the|our|my pt'],
   },
   // A relative clause: "worries for a cousin who is in the hospital".
   {
@@ -87,6 +86,18 @@ export const PERSON_RULES: ContextRule[] = [
       `${CLIENT_SUBJECT}|${CLIENT_OBJECT}|${REPORTING_VERB}|${CONTRAST_WORD}|,|found|saw|called|drove|took|witnessed`,
       VITAL_READING,
     ],
+  },
+  // A contrast with the client: "her sister is the one who keeps falling".
+  {
+    modifier: 'otherPerson',
+    direction: 'forward',
+    maxLength: 16,
+    triggers: [`${OTHER_PERSON}|${ACQUAINTANCE} ... is|was the one who|whos|whose|that|with`],
+    pseudoTriggers: [
+      `one who|that ${REPORTING_VERB}|found|saw|called|drove|took|heard|gives|fills|helped`,
+      'pt',
+    ],
+    terminators: [`pt|i|${CONTRAST_WORD}`, VITAL_READING],
   },
   // Another person's fall, reading or illness.
   {

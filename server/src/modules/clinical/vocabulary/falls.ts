@@ -42,6 +42,8 @@ const PREVERB = createSlot(`
 
 export const FALL: Concept = {
   phrases: [
+    'went down on the ice|snow',
+    `~hit|~bump|~bang|~hurt|broke ${POSSESSIVE} ${BODY_PART} when ${CLIENT_SUBJECT} went down`,
     `^ ${PREVERB}? ${PREVERB}? ${FELL}`,
     `pt|we|hed|shed|ive|then|:|(|#time|#number|am|pm|night|morning|${RECENT_TIME}|${REPORTING_VERB} ${PREVERB}? ${PREVERB}? ${FELL}`,
     `mr|mrs|ms|miss|per .. ${FELL}`,

@@ -23,6 +23,8 @@ import {
 export const HOSPITALIZATION: Concept = {
   phrases: [
     'hospitalized|rehospitalized|readmitted',
+    '^ admitted $',
+    'broke|broken|fractur* ... having|had|in|needs emergency? surgery .. today|tonight|now|yesterday',
     `went|go|gone|sent|send|taken|took|take|taking|transported|transport|transferred|brought|drove|driving|driven|rushed|admitted|route|left|carried|bring|bringing|headed|heading|presented|conveyed|shifted|evacuated .. to|for .. ${HOSPITAL}`,
     `sent|transported|transferred|rushed|admitted .. to .. ${HOSPITAL_NAME}|medical`,
     '911|ems ,? to the? er|ed|hospital',

@@ -22,6 +22,7 @@ const PRESCRIBER = 'dr|md|np|pa|pcp|provider|cardiolog*|surgeon|clinic';
 
 export const MEDICATION_ISSUE: Concept = {
   phrases: [
+    `kept|still|keeps taking the|her|his old ${DRUG}`,
     // Missed
     `missed|misses|missing|miss|skipped|skips|skipping|skip|forgot|forgets|forget|forgetting|forgotten|omitted .. ${DRUG}`,
     `forgot|forgets|forget|forgetting|refus*|failed to take|give|use|inject .. ${DRUG}`,

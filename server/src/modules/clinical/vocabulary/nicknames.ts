@@ -49,7 +49,9 @@ export const NAME_FORMS = `
   ignacia nacha; ignacio nacho; ignatius ignacio iggy; imogene jean genie; inocencia chencha;
   irene rene; irina ira; irving irv; isaac ike; isabel isabella izzy bella chabela;
   isadora izzy dora; isadore isidore izzy; isaiah ike; ivan vanya; jacob jake; jacqueline jackie;
-  james jim jimmy jamie jimmie; janet janice jan; jeanette annette nettie; jebediah jeb;
+  james jim jimmy jamie jimmie; janet janice jan; jeanette annette nettie;
+  annabel annabelle annette annamae annie; cormac malcolm mac; leland lee; everett evelyn ev;
+  gerardo jerry; mordecai morty; katharine kitty kate kathy; pierre pete; luella lou; imelda mel; jebediah jeb;
   jedediah jed; jefferson geoffrey jeff; jeffrey jeff; jennifer jen jenny; jeremiah jerry;
   jessica jess jessie; jesus chuy; joan joanne joanie; joaquim joaquin jack;
   johanna hanna joanna joanne jo; johannes johann hans; john jack johnny johnnie; jonathan jon;
@@ -82,7 +84,7 @@ export const NAME_FORMS = `
   richard rich richie rick ricky dick; robert roberto bob bobby rob robbie beto bobbie bert;
   roberta bobbie bobbi bobby; roderick rod; rodney rod; ronald ron ronnie; roosevelt rosie;
   rosalind roslyn roz lindy; rosario charo chayo; rose rosa rosemary rosalie rosie;
-  rudolph rodolfo rudy; russell russ; ruth ruthie; rutherford ford; salvador chava;
+  rudolph rodolfo rudy; russell russ rusty; ruth ruthie; rutherford ford; salvador chava;
   salvatore salvador sal; samuel samantha sam sammy; sandra sandy; sanford sandy; santiago santi;
   sarah sara sally sadie sal; seymour silas sy si; sheldon shelly; sherman sherm; shirley shirl;
   sidney sid; sigmund siegfried ziggy; socorro coco; soledad chole; solomon sol;

@@ -2,10 +2,13 @@ import type { Concept } from './concept';
 import { ALARM, HUMOR, URGENT_RESPONSE } from './cues/shared';
 import { ESCALATION } from './documented-follow-up';
 import {
+  ACQUAINTANCE,
   CLIENT_SUBJECT,
   createSlot,
   FINITE_VERB,
   OTHER_NOUN,
+  OTHER_PERSON,
+  OTHER_PERSON_POSSESSIVE,
   RECENT_TIME,
   splitWords,
   WEEKDAY,
@@ -18,7 +21,13 @@ export const ALL_CLEAR: Concept = {
   phrases: [
     `${CLIENT_SUBJECT}|everything|all|visit is|was|went|seems|seemed|looks|looked just|real|very|doing? fine|ok|okay|good|well|great|stable|alright|normal`,
     'doing fine|ok|okay|good|well|great',
-    'nothing new',
+    'hes|shes just|real|very|doing? fine|ok|okay|good|well|great|alright',
+    `${CLIENT_SUBJECT} herself|himself is|was|seems|looks fine|ok|okay|good|well`,
+    'her|his regular|usual|normal|old self',
+    '^ no problem|problems|issues|concerns|complaints today? $',
+    '^ all good|normal|well|fine $',
+    'nothing going on',
+    'nothing new|needed',
     'nothing to report|add',
     'uneventful',
   ],
@@ -48,6 +57,12 @@ export const OTHER_CLAUSE: Concept = {
     'old|young|bad man|woman|lady|guy in|on',
   ],
 };
+
+/** Words and token aliases for someone other than the client. */
+export const THIRD_PARTY_WORDS = new Set([
+  ...`${OTHER_PERSON}|${OTHER_PERSON_POSSESSIVE}|${ACQUAINTANCE}`.split('|'),
+  ...splitWords('lady man woman guy people #authors'),
+]);
 
 export const CLIENT_WORDS = new Set(splitWords('pt she he her him'));
 

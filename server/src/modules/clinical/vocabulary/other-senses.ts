@@ -25,6 +25,11 @@ export const FALL_OTHER_SENSES = [
   `~fall|collapsed in|into|with|down|back ${EMOTION}`,
   `collapsed in|into|on|onto the|${POSSESSIVE} recliner|chair|couch|sofa|bed`,
   'about fell',
+  'let them|it fall off|out',
+  'report|handoff .. to the? floor',
+  `${FLOOR} mat|rug? for|to ~pray|prayer|prayers|yoga|~exercise|~stretch|~play`,
+  `~lean|hands|elbows .. on ${POSSESSIVE} knees`,
+  `~sit ${CLIENT_OBJECT} right|back? down and|so|in|to|,`,
   'it had|has? fell|fallen',
   '~come|~break loose|off|apart and fell',
   'birthday|holiday|anniversary|thanksgiving|christmas|easter|visit|appointment falls',
@@ -37,6 +42,8 @@ export const FALL_OTHER_SENSES = [
 ];
 
 export const BREATHING_OTHER_SENSES = [
+  'about stopped|quit breathing',
+  'car|truck|van|house|apartment|room|trailer|tire|tires|mattress|cushion has|had no air',
   `breathless|breath|gasping|wheezing with|from ${EMOTION}`,
   'a|an|that|old|mean|ornery|tough|stubborn sob $',
   'an|old|mean|ornery|tough|stubborn sob',
@@ -78,6 +85,8 @@ export const ABUSE_OTHER_SENSES = [
 ];
 
 export const HOSPITAL_OTHER_SENSES = [
+  'hospital for .. regular|annual|yearly|monthly|weekly|usual',
+  '~knit|~sew|~donate|~volunteer|~work|~crochet .. for|at|to the hospital',
   `${DRUG}|succinate|mg er`,
   'hospital auxiliary|luncheon|fundraiser|gala|chapel|corners|food|board',
   `hospital|${HOSPITAL_NAME} .. for .. ${PLANNED_SERVICE}`,

@@ -1,5 +1,5 @@
 import type { Concept } from './concept';
-import { createRangeSlot, createSlot, splitWords } from './word-classes';
+import { createRangeSlot, createSlot, LIMIT_SUFFIX, splitWords } from './word-classes';
 
 export type VitalName =
   'systolic' | 'diastolic' | 'pulse' | 'respirations' | 'oxygen' | 'temperature' | 'glucose';
@@ -62,6 +62,7 @@ export const VITALS: Record<VitalName, VitalDefinition> = {
       'rr|r|resp|resps|respiration|respirations|tachypne*',
       'respiratory|breathing rate',
       'breathing|breaths',
+      'resp|resps|respirations|breathing|~breathe .. labored|shallow|rapid|fast|hard|difficulty ,',
     ],
     unitPhrases: [
       '#number breaths|respirations per|a|/',
@@ -154,6 +155,7 @@ export const VITAL_EXCEPTIONS = [
   'temp|fever|pulse|hr|sat|sugar|glucose|bg was|of? #number %? last week|wk|visit',
   'no .. bg|bs|glucose|sugar|sugars over|above',
   'pulse|hr|rr|respirations .. #number in|for the|a? half|30|15',
+  `t|temp|temperature|fever|pulse|hr|sat|spo2|bp|sugar|glucose|bg of? #number ${LIMIT_SUFFIX}`,
   'sugar free|cookie|cookies|bowl|packets',
   'typed|entered|wrote #number ... mistake|error',
   `^ ${createRangeSlot(18, 95)} f`,
@@ -252,6 +254,7 @@ export const BARE_TEMPERATURES = [
 export const BARE_TEMPERATURE_EXCEPTIONS = [
   'wt|~weigh|~weight|scale|girth|station|radio ... #number',
   '#number %|fm',
+  `#number ${LIMIT_SUFFIX}`,
   'from|than|over|above|under|below|>|< #number',
   '#number last|prior week|wk|visit|time',
 ];

@@ -30,6 +30,11 @@ export const OTHER_PERSON = createSlot(`
   stepdad stepmom boarder lodger grandnephew grandniece ${PET} comadre compadre relatives
   stepsister stepbrother classmate tablemate mailman`);
 
+export const ACQUAINTANCE = createSlot(`
+  preacher priest deacon minister rabbi barber hairdresser plumber driver cashier waitress coach
+  owner clerk teller mechanic
+  mayor ladies gals fellas classmates neighbors friends`);
+
 export const OTHER_PERSON_POSSESSIVE = createSlot(`
   wifes husbands spouses daughters sons mothers fathers sisters brothers neighbors friends
   roommates grandsons granddaughters nieces nephews moms dads caregivers partners cousins`);
@@ -74,6 +79,9 @@ export const FINITE_VERB = createSlot(`
   feels felt looks seems wants wishes thinks did does can could`);
 
 export const VITAL_READING = 'bp|hr|rr|pulse|temp|t|spo2|sat|bg|fsbs :? #number';
+
+/** After a number, it makes a limit of it: "100.4 or higher". */
+export const LIMIT_SUFFIX = '°|%|degrees? f? or above|higher|greater|over|below|lower|less|under';
 
 export const FLOOR = createSlot(`
   floor ground carpet rug tile tiles pavement sidewalk driveway grass concrete linoleum hardwood
