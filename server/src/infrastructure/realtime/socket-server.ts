@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import type { Agency } from '@hearthline/contracts/agencies/schemas';
 import { Server, type DefaultEventsMap } from 'socket.io';
+import { iterateBatches } from '../batches';
 import type { UserPrincipal } from '../context';
 import type { Dependencies } from '../dependencies';
 import type { Authenticator, ServerModule } from '../server-module';
@@ -9,6 +10,8 @@ import type { Emission, EventEnvelope, ServerEvent, UserSocket } from './events'
 import { startEventListener } from './listener';
 
 const SESSION_CHECK_INTERVAL_MS = 30_000;
+// One query for all sockets would delay the messages that arrive while its result is parsed.
+const SESSION_CHECK_BATCH_SIZE = 50;
 const MAX_PACKET_BYTES = 256 * 1024;
 
 interface SocketServer {
@@ -127,8 +130,14 @@ export async function startSocketServer({
     for (const module of modules) module.registerSocketHandlers?.(socket, dependencies);
   });
 
+  async function checkAllSessions(): Promise<void> {
+    for await (const sockets of iterateBatches(listAllSockets(), SESSION_CHECK_BATCH_SIZE)) {
+      await checkSessions(sockets);
+    }
+  }
+
   const sessionCheckTimer = setInterval(() => {
-    checkSessions(listAllSockets()).catch((error: unknown) =>
+    checkAllSessions().catch((error: unknown) =>
       logger.warn({ err: error }, 'socket session check failed'),
     );
   }, SESSION_CHECK_INTERVAL_MS);

@@ -14,6 +14,7 @@ import {
   handleBulkRoute,
   type RouteHandler,
 } from '../../infrastructure/http/route-handlers';
+import { matchDueRows } from '../../infrastructure/jobs/jobs';
 import type { ServerModule } from '../../infrastructure/server-module';
 import { DUE_CHECK_INTERVAL_MINUTES, pullFhirDirectoryJob } from './fhir/pull';
 import { enqueueDuePull, getFhirStatus, requestFhirPull } from './fhir/source';
@@ -66,6 +67,7 @@ export const syncModule: ServerModule = {
     {
       name: 'enqueue_due_fhir_pull',
       schedule: `*/${DUE_CHECK_INTERVAL_MINUTES} * * * *`,
+      matchDueAgencies: (now) => matchDueRows('fhirSources', 'nextAttemptAt', now),
       run: (scope) => runAgencyTransaction(scope, enqueueDuePull),
     },
     {

@@ -1,12 +1,13 @@
 import { expect, test, vi } from 'vitest';
-import { createAgencyScope } from '../../../../test/factories/agencies';
+import { createAgencyScope, runInAgency } from '../../../../test/factories/agencies';
 import { createNote, setScorerOutcome } from '../../../../test/factories/clinical';
 import { createClient, createEmployee } from '../../../../test/factories/directory';
 import { uploadImport } from '../../../../test/factories/imports';
 import { runDueJobs } from '../../../../test/factories/jobs';
 import { createTestAgency, setUpTestServer } from '../../../../test/server/harness';
 import { fakeNoteScorer } from '../../../../test/support/fake-note-scorer';
-import { scoreBacklogJob } from '../clinical/scoring/jobs';
+import { acquireAgencyLock } from '../../infrastructure/database/locks';
+import { NOTE_IMPORT_LOCK, scoreBacklogJob } from '../clinical/scoring/jobs';
 
 setUpTestServer({ overrides: { noteScorer: fakeNoteScorer } });
 
@@ -112,6 +113,18 @@ test('scores a backlog of several batches', async () => {
     pendingCount: 0,
     needsReviewCount: 60,
   });
+});
+
+test('the backlog pauses during another import', async () => {
+  const { agency, donClient } = await createAgencyWithPeople();
+  await syncNotes(donClient, BACKLOG);
+
+  await runInAgency(agency, async (context) => {
+    await acquireAgencyLock(context, NOTE_IMPORT_LOCK);
+    await scoreBacklogJob.run(createAgencyScope(agency), null);
+  });
+
+  expect((await donClient.get('/note-counts')).body.pendingCount).toBe(BACKLOG.length);
 });
 
 test('scores a new note while the backlog waits for the scorer', async () => {

@@ -20,7 +20,7 @@ import {
   loadEmployeeIndex,
   type PersonReference,
 } from '../../directory/person-index';
-import { enqueueScoring } from '../scoring/jobs';
+import { enqueueScoring, NOTE_IMPORT_LOCK } from '../scoring/jobs';
 import { FUTURE_NOTE_MESSAGE, isInFuture } from './create-note';
 import { getVisitKey, matchNotes, type ResolvedNote, type StoredNote } from './match-notes';
 import { screenNotes } from './screening';
@@ -150,7 +150,7 @@ export async function planNoteImport(
   context: AgencyContext,
   rows: SourceRow<IncomingNote>[],
 ): Promise<ImportPlan> {
-  await acquireAgencyLock(context, 'note_import');
+  await acquireAgencyLock(context, NOTE_IMPORT_LOCK);
   const errors: RowError[] = [];
   const notes = await resolveNotes(context, rows, errors);
   const matches = await matchNotes(context, notes);

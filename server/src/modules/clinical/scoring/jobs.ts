@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { groupBy } from '../../../infrastructure/collections';
 import type { AgencyContext, AgencyScope } from '../../../infrastructure/context';
+import { tryAgencyLock } from '../../../infrastructure/database/locks';
 import { runAgencyTransaction } from '../../../infrastructure/database/transactions';
 import {
   enqueueJob,
@@ -16,6 +17,8 @@ import { buildScoringRequest } from './scoring-request';
 // A note that is saved alone or in a small sync has a job of its own on the scoring runner. A larger
 // import is a backlog, scored batch by batch on the background runner, so it delays no such note.
 // The notes' next_attempt_at is the real queue: a lost job costs a minute, and an extra one does nothing.
+
+export const NOTE_IMPORT_LOCK = 'note_import';
 
 const MAX_NOTES_WITH_OWN_JOBS = 20;
 const BACKLOG_BATCH_SIZE = 48;
@@ -63,6 +66,17 @@ async function enqueueDueNotes(context: AgencyContext): Promise<void> {
   if (await hasDueNotes(context)) await enqueueJob(context, scoreBacklogJob, null);
 }
 
+/** The backlog pauses during a note import, whose risk screening is more urgent than scores. */
+async function claimBacklogBatch(context: AgencyContext): Promise<ClaimedNote[]> {
+  if (!(await tryAgencyLock(context, NOTE_IMPORT_LOCK)) || (await isBacklogClaimed(context)))
+    return [];
+  return claimDueNotes(context, {
+    noteId: undefined,
+    maxCount: BACKLOG_BATCH_SIZE,
+    leaseMs: BACKLOG_LEASE_MS,
+  });
+}
+
 export const scoreNoteJob: Job<{ noteId: string }> = {
   name: 'score_note',
   runner: 'scoring',
@@ -80,15 +94,7 @@ export const scoreBacklogJob: Job<null> = {
   runner: 'background',
   maxAttempts: 3,
   async run(scope) {
-    const notes = await runAgencyTransaction(scope, async (context) =>
-      (await isBacklogClaimed(context))
-        ? []
-        : claimDueNotes(context, {
-            noteId: undefined,
-            maxCount: BACKLOG_BATCH_SIZE,
-            leaseMs: BACKLOG_LEASE_MS,
-          }),
-    );
+    const notes = await runAgencyTransaction(scope, claimBacklogBatch);
     if (notes.length === 0) return;
     await scoreClaimedNotes(scope, notes);
     await runAgencyTransaction(scope, enqueueDueNotes);
