@@ -7,7 +7,7 @@ const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
 // Chromium sends no change event to a media query list whose `matches` was read since the change,
-// as any render does. So listeners go on a second list that nothing reads.
+// as every render does. So listeners go on a second list that nothing reads.
 const MEDIA_LISTENER_SCRIPT = `{
   const createList = window.matchMedia.bind(window);
   window.matchMedia = (query) => {

@@ -38,7 +38,7 @@ interface SignTable extends Pick<CueRule, 'subject' | 'contradictions' | 'maxSen
   minSignCount: number;
 }
 
-/** Rules that accumulate weak evidence: any `minSignCount` different signs near each other. */
+/** Rules that accumulate weak evidence: at least `minSignCount` different signs near each other. */
 export function createSignCountRules({
   signs,
   supportingSigns = [],
