@@ -52,10 +52,12 @@ function findEvidence(
   const directEvidence = findMentions({ ...concept, cueRules: [] }, excludingModifiers);
   const isSingleCue =
     directEvidence.length === 0 && evidence.length <= MAX_SINGLE_CUE_MENTION_COUNT;
+  // A routine sign-off such as "No problems" does not cancel a hint of suicide that precedes it.
+  const allClearEndOffset = kind === 'suicidal_ideation' ? evidence[0]?.start : undefined;
   const isOutweighed =
     (!includesAsides && isAside(evidence, findMentions)) ||
     (excludingModifiers.includes('otherPerson') && isAnecdote(evidence, findMentions)) ||
-    (isSingleCue && kind !== 'suicidal_ideation' && isAuthorReassured(findMentions));
+    (isSingleCue && isAuthorReassured(findMentions, allClearEndOffset));
   if (isOutweighed) return { evidence: [] };
   // Beside direct wording, a confirmation such as "Dr. Lee notified" is not worth highlighting.
   return { evidence: directEvidence.length > 0 ? directEvidence : evidence, isSingleCue };

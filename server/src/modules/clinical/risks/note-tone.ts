@@ -30,13 +30,13 @@ export function isAuthorConcerned(findMentions: MentionFinder): boolean {
   );
 }
 
-export function hasAllClear(findMentions: MentionFinder): boolean {
-  return findMentions(ALL_CLEAR, ['negated', 'otherPerson']).length > 0;
+export function hasAllClear(findMentions: MentionFinder, endOffset = Infinity): boolean {
+  return findMentions(ALL_CLEAR, ['negated', 'otherPerson']).some(({ start }) => start < endOffset);
 }
 
-/** Whether the author gives an all-clear and shows no concern. */
-export function isAuthorReassured(findMentions: MentionFinder): boolean {
-  return hasAllClear(findMentions) && !isAuthorConcerned(findMentions);
+/** Whether the author gives an all-clear, before `endOffset` if given, and shows no concern. */
+export function isAuthorReassured(findMentions: MentionFinder, endOffset?: number): boolean {
+  return hasAllClear(findMentions, endOffset) && !isAuthorConcerned(findMentions);
 }
 
 /** Whether the last person whom the sentence names, up to the end of `mention`, is not the client. */
