@@ -10,7 +10,7 @@ import { sendMessage } from '@hearthline/server/modules/messaging/send-message';
 import { sql } from 'kysely';
 import { createAgencyScope, runInAgency } from './agencies';
 
-function runAsMember(agency, user, callback) {
+export function runAsMember(agency, user, callback) {
   return runAgencyTransaction(
     { ...createAgencyScope(agency), user, actor: { type: 'user', user } },
     callback,

@@ -31,6 +31,12 @@ export interface AgencyScope extends Principal {
 
 export type UserScope = AgencyScope & UserPrincipal;
 
+/** What the values of a statement are built from. */
+export type StatementContext<Caller extends Principal = Principal> = Caller & {
+  cipher: Cipher;
+  now: Date;
+};
+
 /** A principal inside a transaction. `today` is the agency's date at `now`. */
 export type TransactionContext<Scope extends AgencyScope> = Omit<Scope, 'dependencies'> & {
   database: Database;

@@ -1,4 +1,11 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type CompiledQuery,
+  type PostgresPoolClient,
+  type RawBuilder,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SettingsError } from '../../settings';
@@ -82,7 +89,7 @@ export function createAgencyPool(databaseUrl: string, logger: Logger): pg.Pool {
   });
 }
 
-type StatementRunner = (text: string, values: readonly unknown[]) => Promise<pg.QueryResult>;
+export type StatementRunner = (text: string, values: readonly unknown[]) => Promise<pg.QueryResult>;
 
 /** The cast drops the cursor overload of `query`, which only Kysely's `stream()` calls. */
 function toKyselyClient(query: StatementRunner, release: () => void): PostgresPoolClient {
@@ -109,4 +116,12 @@ export function createDatabase(pool: pg.Pool): Database {
 export function createTransactionDatabase(runStatement: StatementRunner): Database {
   const kyselyClient = toKyselyClient(runStatement, () => undefined);
   return createKysely(() => Promise.resolve(kyselyClient));
+}
+
+const unconnectedDatabase = createKysely(() =>
+  Promise.reject(new Error('unconnectedDatabase only compiles statements')),
+);
+
+export function compileStatement<Row>(statement: RawBuilder<Row>): CompiledQuery<Row> {
+  return statement.compile(unconnectedDatabase);
 }

@@ -3,12 +3,14 @@ import pg from 'pg';
 import type { AgencyScope, TransactionContext } from '../context';
 import type { Dependencies } from '../dependencies';
 import { getZonedDate } from '../time-zones';
-import { createTransactionDatabase, type Database } from './connection';
+import { createTransactionDatabase, type Database, type StatementRunner } from './connection';
 import { runPreparedStatement } from './prepared-statements';
 
-type TransactionCallback<Scope extends AgencyScope, Result> = (
-  context: TransactionContext<Scope>,
-) => Result | Promise<Result>;
+interface Transaction {
+  runStatement: StatementRunner;
+  /** Does not wait for the result. `onResult` is called before the transaction resolves. */
+  queueStatement: (statement: CompiledQuery, onResult?: (result: pg.QueryResult) => void) => void;
+}
 
 /** A multi-statement query takes no parameters, hence the escaped literals. */
 function buildBeginStatement({ agency }: AgencyScope): CompiledQuery {
@@ -19,40 +21,33 @@ function buildBeginStatement({ agency }: AgencyScope): CompiledQuery {
   );
 }
 
-async function runTransaction<Scope extends AgencyScope, Result>(
+async function runTransaction<Result>(
   client: pg.PoolClient,
-  scope: Scope,
-  callback: TransactionCallback<Scope, Result>,
+  scope: AgencyScope,
+  callback: (transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
   let isOpen = true;
   let queuedStatementError: unknown;
-  function runStatement(text: string, values: readonly unknown[]): Promise<pg.QueryResult> {
-    // After this transaction, the connection serves other agencies.
-    if (!isOpen) throw new Error('The statement was sent after its transaction had ended');
-    return runPreparedStatement(client, text, values);
-  }
-  function queueStatement({ sql, parameters }: CompiledQuery): void {
-    runStatement(sql, parameters).catch((error: unknown) => {
-      queuedStatementError ??= error;
-    });
-  }
+  const transaction: Transaction = {
+    runStatement(text, values) {
+      // After this transaction, the connection serves other agencies.
+      if (!isOpen) throw new Error('The statement was sent after its transaction had ended');
+      return runPreparedStatement(client, text, values);
+    },
+    queueStatement({ sql, parameters }, onResult) {
+      transaction.runStatement(sql, parameters).then(onResult, (error: unknown) => {
+        queuedStatementError ??= error;
+      });
+    },
+  };
   function endTransaction(command: 'commit' | 'rollback'): Promise<pg.QueryResult> {
     isOpen = false;
     return client.query(command);
   }
 
-  const { dependencies, ...principal } = scope;
   try {
-    queueStatement(buildBeginStatement(scope));
-    const now = new Date();
-    const result = await callback({
-      ...principal,
-      database: createTransactionDatabase(runStatement),
-      queueStatement,
-      cipher: dependencies.cipher,
-      now,
-      today: getZonedDate(now, scope.agency.timezone),
-    });
+    transaction.queueStatement(buildBeginStatement(scope));
+    const result = await callback(transaction);
     // PostgreSQL answers COMMIT with ROLLBACK when a statement of the transaction has failed.
     const { command } = await endTransaction('commit');
     if (command === 'ROLLBACK' || queuedStatementError)
@@ -67,13 +62,9 @@ async function runTransaction<Scope extends AgencyScope, Result>(
   }
 }
 
-/**
- * Runs `callback` under row-level security, in the agency's time zone. The context has no
- * `dependencies`: a transaction must not take another connection or call another host.
- */
-export function runAgencyTransaction<Scope extends AgencyScope, Result>(
-  scope: Scope,
-  callback: TransactionCallback<Scope, Result>,
+function runPooledTransaction<Result>(
+  scope: AgencyScope,
+  callback: (transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
   const { agencyPool, transactionLimiter } = scope.dependencies;
   return transactionLimiter.runCallback(scope.agency.id, async () => {
@@ -84,6 +75,45 @@ export function runAgencyTransaction<Scope extends AgencyScope, Result>(
       client.release();
     }
   });
+}
+
+/**
+ * Runs `callback` under row-level security, in the agency's time zone. The context has no
+ * `dependencies`: a transaction must not take another connection or call another host.
+ */
+export function runAgencyTransaction<Scope extends AgencyScope, Result>(
+  scope: Scope,
+  callback: (context: TransactionContext<Scope>) => Result | Promise<Result>,
+): Promise<Result> {
+  const { dependencies, ...principal } = scope;
+  return runPooledTransaction(scope, ({ runStatement, queueStatement }) => {
+    const now = new Date();
+    return callback({
+      ...principal,
+      database: createTransactionDatabase(runStatement),
+      queueStatement,
+      cipher: dependencies.cipher,
+      now,
+      today: getZonedDate(now, scope.agency.timezone),
+    });
+  });
+}
+
+/**
+ * An agency transaction of one round trip. Resolves to the rows of the last statement, with the
+ * column names that PostgreSQL returns.
+ */
+export async function runAgencyStatements<Row>(
+  scope: AgencyScope,
+  statements: [...CompiledQuery[], CompiledQuery<Row>],
+): Promise<Row[]> {
+  let rows: Row[] = [];
+  await runPooledTransaction(scope, ({ queueStatement }) => {
+    for (const statement of statements) {
+      queueStatement(statement, (result) => (rows = result.rows as Row[]));
+    }
+  });
+  return rows;
 }
 
 /** Bypasses row-level security. Only for authentication, operator commands and the job runner. */

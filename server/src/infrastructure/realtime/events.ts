@@ -1,5 +1,5 @@
 import type { Agency } from '@hearthline/contracts/agencies/schemas';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DefaultEventsMap, Socket } from 'socket.io';
 import type { AgencyContext, UserPrincipal } from '../context';
 import type { Dependencies } from '../dependencies';
@@ -49,14 +49,26 @@ export interface EventEnvelope {
   payload: unknown;
 }
 
+/** `publishEvent` as a SQL expression, for a JSON `payload` that its statement computes. */
+export function buildEventNotification<Payload>(
+  event: ServerEvent<Payload>,
+  payload: RawBuilder<Payload>,
+): RawBuilder<void> {
+  const envelope = sql<EventEnvelope>`json_build_object(
+    'name', ${sql.lit(event.name)}, 'agencyId', current_agency_id(), 'payload', ${payload}
+  )`;
+  return sql`pg_notify(${sql.lit(EVENT_CHANNEL)}, ${envelope}::text)`;
+}
+
 /** `payload` passes through NOTIFY as it is: only ids and encrypted values, under 8,000 bytes. */
 export function publishEvent<Payload>(
   context: AgencyContext,
   event: ServerEvent<Payload>,
   payload: Payload,
 ): void {
-  const envelope: EventEnvelope = { name: event.name, agencyId: context.agency.id, payload };
-  context.queueStatement(
-    sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(envelope)})`.compile(context.database),
+  const notification = buildEventNotification(
+    event,
+    sql<Payload>`${JSON.stringify(payload)}::json`,
   );
+  context.queueStatement(sql`select ${notification}`.compile(context.database));
 }

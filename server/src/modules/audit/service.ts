@@ -1,7 +1,10 @@
 import type { AuditAction, AuditEntity } from '@hearthline/contracts/audit/vocabulary';
-import type { CompiledQuery } from 'kysely';
+import type { CompiledQuery, Insertable, RawBuilder, Simplify } from 'kysely';
 import { iterateBatches } from '../../infrastructure/batches';
-import type { AgencyContext } from '../../infrastructure/context';
+import type { AgencyContext, StatementContext } from '../../infrastructure/context';
+import { buildInsertForEach } from '../../infrastructure/database/expressions';
+import type { AuditEvents } from '../../infrastructure/database/schema.generated';
+import type { Placeholders } from '../../infrastructure/database/statement-templates';
 
 export interface AuditEntry {
   action: AuditAction;
@@ -13,9 +16,10 @@ export interface AuditEntry {
   reason?: string;
 }
 
-function compileInsert(context: AgencyContext, entries: AuditEntry[]): CompiledQuery {
-  const { actor } = context;
-  const rows = entries.map((entry) => ({
+export type AuditRow = Simplify<Insertable<AuditEvents>>;
+
+export function toAuditRow({ actor, cipher, now }: StatementContext, entry: AuditEntry): AuditRow {
+  return {
     actorType: actor.type,
     userId: actor.type === 'user' ? actor.user.id : null,
     actorName: 'name' in actor ? actor.name : null,
@@ -23,10 +27,22 @@ function compileInsert(context: AgencyContext, entries: AuditEntry[]): CompiledQ
     entity: entry.entity,
     entityId: entry.entityId ?? null,
     details: entry.details ?? null,
-    reason: context.cipher.encryptText(entry.reason),
-    at: context.now,
-  }));
+    reason: cipher.encryptText(entry.reason),
+    at: now.toISOString(),
+  };
+}
+
+function compileInsert(context: AgencyContext, entries: AuditEntry[]): CompiledQuery {
+  const rows = entries.map((entry) => toAuditRow(context, entry));
   return context.database.insertInto('auditEvents').values(rows).compile();
+}
+
+/** `recordAuditEvent` for the WITH clause of the change itself: one event for each row of `changes`. */
+export function buildAuditInsert(
+  row: Placeholders<AuditRow>,
+  changes: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  return buildInsertForEach('auditEvents', row, changes);
 }
 
 /** Writes the event in the caller's transaction, so it exists exactly when the change does. */

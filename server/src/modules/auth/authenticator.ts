@@ -16,7 +16,7 @@ import { joinValidSessions } from './sessions';
 // Activity within these intervals of the last recorded one does not write to the session's row.
 // The second exceeds the app's heartbeat interval, so a phone's socket events never write it.
 const REQUEST_RESOLUTION_MS = 10_000;
-const SOCKET_RESOLUTION_MS = 90_000;
+export const SOCKET_RESOLUTION_MS = 90_000;
 
 interface SessionRow {
   id: string;

@@ -1,5 +1,5 @@
 import type { Account, Session } from '@hearthline/contracts/auth/schemas';
-import { subHours, subMinutes } from 'date-fns';
+import { subHours } from 'date-fns';
 import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { generateToken, hashToken } from '../../infrastructure/encryption/tokens';
@@ -10,12 +10,12 @@ const SESSION_IDLE_TIMEOUT_MINUTES = 20;
 const SESSION_LIFETIME_HOURS = 12;
 
 /** A FROM clause: the sessions that are valid at `now`, joined with `users` and `agencies`. */
-export function joinValidSessions(now: Date): RawBuilder<unknown> {
+export function joinValidSessions(now: Date | RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
     sessions
     join users on users.id = sessions.user_id and users.active
-      and sessions.last_seen_at > ${subMinutes(now, SESSION_IDLE_TIMEOUT_MINUTES)}
-      and sessions.created_at > ${subHours(now, SESSION_LIFETIME_HOURS)}
+      and sessions.last_seen_at > ${now}::timestamptz - make_interval(mins => ${sql.lit(SESSION_IDLE_TIMEOUT_MINUTES)})
+      and sessions.created_at > ${now}::timestamptz - make_interval(hours => ${sql.lit(SESSION_LIFETIME_HOURS)})
     join agencies on agencies.id = sessions.agency_id and not agencies.suspended`;
 }
 

@@ -5,11 +5,13 @@ import {
   type ReadReceipt,
 } from '@hearthline/contracts/messaging/events';
 import type { Message } from '@hearthline/contracts/messaging/schemas';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
 import { matchAnyId } from '../../infrastructure/database/expressions';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
+import type { Cipher } from '../../infrastructure/encryption/cipher';
 import {
+  buildEventNotification,
   MAX_EVENT_ID_COUNT,
   publishEvent,
   type EventDelivery,
@@ -23,14 +25,21 @@ import { MESSAGE_COLUMNS, MESSAGE_JOINS, toMessage, type MessageRow } from './me
 // nothing that was sent after the removal.
 
 /** With its envelope, a longer text would not fit in a NOTIFY payload. */
-const MAX_ENCRYPTED_CONTENT_LENGTH = 7500;
+const MAX_CONTENT_BYTES = 7500;
 
-export interface MessageEventContent {
+/** The fields of a message that the database assigns. */
+export type AssignedFields = Pick<Message, 'sequenceNumber' | 'sentAt'>;
+export type MessageDraft = Omit<Message, keyof AssignedFields>;
+
+interface MessageEventContent {
   message: Message;
   memberIds: string[];
   /** The members' sessions that were valid when the message was stored. */
   sessionIds?: string[];
 }
+
+type EncryptedContent = Omit<MessageEventContent, 'message'> &
+  AssignedFields & { encryptedDraft: string };
 
 function runDeliveryTransaction<Result>(
   { dependencies, agency }: EventDelivery,
@@ -53,19 +62,27 @@ async function loadMessageEventContent(
   return { message: toMessage(context, row), memberIds };
 }
 
-export const messageNewEvent: ServerEvent<{ messageId: string; encryptedContent?: string }> = {
-  name: 'message_new',
-  async listEmissions(delivery, { messageId, encryptedContent }) {
-    const { cipher } = delivery.dependencies;
-    const { message, memberIds, sessionIds } = encryptedContent
-      ? cipher.decryptJson<MessageEventContent>(Buffer.from(encryptedContent, 'base64'))
-      : await runDeliveryTransaction(delivery, (context) =>
-          loadMessageEventContent(context, messageId),
-        );
-    const sockets = await delivery.getAuthenticatedSockets(memberIds, sessionIds);
-    return sockets.map((socket) => ({ socket, eventName: MESSAGE_NEW_EVENT, payload: message }));
-  },
-};
+function decryptContent(
+  cipher: Cipher,
+  { encryptedDraft, sequenceNumber, sentAt, memberIds, sessionIds }: EncryptedContent,
+): MessageEventContent {
+  const draft = cipher.decryptJson<MessageDraft>(Buffer.from(encryptedDraft, 'base64'));
+  return { message: { sequenceNumber, sentAt, ...draft }, memberIds, sessionIds };
+}
+
+export const messageNewEvent: ServerEvent<{ messageId: string; content: EncryptedContent | null }> =
+  {
+    name: 'message_new',
+    async listEmissions(delivery, { messageId, content }) {
+      const { message, memberIds, sessionIds } = content
+        ? decryptContent(delivery.dependencies.cipher, content)
+        : await runDeliveryTransaction(delivery, (context) =>
+            loadMessageEventContent(context, messageId),
+          );
+      const sockets = await delivery.getAuthenticatedSockets(memberIds, sessionIds);
+      return sockets.map((socket) => ({ socket, eventName: MESSAGE_NEW_EVENT, payload: message }));
+    },
+  };
 
 export const messageReadEvent: ServerEvent<ReadReceipt> = {
   name: 'message_read',
@@ -99,13 +116,22 @@ export const conversationNewEvent: ServerEvent<{ conversationId: string; userIds
   },
 };
 
-/** The event carries its content, encrypted, if that fits. Otherwise each process loads it. */
-export function publishNewMessage(context: AgencyContext, content: MessageEventContent): void {
-  const encryptedContent = context.cipher.encryptJson(content).toString('base64');
-  publishEvent(context, messageNewEvent, {
-    messageId: content.message.id,
-    ...(encryptedContent.length <= MAX_ENCRYPTED_CONTENT_LENGTH && { encryptedContent }),
-  });
+export function encryptDraft(cipher: Cipher, draft: MessageDraft): string {
+  return cipher.encryptJson(draft).toString('base64');
+}
+
+/** `content` is JSON. If it does not fit in the event, each process loads it. */
+export function buildMessageNotification(
+  messageId: RawBuilder<string>,
+  content: RawBuilder<EncryptedContent>,
+): RawBuilder<void> {
+  return buildEventNotification(
+    messageNewEvent,
+    sql`json_build_object(
+    'messageId', ${messageId},
+    'content', case when octet_length(${content}::text) <= ${sql.lit(MAX_CONTENT_BYTES)} then ${content} end
+  )`,
+  );
 }
 
 export function publishNewConversation(

@@ -1,7 +1,8 @@
 import type { ConversationType, Member } from '@hearthline/contracts/messaging/schemas';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { AgencyContext, UserContext } from '../../infrastructure/context';
 import type { DB } from '../../infrastructure/database/schema.generated';
+import { createStatementTemplate } from '../../infrastructure/database/statement-templates';
 import { NotFoundError } from '../../infrastructure/errors';
 
 // To anyone but its members, owners included, a conversation does not exist.
@@ -52,9 +53,14 @@ export function lockConversation(
     .executeTakeFirstOrThrow(() => new NotFoundError('Conversation'));
 }
 
-/** `lockConversation` without a round trip. The next statement must check the membership itself. */
-export function queueConversationLock(context: UserContext, conversationId: string): void {
-  context.queueStatement(selectOwnConversation(context, conversationId).forNoKeyUpdate().compile());
+const compileLockTemplate = createStatementTemplate<{ conversation: { id: string } }, never>(
+  ({ conversation }) =>
+    sql`select from conversations where id = ${conversation.id} for no key update`,
+);
+
+/** The lock of `lockConversation`. The next statement must check the membership itself. */
+export function compileConversationLock(id: string): CompiledQuery {
+  return compileLockTemplate({ conversation: { id } });
 }
 
 export function listMembers(context: AgencyContext, conversationId: string): Promise<Member[]> {

@@ -4,10 +4,20 @@ import type { AgencyContext } from '../../infrastructure/context';
 import type { PushContent } from '../../infrastructure/push-sender';
 import { enqueuePush } from '../notifications/push-deliveries';
 
-function createPushContent({ stat, senderName, conversationId }: Message): PushContent {
+export function createPushContent({
+  stat,
+  senderName,
+  conversationId,
+}: Pick<Message, 'stat' | 'senderName' | 'conversationId'>): Required<PushContent> {
   const path = getConversationPath(conversationId);
   return stat
-    ? { title: `STAT from ${senderName}`, body: 'Open to read it now.', priority: 'high', path }
+    ? {
+        title: `STAT from ${senderName}`,
+        body: 'Open to read it now.',
+        priority: 'high',
+        path,
+        threadId: null,
+      }
     : {
         title: senderName,
         body: 'New message',

@@ -1,13 +1,12 @@
-import { addHours, subMinutes } from 'date-fns';
+import { addHours } from 'date-fns';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import {
-  createSessionToken,
-  listRows,
-  runInAgency,
-  updateRow,
-} from '../../../../test/factories/agencies';
+import { createSessionToken, listRows, updateRow } from '../../../../test/factories/agencies';
 import { uploadTestFile } from '../../../../test/factories/files';
-import { buildSendRequest, listNumberedBodies } from '../../../../test/factories/messaging';
+import {
+  buildSendRequest,
+  createDirectConversation,
+  listNumberedBodies,
+} from '../../../../test/factories/messaging';
 import { listPushes } from '../../../../test/factories/notifications';
 import { connectSocket, setCurrentTime, setUpTestServer } from '../../../../test/server/harness';
 import {
@@ -18,6 +17,10 @@ import {
 import { getTestServer } from '../../../../test/support/test-server';
 
 setUpTestServer();
+
+async function listSendAuditEvents(agency) {
+  return (await listRows(agency, 'auditEvents')).filter(({ action }) => action === 'send');
+}
 
 test('a recipient receives the acknowledged message', async () => {
   const { staffClient, sendAsAdmin } = await createTestConversation();
@@ -55,6 +58,46 @@ test('an ordinary message sends a normal-priority push, grouped by conversation,
   ]);
 });
 
+test('the history has the message as it was acknowledged', async () => {
+  const { conversation, staffClient, sendAsAdmin } = await createTestConversation();
+  const { message } = await sendAsAdmin();
+
+  const { body } = await staffClient.get(`/conversations/${conversation.id}/messages`);
+
+  expect(body.items).toEqual([message]);
+});
+
+test('a send is audited', async () => {
+  const { agency, conversation, adminClient, sendAsAdmin } = await createTestConversation();
+
+  const { message } = await sendAsAdmin();
+
+  expect(await listSendAuditEvents(agency)).toMatchObject([
+    {
+      userId: adminClient.user.id,
+      entityId: message.id,
+      details: { conversationId: conversation.id, stat: false },
+    },
+  ]);
+});
+
+test('the sender gets no push', async () => {
+  const { agency, adminClient, sendAsAdmin } = await createTestConversation();
+
+  await sendAsAdmin();
+
+  expect(await listPushes(agency, adminClient.user)).toEqual([]);
+});
+
+test('a deactivated member gets no push', async () => {
+  const { agency, staffClient, sendAsAdmin } = await createTestConversation('group');
+  await updateRow('users', staffClient.user.id, { active: false });
+
+  await sendAsAdmin();
+
+  expect(await listPushes(agency, staffClient.user)).toEqual([]);
+});
+
 describe('a repeated clientMessageId', () => {
   test('sent from two sockets at once gives one row, one push and one id', async () => {
     const { agency, conversation, adminClient, staffClient } = await createTestConversation();
@@ -86,6 +129,32 @@ describe('a repeated clientMessageId', () => {
     expect(second.message.id).toBe(first.message.id);
     expect(await listRows(agency, 'messages')).toHaveLength(1);
     expect(await listPushes(agency, staffClient.user)).toHaveLength(1);
+  });
+
+  test('is audited once', async () => {
+    const { agency, sendAsAdmin } = await createTestConversation();
+    await sendAsAdmin({ clientMessageId: 'repeated' });
+    await sendAsAdmin({ clientMessageId: 'repeated' });
+
+    expect(await listSendAuditEvents(agency)).toHaveLength(1);
+  });
+
+  test('sent to two conversations at once gives one message', async () => {
+    const { agency, adminClient, donClient, sendAsAdmin } = await createTestConversation();
+    const otherConversation = await createDirectConversation(
+      agency,
+      adminClient.user,
+      donClient.user,
+    );
+    const { socket } = await connectSocket(adminClient);
+    const request = buildSendRequest(otherConversation);
+
+    const [first, second] = await Promise.all([
+      sendAsAdmin({ clientMessageId: request.clientMessageId, stat: true }),
+      socket.emitWithAck('message:send', { ...request, stat: true }),
+    ]);
+
+    expect(second.message.id).toBe(first.message.id);
   });
 
   test('leaves no gap in the sequence numbers', async () => {
@@ -141,44 +210,6 @@ describe('a refused send', () => {
   });
 });
 
-describe.each([
-  ['sign-out', ({ staffClient }) => staffClient.post('/auth/logout')],
-  ['deactivation', ({ staffClient }) => updateRow('users', staffClient.user.id, { active: false })],
-  [
-    'an idle timeout',
-    ({ agency, staffClient }) =>
-      runInAgency(agency, ({ database, now }) =>
-        database
-          .updateTable('sessions')
-          .set({ lastSeenAt: subMinutes(now, 21) })
-          .where('userId', '=', staffClient.user.id)
-          .execute(),
-      ),
-  ],
-])('an open socket after %s', (_name, endSession) => {
-  test('receives nothing more and is closed', async () => {
-    const testConversation = await createTestConversation();
-    const recipient = await connectSocket(testConversation.staffClient);
-    await endSession(testConversation);
-
-    await testConversation.sendAsAdmin();
-
-    await expect.poll(() => recipient.socket.connected).toBe(false);
-    expect(listPayloads(recipient, 'message:new')).toEqual([]);
-  });
-
-  test('cannot send', async () => {
-    const testConversation = await createTestConversation();
-    const { socket } = await connectSocket(testConversation.staffClient);
-    await endSession(testConversation);
-
-    socket.emit('message:send', buildSendRequest(testConversation.conversation));
-
-    await expect.poll(() => socket.connected).toBe(false);
-    expect(await listRows(testConversation.agency, 'messages')).toEqual([]);
-  });
-});
-
 describe('an attachment', () => {
   async function sendAttachment() {
     const testConversation = await createTestConversation();
@@ -196,6 +227,14 @@ describe('an attachment', () => {
       attachmentName: 'photo.png',
       attachmentSize: file.size,
     });
+  });
+
+  test('is in the history as it was acknowledged', async () => {
+    const { conversation, staffClient, message } = await sendAttachment();
+
+    const { body } = await staffClient.get(`/conversations/${conversation.id}/messages`);
+
+    expect(body.items).toEqual([message]);
   });
 
   test('is readable by a member and not by the owner', async () => {

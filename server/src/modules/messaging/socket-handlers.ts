@@ -17,11 +17,11 @@ import { toRequestError } from '../../infrastructure/http/error-responses';
 import type { UserSocket } from '../../infrastructure/realtime/events';
 import { authenticator } from '../auth/authenticator';
 import { markRead } from './receipts';
-import { sendMessage } from './send-message';
+import { sendMessage, trySendPlainMessage } from './send-message';
 
 interface SocketHandler {
   eventName: string;
-  handle(context: UserContext, payload: unknown): Promise<object>;
+  handle(socket: UserSocket, dependencies: Dependencies, payload: unknown): Promise<object>;
 }
 
 function parsePayload<Request>(schema: z.ZodType<Request>, payload: unknown): Request {
@@ -31,46 +31,59 @@ function parsePayload<Request>(schema: z.ZodType<Request>, payload: unknown): Re
   throw new ValidationError(message, path.join('.') || undefined);
 }
 
+/** Authenticates anew: the session or the role may have changed since the handshake. */
+async function runAuthenticatedTransaction<Result>(
+  socket: UserSocket,
+  dependencies: Dependencies,
+  eventName: string,
+  callback: (context: UserContext) => Promise<Result>,
+): Promise<Result> {
+  const token = String(socket.handshake.auth.token);
+  const principal = await authenticator.authenticateSocket(dependencies, token);
+  if (!principal) throw new UnauthenticatedError();
+
+  const scope = { dependencies, ...principal };
+  try {
+    requirePermission(principal, 'messages.use');
+    return await runAgencyTransaction(scope, callback);
+  } catch (error) {
+    if (error instanceof NotPermittedError)
+      await authenticator.recordAccessDenied(scope, eventName);
+    throw error;
+  }
+}
+
 const SOCKET_HANDLERS: SocketHandler[] = [
   {
     eventName: MESSAGE_SEND_EVENT,
-    async handle(context, payload) {
-      return { message: await sendMessage(context, parsePayload(sendRequestSchema, payload)) };
+    async handle(socket, dependencies, payload) {
+      const request = parsePayload(sendRequestSchema, payload);
+      const message =
+        (await trySendPlainMessage({ dependencies, ...socket.data }, request)) ??
+        (await runAuthenticatedTransaction(socket, dependencies, MESSAGE_SEND_EVENT, (context) =>
+          sendMessage(context, request),
+        ));
+      return { message };
     },
   },
   {
     eventName: MESSAGE_READ_EVENT,
-    async handle(context, payload) {
-      await markRead(context, parsePayload(readRequestSchema, payload));
+    async handle(socket, dependencies, payload) {
+      const request = parsePayload(readRequestSchema, payload);
+      await runAuthenticatedTransaction(socket, dependencies, MESSAGE_READ_EVENT, (context) =>
+        markRead(context, request),
+      );
       return {};
     },
   },
 ];
 
 export function registerSocketHandlers(socket: UserSocket, dependencies: Dependencies): void {
-  /** Authenticates each event anew: the session or the role may have changed since the handshake. */
-  async function runHandler(handler: SocketHandler, payload: unknown): Promise<object> {
-    const token = String(socket.handshake.auth.token);
-    const principal = await authenticator.authenticateSocket(dependencies, token);
-    if (!principal) throw new UnauthenticatedError();
-
-    const scope = { dependencies, ...principal };
-    try {
-      requirePermission(principal, 'messages.use');
-      return await runAgencyTransaction(scope, (context) => handler.handle(context, payload));
-    } catch (error) {
-      if (error instanceof NotPermittedError) {
-        await authenticator.recordAccessDenied(scope, handler.eventName);
-      }
-      throw error;
-    }
-  }
-
   // A socket's events run one at a time, so messages keep their order without a wait for each
   // acknowledgement, and one socket holds at most one database connection.
   let lastEvent: Promise<unknown> = Promise.resolve();
   function enqueueEvent(handler: SocketHandler, payload: unknown): Promise<object> {
-    const result = lastEvent.then(() => runHandler(handler, payload));
+    const result = lastEvent.then(() => handler.handle(socket, dependencies, payload));
     lastEvent = Promise.allSettled([result]);
     return result;
   }

@@ -5,6 +5,7 @@ import { groupBy } from '../../infrastructure/collections';
 import type { AgencyContext, AgencyScope } from '../../infrastructure/context';
 import { matchAnyId } from '../../infrastructure/database/expressions';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
+import { ConflictError } from '../../infrastructure/errors';
 import {
   enqueueJob,
   matchDueRows,
@@ -37,27 +38,27 @@ export const overdueStatReminderJob: ScheduledJob = {
   run: sendDueReminders,
 };
 
+/** Pins it for the other active members, and refuses a message that has none. */
 export async function pinStatMessage(
   context: AgencyContext,
   message: Message,
   conversationType: ConversationType,
-  recipientIds: string[],
 ): Promise<void> {
   const nextPushAt = addMinutes(context.now, REPEAT_INTERVAL_MINUTES);
   const nextEmailAt = addMinutes(context.now, STAT_EMAIL_DELAY_MINUTES);
-  await context.database
-    .insertInto('statReceipts')
-    .values(
-      recipientIds.map((userId) => ({
-        messageId: message.id,
-        conversationId: message.conversationId,
-        userId,
-        remainingPushCount: MAX_REPEAT_COUNTS[conversationType],
-        nextPushAt,
-        nextEmailAt,
-      })),
+  const { numAffectedRows } = await sql`
+    insert into stat_receipts (
+      message_id, conversation_id, user_id, remaining_push_count, next_push_at, next_email_at
     )
-    .execute();
+    select ${message.id}, conversation_id, user_id, ${MAX_REPEAT_COUNTS[conversationType]},
+      ${nextPushAt}, ${nextEmailAt}
+    from conversation_members
+    where conversation_id = ${message.conversationId} and user_id <> ${message.senderId}
+      and (select active from users where id = user_id)
+  `.execute(context.database);
+  if (!numAffectedRows) {
+    throw new ConflictError('no_recipients', 'No one else here has an active account');
+  }
   await enqueueJob(context, statReminderJob, {}, { runAt: nextPushAt });
   await enqueueJob(context, statReminderJob, {}, { runAt: nextEmailAt });
 }

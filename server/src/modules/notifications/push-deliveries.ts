@@ -1,6 +1,8 @@
 import { addMinutes } from 'date-fns';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { AgencyContext } from '../../infrastructure/context';
+import { buildInsertForEach } from '../../infrastructure/database/expressions';
+import type { Placeholders } from '../../infrastructure/database/statement-templates';
 import type { PushContent } from '../../infrastructure/push-sender';
 
 // Lets every module's reminder job finish, so that their pushes to one user merge.
@@ -48,4 +50,14 @@ export function enqueuePush(
     context,
     userIds.map((userId) => ({ userId, ...content })),
   );
+}
+
+/** `enqueuePush` for a WITH clause: pushes to each `user_id` of `recipients`. */
+export function buildPushInsert(
+  content: Placeholders<PushContent>,
+  now: RawBuilder<unknown>,
+  recipients: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  const values = { ...content, userId: sql`user_id`, nextAttemptAt: now };
+  return buildInsertForEach('pushDeliveries', values, recipients);
 }
