@@ -116,8 +116,9 @@ export function startPushDispatcher(dependencies: Dependencies): JobRunner {
     while (!isStopping) {
       try {
         const minPriority = inFlightCount < MAX_CLAIMED_COUNT ? 'normal' : 'high';
-        startSend(await claimDueDeliveries(dependencies, minPriority));
-        await delay(POLL_INTERVAL_MS);
+        const deliveries = await claimDueDeliveries(dependencies, minPriority);
+        startSend(deliveries);
+        if (deliveries.length < MAX_CLAIMED_COUNT) await delay(POLL_INTERVAL_MS);
       } catch (error) {
         logError(error);
         await delay(ERROR_DELAY_MS);

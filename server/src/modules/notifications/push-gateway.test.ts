@@ -190,6 +190,17 @@ test('more concurrent sends than one gateway request accepts all arrive', async 
   expect(listPayloads({ pushToken: 'busy-phone' })).toHaveLength(250);
 });
 
+test('urgent pushes share a request with each other and not with ordinary ones', async () => {
+  const recipient = await createRecipient();
+  await sendDuePushes();
+  const earlierRequestCount = gateway.requestSizes.length;
+  for (const priority of ['high', 'normal', 'high']) await enqueueTestPush(recipient, { priority });
+
+  await sendDuePushes();
+
+  expect(gateway.requestSizes.slice(earlierRequestCount).toSorted()).toEqual([1, 2]);
+});
+
 test('a failure repeats no other push of the same request', async () => {
   const [failing, other] = [await createRecipient(), await createRecipient()];
   gateway.errorsByToken.set(failing.device.pushToken, 'ServiceUnavailable');

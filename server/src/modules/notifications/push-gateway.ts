@@ -96,19 +96,25 @@ async function sendPush(postNotification: NotificationPoster, push: Push): Promi
   return { deadTokens, error: results.find((result) => result.status === 'rejected')?.reason };
 }
 
-/** Sends through the gorush server that the operator runs at `gatewayUrl`. */
-export function createGatewayPushSender(gatewayUrl: string): PushSender {
+/** Notifications that are posted in the same turn of the event loop share a request. */
+function createBatchingPoster(gatewayUrl: string): NotificationPoster {
   const batcher = new DataLoader(
     (notifications: readonly object[]) => postNotifications(gatewayUrl, notifications),
     { cache: false, maxBatchSize: MAX_NOTIFICATIONS_PER_REQUEST },
   );
-  const postInBatch: NotificationPoster = (notification) => batcher.load(notification);
-  const postAlone: NotificationPoster = async (notification) =>
-    (await postNotifications(gatewayUrl, [notification]))[0];
+  return (notification) => batcher.load(notification);
+}
+
+/** Sends through the gorush server that the operator runs at `gatewayUrl`. */
+export function createGatewayPushSender(gatewayUrl: string): PushSender {
+  // Urgent pushes have their own requests, so that no ordinary push can delay one.
+  const postersByPriority = {
+    high: createBatchingPoster(gatewayUrl),
+    normal: createBatchingPoster(gatewayUrl),
+  };
   return {
     register: savePushToken,
-    // An urgent push does not share a request, so no other push can delay it or hide its failure.
-    send: (push) => sendPush(push.priority === 'high' ? postAlone : postInBatch, push),
+    send: (push) => sendPush(postersByPriority[push.priority], push),
     unregister: deletePushToken,
   };
 }
