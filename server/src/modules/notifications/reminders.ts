@@ -1,5 +1,4 @@
 import { addCalendarDays, countDaysBetween } from '@hearthline/contracts/calendar';
-import { sql } from 'kysely';
 import { iterateBatches } from '../../infrastructure/batches';
 import type { AgencyContext } from '../../infrastructure/context';
 import { runAgencyTransaction } from '../../infrastructure/database/transactions';
@@ -100,10 +99,6 @@ export function createReminderJob(
   return {
     name,
     schedule: '*/15 * * * *',
-    matchDueAgencies: (now) => sql`not exists (
-      select from reminder_runs where agency_id = agencies.id and job_name = ${name}
-        and last_run_date = (${now}::timestamptz at time zone agencies.timezone)::date
-    )`,
     async run(scope) {
       if (getZonedMinuteOfDay(new Date(), scope.agency.timezone) < REMINDER_MINUTE_OF_DAY) return;
       await runAgencyTransaction(scope, async (context) => {
