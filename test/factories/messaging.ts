@@ -12,7 +12,7 @@ import { createAgencyScope, runInAgency } from './agencies';
 
 export function runAsMember(agency, user, callback) {
   return runAgencyTransaction(
-    { ...createAgencyScope(agency), user, actor: { type: 'user', user } },
+    { ...createAgencyScope(agency), user, actor: { type: 'user', user }, sessionId: randomUUID() },
     callback,
   );
 }

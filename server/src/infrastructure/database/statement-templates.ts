@@ -29,14 +29,25 @@ function compileTemplate<Groups extends ValueGroups, Row>(
     }
   }
   const statement = compileStatement(buildStatement(placeholders as PlaceholderGroups<Groups>));
+  if (statement.parameters.length > 0) {
+    throw new Error('buildStatement must use placeholders, not values, as its parameters');
+  }
   registerPreparedStatement(statement.sql);
   return { statement, parameterPaths };
 }
 
+function listParameters({ parameterPaths }: Template<unknown>, groups: ValueGroups): unknown[] {
+  const parameters = parameterPaths.map(([groupName, key]) => groups[groupName]?.[key]);
+  const keyCount = Object.values(groups).flatMap(Object.keys).length;
+  if (keyCount !== parameters.length || parameters.includes(undefined)) {
+    throw new Error('groups must have the keys of the first call, and no undefined value');
+  }
+  return parameters;
+}
+
 /**
  * For a statement that runs so often that building its SQL matters: `buildStatement` runs at the
- * first call only. Every call must pass the same keys, and the statement must use each placeholder
- * and have no other parameter.
+ * first call only, and must use every placeholder.
  */
 export function createStatementTemplate<Groups extends ValueGroups, Row>(
   buildStatement: (placeholders: PlaceholderGroups<Groups>) => RawBuilder<Row>,
@@ -44,7 +55,6 @@ export function createStatementTemplate<Groups extends ValueGroups, Row>(
   let template: Template<Row> | undefined;
   return (groups) => {
     template ??= compileTemplate(groups, buildStatement);
-    const parameters = template.parameterPaths.map(([groupName, key]) => groups[groupName]?.[key]);
-    return { ...template.statement, parameters };
+    return { ...template.statement, parameters: listParameters(template, groups) };
   };
 }

@@ -105,11 +105,11 @@ export function runAgencyTransaction<Scope extends AgencyScope, Result>(
  */
 export async function runAgencyStatements<Row>(
   scope: AgencyScope,
-  statements: [...CompiledQuery[], CompiledQuery<Row>],
+  listStatements: (now: Date) => [...CompiledQuery[], CompiledQuery<Row>],
 ): Promise<Row[]> {
   let rows: Row[] = [];
   await runPooledTransaction(scope, ({ queueStatement }) => {
-    for (const statement of statements) {
+    for (const statement of listStatements(new Date())) {
       queueStatement(statement, (result) => (rows = result.rows as Row[]));
     }
   });

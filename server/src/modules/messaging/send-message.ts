@@ -13,8 +13,8 @@ import {
 import { runAgencyStatements } from '../../infrastructure/database/transactions';
 import { SOCKET_RESOLUTION_MS } from '../auth/authenticator';
 import { attachFile } from '../files/attachments';
-import type { AssignedFields, MessageDraft } from './events';
 import { compileConversationLock, lockConversation } from './membership';
+import type { AssignedFields, MessageDraft } from './message-event';
 import { queryMessages } from './message-queries';
 import { pinStatMessage } from './stat-reminders';
 import { compileStoreStatement } from './store-statement';
@@ -44,15 +44,30 @@ function completeDraft(draft: MessageDraft, { sequenceNumber, sentAt }: Assigned
   return { sequenceNumber, sentAt, ...draft };
 }
 
+async function findSentMessage(
+  context: UserContext,
+  { clientMessageId }: SendRequest,
+): Promise<Message | undefined> {
+  const [message] = await queryMessages(
+    context,
+    sql`where sender_id = ${context.user.id} and client_message_id = ${clientMessageId}`,
+  );
+  return message;
+}
+
+/** The message that a concurrent send to another conversation has stored under the same id. */
+async function getConflictingMessage(context: UserContext, request: SendRequest): Promise<Message> {
+  const message = await findSentMessage(context, request);
+  if (!message) throw new Error('No message has the clientMessageId that caused the conflict');
+  return message;
+}
+
 /** Idempotent: a repeated `clientMessageId` resolves to the first message and has no effect. */
 export async function sendMessage(context: UserContext, request: SendRequest): Promise<Message> {
   const { id, type } = await lockConversation(context, request.conversationId);
   // Before the checks, which must not refuse the retry of a delivered message, and before the
   // attachment: a retry can name a second upload, which must stay unattached to be deleted.
-  const [sentMessage] = await queryMessages(
-    context,
-    sql`where sender_id = ${context.user.id} and client_message_id = ${request.clientMessageId}`,
-  );
+  const sentMessage = await findSentMessage(context, request);
   if (sentMessage) return sentMessage;
 
   if (request.stat) requirePermission(context, 'messages.sendStat');
@@ -62,8 +77,7 @@ export async function sendMessage(context: UserContext, request: SendRequest): P
 
   const draft = createDraft(context, request, attachment);
   const { rows } = await context.database.executeQuery(compileStoreStatement(context, draft));
-  // A concurrent send to another conversation has committed this clientMessageId.
-  if (!rows[0]) return sendMessage(context, request);
+  if (!rows[0]) return getConflictingMessage(context, request);
 
   const message = completeDraft(draft, rows[0]);
   if (message.stat) await pinStatMessage(context, message, type);
@@ -80,13 +94,18 @@ export async function trySendPlainMessage(
   request: SendRequest,
 ): Promise<Message | undefined> {
   const isPlain = !request.stat && !request.attachmentUrl;
+  // The role is that of the socket's last session check, which every change to a user causes.
   if (!isPlain || !isPermitted(scope, 'messages.use')) return undefined;
 
   const draft = createDraft(scope, request);
-  const context = { cipher: scope.dependencies.cipher, now: new Date(), ...scope };
-  const [assignedFields] = await runAgencyStatements(scope, [
+  const { cipher } = scope.dependencies;
+  const [assignedFields] = await runAgencyStatements(scope, (now) => [
     compileConversationLock(draft.conversationId),
-    compileStoreStatement(context, draft, subMilliseconds(context.now, SOCKET_RESOLUTION_MS)),
+    compileStoreStatement(
+      { cipher, now, ...scope },
+      draft,
+      subMilliseconds(now, SOCKET_RESOLUTION_MS),
+    ),
   ]);
   return assignedFields && completeDraft(draft, assignedFields);
 }

@@ -12,19 +12,21 @@ import { buildAuditInsert, toAuditRow, type AuditRow } from '../audit/service';
 import { joinValidSessions } from '../auth/sessions';
 import { buildPushInsert } from '../notifications/push-deliveries';
 import {
+  buildEventContent,
   buildMessageNotification,
-  encryptDraft,
+  createMessageEventValues,
   type AssignedFields,
   type MessageDraft,
-} from './events';
+  type MessageEventValues,
+} from './message-event';
 import { createPushContent } from './pushes';
 
 type StoreValues = {
   message: Record<Exclude<keyof Messages, 'agencyId' | 'sequenceNumber'>, unknown>;
   push: Required<PushContent>;
   audit: AuditRow;
-  event: { encryptedDraft: string };
-  session: { id: string; seenAfter: string | undefined };
+  event: MessageEventValues;
+  session: { id: string; seenAfter: string | null };
 };
 
 function buildStoreStatement({
@@ -36,6 +38,14 @@ function buildStoreStatement({
 }: PlaceholderGroups<StoreValues>): RawBuilder<AssignedFields> {
   const { conversationId, senderId, sentAt } = message;
   const messageValues = { ...message, sequenceNumber: sql`last_sequence_number + 1` };
+  const eventContent = buildEventContent({
+    encryptedDraft: sql`${event.encryptedDraft}::text`,
+    sequenceNumber: sql`sequence_number`,
+    sentAt: sql`sent_at`,
+    memberIds: sql`array(select user_id from members)`,
+    sessionIds: sql`array(select id from member_sessions)`,
+  });
+  // `recipients` includes deactivated members, whose pushes the dispatcher drops.
   return sql`
     with members as (
       select user_id from conversation_members where conversation_id = ${conversationId}
@@ -50,13 +60,7 @@ function buildStoreStatement({
           select from member_sessions where id = ${session.id} and last_seen_at > ${session.seenAfter}
         ))
       on conflict (agency_id, client_message_id, sender_id) do nothing
-      returning id, sequence_number, sent_at, json_build_object(
-        'encryptedDraft', ${event.encryptedDraft}::text,
-        'sequenceNumber', sequence_number,
-        'sentAt', sent_at,
-        'memberIds', array(select user_id from members),
-        'sessionIds', array(select id from member_sessions)
-      ) as event_content
+      returning id, sequence_number, sent_at, ${eventContent} as event_content
     ), updated_conversation as (
       update conversations set last_sequence_number = sequence_number, last_activity_at = sent_at
       from inserted where conversations.id = ${conversationId}
@@ -71,7 +75,7 @@ function buildStoreStatement({
       ${buildAuditInsert(audit, sql`inserted`)}
     )
     select sequence_number as "sequenceNumber", sent_at as "sentAt",
-      ${buildMessageNotification(sql`id`, sql`event_content`)}
+      ${buildMessageNotification(sql`id`, sql`event_content`, event.signingKey)}
     from inserted`;
 }
 
@@ -108,7 +112,7 @@ export function compileStoreStatement(
       entityId: id,
       details: { conversationId, stat },
     }),
-    event: { encryptedDraft: encryptDraft(context.cipher, draft) },
-    session: { id: context.sessionId, seenAfter: sessionSeenAfter?.toISOString() },
+    event: createMessageEventValues(context.cipher, draft),
+    session: { id: context.sessionId, seenAfter: sessionSeenAfter?.toISOString() ?? null },
   });
 }
