@@ -53,6 +53,12 @@ export const scenarios: Scenario[] = [
       fillField('Message', 'The surveyor is asking for this one.'),
     ],
     'too-large': attachPdf(25 * 1024 * 1024),
+    refused: [
+      pressButton('Attach a photo or file'),
+      chooseFile('Care plan.pdf', Buffer.from('A text file with the name of a PDF')),
+      pressButton('Send'),
+      waitForText('Retry'),
+    ],
     queued: [
       waitForText(/scored low/),
       disconnectNetwork(),
