@@ -1,3 +1,4 @@
+import { UNSUPPORTED_FILE_MESSAGE } from '@hearthline/contracts/files/file-types';
 import {
   addStates,
   QUERY_STATES,
@@ -29,6 +30,15 @@ function attachPdf(byteCount: number): Step[] {
   ];
 }
 
+const refuseUploads: Step = async (page, server) => {
+  await page.route(`${server.url}/files`, (route) =>
+    route.fulfill({
+      status: 415,
+      json: { code: 'unsupported_file_type', message: UNSUPPORTED_FILE_MESSAGE },
+    }),
+  );
+};
+
 export const scenarios: Scenario[] = [
   ...addStates({ name: 'messages', path: '/messages' }, [...QUERY_STATES, 'empty'], {
     'no-matches': [pressButton('Search conversations'), searchWithoutMatches()],
@@ -53,12 +63,7 @@ export const scenarios: Scenario[] = [
       fillField('Message', 'The surveyor is asking for this one.'),
     ],
     'too-large': attachPdf(25 * 1024 * 1024),
-    refused: [
-      pressButton('Attach a photo or file'),
-      chooseFile('Care plan.pdf', Buffer.from('A text file with the name of a PDF')),
-      pressButton('Send'),
-      waitForText('Retry'),
-    ],
+    refused: [refuseUploads, ...attachPdf(240_000), pressButton('Send'), waitForText('Retry')],
     queued: [
       waitForText(/scored low/),
       disconnectNetwork(),

@@ -45,13 +45,16 @@ function buildStoreStatement({
     memberIds: sql`array(select user_id from members)`,
     sessionIds: sql`array(select id from member_sessions)`,
   });
+  // `offset 0` keeps one index lookup per member; a join would scan all of the agency's sessions.
   // `recipients` includes deactivated members, whose pushes the dispatcher drops.
   return sql`
     with members as (
       select user_id from conversation_members where conversation_id = ${conversationId}
     ), member_sessions as (
-      select sessions.id, sessions.last_seen_at from ${joinValidSessions(sentAt)}
-      where sessions.user_id = any(array(select user_id from members))
+      select user_sessions.* from members, lateral (
+        select sessions.id, sessions.last_seen_at from ${joinValidSessions(sentAt)}
+        where sessions.user_id = members.user_id offset 0
+      ) user_sessions
     ), inserted as (
       ${buildInsertForEach('messages', messageValues, sql`conversations`)}
       where id = ${conversationId}
