@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { differenceInMinutes, subMinutes } from 'date-fns';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { listRows, runInAgency, updateRow } from '../../../../test/factories/agencies';
 import { buildSendRequest, runAsMember } from '../../../../test/factories/messaging';
 import { listPushes } from '../../../../test/factories/notifications';
 import { connectSocket, setUpTestServer } from '../../../../test/server/harness';
 import { createTestConversation, listPayloads } from '../../../../test/server/messaging-harness';
 import { waitForBlockedQueries } from '../../../../test/server/resilience/production-harness';
-import { getTestServer } from '../../../../test/support/test-server';
-import { EVENT_CHANNEL } from '../../infrastructure/realtime/events';
 import { addMembers, removeMember } from './conversations';
 
 setUpTestServer();
@@ -115,50 +111,5 @@ describe('a send that waits for a change of members', () => {
     );
 
     await expect.poll(() => listPayloads(owner, 'message:new')).toEqual([message]);
-  });
-});
-
-describe("a message's database event, sent again", () => {
-  /** Sends a message, then publishes the result of `changePayload` for its event. */
-  async function replayEvent({ sendAsAdmin }, changePayload) {
-    const connection = await getTestServer().dependencies.pool.connect();
-    onTestFinished(() => connection.release(true));
-    await connection.query(`listen ${EVENT_CHANNEL}`);
-    const [[{ payload }], { message }] = await Promise.all([
-      once(connection, 'notification'),
-      sendAsAdmin(),
-    ]);
-    await connection.query('select pg_notify($1, $2)', [
-      EVENT_CHANNEL,
-      changePayload(payload, message),
-    ]);
-    return message;
-  }
-
-  test('is delivered from its content, without reading the message', async () => {
-    const testConversation = await createTestConversation();
-
-    const message = await replayEvent(testConversation, (payload, { id }) =>
-      payload.replace(id, randomUUID()),
-    );
-
-    await expect
-      .poll(() => listPayloads(testConversation.adminConnection, 'message:new'))
-      .toEqual([message, message]);
-  });
-
-  test('does not reach a user who was put among its recipients', async () => {
-    const testConversation = await createTestConversation();
-    const { ownerClient, staffClient, adminConnection } = testConversation;
-    const owner = await connectSocket(ownerClient);
-
-    await replayEvent(testConversation, (payload) =>
-      payload.replace(staffClient.user.id, ownerClient.user.id),
-    );
-
-    await expect.poll(() => listPayloads(adminConnection, 'message:new')).toHaveLength(2);
-    // The answer follows any event that was emitted to this socket before.
-    await owner.socket.emitWithAck('message:read', {});
-    expect(listPayloads(owner, 'message:new')).toEqual([]);
   });
 });

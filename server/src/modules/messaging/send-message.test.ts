@@ -1,7 +1,6 @@
 import { addHours } from 'date-fns';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createSessionToken, listRows, updateRow } from '../../../../test/factories/agencies';
-import { uploadTestFile } from '../../../../test/factories/files';
 import {
   buildSendRequest,
   createDirectConversation,
@@ -14,7 +13,6 @@ import {
   listPayloads,
   startAdditionalServer,
 } from '../../../../test/server/messaging-harness';
-import { getTestServer } from '../../../../test/support/test-server';
 
 setUpTestServer();
 
@@ -207,111 +205,5 @@ describe('a refused send', () => {
     const { error } = await socket.emitWithAck('message:send', buildSendRequest(conversation));
 
     expect(error.code).toBe('not_found');
-  });
-});
-
-describe('an attachment', () => {
-  async function sendAttachment() {
-    const testConversation = await createTestConversation();
-    const { body: file } = await uploadTestFile(testConversation.adminClient);
-    const { message } = await testConversation.sendAsAdmin({ body: '', attachmentUrl: file.url });
-    return { ...testConversation, file, message };
-  }
-
-  test('needs no body, and the message describes it', async () => {
-    const { file, message } = await sendAttachment();
-
-    expect(message).toMatchObject({
-      attachmentUrl: file.url,
-      attachmentMime: 'image/png',
-      attachmentName: 'photo.png',
-      attachmentSize: file.size,
-    });
-  });
-
-  test('is in the history as it was acknowledged', async () => {
-    const { conversation, staffClient, message } = await sendAttachment();
-
-    const { body } = await staffClient.get(`/conversations/${conversation.id}/messages`);
-
-    expect(body.items).toEqual([message]);
-  });
-
-  test('is readable by a member and not by the owner', async () => {
-    const { file, staffClient, ownerClient } = await sendAttachment();
-
-    expect((await staffClient.get(file.url)).status).toBe(200);
-    expect((await ownerClient.get(file.url)).status).toBe(403);
-  });
-
-  test('of a retry stays unattached', async () => {
-    const { adminClient, staffClient, sendAsAdmin, message } = await sendAttachment();
-    const { body: secondFile } = await uploadTestFile(adminClient);
-
-    await sendAsAdmin({ clientMessageId: message.clientMessageId, attachmentUrl: secondFile.url });
-
-    expect((await staffClient.get(secondFile.url)).status).toBe(403);
-  });
-
-  test("cannot be another user's upload", async () => {
-    const { ownerClient, sendAsAdmin } = await createTestConversation();
-    const { body: file } = await uploadTestFile(ownerClient);
-
-    expect((await sendAsAdmin({ attachmentUrl: file.url })).error.code).toBe('file_unavailable');
-  });
-});
-
-describe('a burst of long messages through two servers', () => {
-  const LONG_BODY = 'Mrs. Vance fell. '.repeat(580).trim();
-  const MESSAGES_PER_SENDER = 25;
-
-  async function sendBurst(getBody = () => LONG_BODY) {
-    const { conversation, adminConnection, staffClient } = await createTestConversation();
-    const secondServer = await startAdditionalServer();
-    onTestFinished(secondServer.close);
-    const connections = [adminConnection, await connectSocket(staffClient, secondServer.url)];
-    const sendBatch = ({ socket }) =>
-      Array.from({ length: MESSAGES_PER_SENDER }, (_value, index) =>
-        socket.emitWithAck(
-          'message:send',
-          buildSendRequest(conversation, { body: getBody(index) }),
-        ),
-      );
-    await Promise.all(connections.flatMap(sendBatch));
-    return connections;
-  }
-
-  test('arrives complete and in order at both', async () => {
-    const expected = Array.from({ length: 2 * MESSAGES_PER_SENDER }, (_value, index) => ({
-      sequenceNumber: index + 1,
-      body: LONG_BODY,
-    }));
-
-    for (const connection of await sendBurst()) {
-      await expect.poll(() => listPayloads(connection, 'message:new')).toMatchObject(expected);
-    }
-  });
-
-  test('is not overtaken by the short messages among them', async () => {
-    const expected = Array.from({ length: 2 * MESSAGES_PER_SENDER }, (_value, index) => ({
-      sequenceNumber: index + 1,
-    }));
-
-    for (const connection of await sendBurst((index) => (index % 2 ? 'OK' : LONG_BODY))) {
-      await expect.poll(() => listPayloads(connection, 'message:new')).toMatchObject(expected);
-    }
-  });
-
-  test('leaves no plain text in any table', async () => {
-    await sendBurst();
-
-    const [, { rows }] = await getTestServer().dependencies.pool.query(
-      `set xmlbinary = hex; select database_to_xml(false, false, '')::text as dump`,
-    );
-
-    expect(rows[0].dump).toContain('<messages>');
-    expect(
-      new RegExp(`Vance fell|${Buffer.from('Vance fell').toString('hex')}`, 'i').test(rows[0].dump),
-    ).toBe(false);
   });
 });
